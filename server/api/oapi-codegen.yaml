@@ -1,0 +1,49 @@
+package: api
+output: api.gen.go
+generate: { models: true, gin-server: true }
+compatibility: { always-prefix-enum-values: true }
+output-options:
+  skip-prune: true
+  name-normalizer: ToCamelCaseWithInitialisms
+  exclude-schemas:
+    - SalesLine
+    - OrderLine
+    - Instalment
+    - TemplateChecklistItem
+    - TemplateTask
+    - StageCount
+    - StageCounts
+    - NotificationParameters
+    - Company
+    - User
+    - Customer
+    - Ticket
+    - TicketComment
+    - Quote
+    - Project
+    - ProjectTemplate
+    - Task
+    - TimeEntry
+    - CheckIn
+    - TaskNote
+    - ChecklistItem
+    - Equipment
+    - StringTest
+    - Photo
+    - Item
+    - StockMovement
+    - PurchaseOrder
+    - ProjectMaterial
+    - MaterialUsage
+    - ReceiptCorrection
+    - Invoice
+    - Payment
+    - Expense
+    - CreditNote
+    - Refund
+    - Milestone
+    - Employee
+    - Attendance
+    - LeaveRequest
+    - Notification
+    - SyncedRows

@@ -1,0 +1,11 @@
+CREATE TABLE notifications (
+  LIKE synced_row_template INCLUDING ALL,
+  user_id uuid NOT NULL,
+  kind text NOT NULL,
+  table_name text NOT NULL,
+  row_id uuid NOT NULL,
+  parameters jsonb NOT NULL,
+  read_at timestamptz
+);
+CREATE INDEX notifications_row_id ON notifications (company_id, row_id);
+CREATE INDEX notifications_user_id ON notifications (company_id, user_id);
