@@ -1,0 +1,7 @@
+// Package accounting holds the business rules of invoices, payments, credit notes, refunds and expenses.
+package accounting
+
+import "sunwright/server/internal/syncengine"
+
+// Module registers the package's tables and observers.
+var Module = syncengine.Module{}

@@ -1,0 +1,9 @@
+// Package crm holds the business rules of customers and their tickets.
+package crm
+
+import "sunwright/server/internal/syncengine"
+
+// Module registers the package's tables and observers.
+var Module = syncengine.Module{
+	Tables: []syncengine.Table{customerRules},
+}

@@ -1,0 +1,95 @@
+package database
+
+import (
+	"database/sql/driver"
+	"fmt"
+	"time"
+	_ "time/tzdata" // Company time zones must load on hosts without a zone database.
+
+	"gorm.io/gorm"
+
+	"sunwright/server/internal/apperror"
+	"sunwright/server/internal/model"
+)
+
+// Query starts a read of the company's rows of table. The company filter is a FROM subquery, so no OR can
+// escape it. A table added with Joins is not filtered: use another Query as a subquery instead.
+func (tx *Tx) Query(table string) *gorm.DB {
+	query := tx.db.Table(fmt.Sprintf("(SELECT * FROM %s WHERE company_id = ?) AS %[1]s", table), tx.Actor.CompanyID)
+	_ = query.AddError(tx.Flush()) // The query returns this error when it runs.
+	return query
+}
+
+// Exists reports whether a row of table matches condition.
+func (tx *Tx) Exists(table string, condition any, arguments ...any) (bool, error) {
+	var matches []int
+	err := tx.Query(table).Select("1").Where(condition, arguments...).Limit(1).Scan(&matches).Error
+	return len(matches) > 0, err
+}
+
+// List returns the rows of type T that match condition, oldest first.
+func List[T model.Row](tx *Tx, condition any, arguments ...any) ([]T, error) {
+	var rows []T
+	err := tx.Query(model.GetTableName[T]()).Where(condition, arguments...).Order("created_at, id").Find(&rows).Error
+	return rows, err
+}
+
+// Find returns one row of type T that matches condition, or nil if there is none.
+func Find[T model.Row](tx *Tx, condition any, arguments ...any) (T, error) {
+	row := model.NewRow[T]()
+	result := tx.Query(row.TableName()).Where(condition, arguments...).Limit(1).Find(row)
+	if result.Error != nil || result.RowsAffected == 0 {
+		var none T
+		return none, result.Error
+	}
+	return row, nil
+}
+
+// Get returns the row of type T with id, or a not_found error.
+func Get[T model.Row](tx *Tx, id string) (T, error) {
+	row, err := Find[T](tx, "id = ?", id)
+	if err == nil && model.IsNil(row) {
+		return row, apperror.NewNotFound(row.TableName())
+	}
+	return row, err
+}
+
+// GetCompany returns the transaction's company.
+func (tx *Tx) GetCompany() (company *model.Company, err error) {
+	if tx.company == nil {
+		tx.company, err = Get[*model.Company](tx, tx.Actor.CompanyID)
+		if err != nil {
+			return nil, err
+		}
+	}
+	return model.Clone(tx.company), nil
+}
+
+// GetLocalDate returns the calendar day of instant in the company's time zone.
+func (tx *Tx) GetLocalDate(instant time.Time) (model.Date, error) {
+	company, err := tx.GetCompany()
+	if err != nil {
+		return "", err
+	}
+	location, err := time.LoadLocation(company.TimeZone)
+	if err != nil {
+		return "", err
+	}
+	return model.NewDate(instant.In(location)), nil
+}
+
+// Array passes a slice as one PostgreSQL array parameter. GORM would expand a plain slice into a list.
+type Array[T any] []T
+
+// Value implements driver.Valuer. pgx encodes the slice.
+func (a Array[T]) Value() (driver.Value, error) { return []T(a), nil }
+
+// IsReferenced reports whether a row of any of tables holds id in column.
+func (tx *Tx) IsReferenced(column, id string, tables ...string) (bool, error) {
+	for _, table := range tables {
+		if isReferenced, err := tx.Exists(table, column+" = ?", id); isReferenced || err != nil {
+			return isReferenced, err
+		}
+	}
+	return false, nil
+}

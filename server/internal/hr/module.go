@@ -1,0 +1,7 @@
+// Package hr holds the business rules of employees, attendance and leave.
+package hr
+
+import "sunwright/server/internal/syncengine"
+
+// Module registers the package's tables and observers.
+var Module = syncengine.Module{}

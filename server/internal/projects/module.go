@@ -1,0 +1,9 @@
+// Package projects holds the business rules of projects and their templates.
+package projects
+
+import "sunwright/server/internal/syncengine"
+
+// Module registers the package's tables and observers.
+var Module = syncengine.Module{
+	Tables: []syncengine.Table{projectRules},
+}

@@ -1,0 +1,7 @@
+// Package quotes holds the business rules of quotes.
+package quotes
+
+import "sunwright/server/internal/syncengine"
+
+// Module registers the package's tables and observers.
+var Module = syncengine.Module{}

@@ -1,0 +1,46 @@
+package syncengine
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"sunwright/server/internal/database"
+	"sunwright/server/internal/model"
+	"sunwright/server/internal/policy"
+)
+
+// MaxPullLimit is the default and the largest number of sync entries in a page.
+const MaxPullLimit = 5000
+
+// Pull returns the PullResponse JSON for the entries after since, or from the start if since is nil.
+// limit must be from 1 to MaxPullLimit.
+func (e *Engine) Pull(ctx context.Context, actor model.Actor, since *time.Time, limit int) ([]byte, error) {
+	clock, err := e.store.GetSyncClock(ctx, actor.CompanyID)
+	if err != nil {
+		return nil, err
+	}
+	page := newPullPage(fmt.Sprintf("%s.%d.%s.%s", actor.Role, actor.ScopeVersion, policy.GetHash(), clock.Epoch))
+	page.cursor = clock.SyncedAt
+	if since != nil && !clock.SyncedAt.After(*since) {
+		return page.encode()
+	}
+	if err := e.pullSlots.Acquire(ctx, 1); err != nil {
+		return nil, err
+	}
+	defer e.pullSlots.Release(1)
+	err = e.store.Read(ctx, actor, func(tx *database.Tx) error {
+		if since != nil {
+			return page.read(tx, *since, limit)
+		}
+		page.Permissions = policy.GetPermissions(actor.Role)
+		if err := queryEntries(tx, time.Time{}).Count(&page.EntryCount).Error; err != nil {
+			return err
+		}
+		return page.read(tx, time.Time{}, limit)
+	})
+	if err != nil {
+		return nil, err
+	}
+	return page.encode()
+}

@@ -1,0 +1,130 @@
+// Package validation checks decoded JSON against the OpenAPI schemas. Its errors never echo a value.
+package validation
+
+import (
+	"errors"
+	"maps"
+	"slices"
+	"strconv"
+	"strings"
+	"time"
+
+	"github.com/getkin/kin-openapi/openapi3"
+
+	"sunwright/server/internal/apperror"
+)
+
+// Reference is an ID that must name a row of Table, found at the dotted path Field.
+type Reference struct {
+	Table string
+	ID    string
+	Field string
+}
+
+// Validator normalizes and checks values, and collects the references in them.
+type Validator struct {
+	References []Reference
+}
+
+// IsNullable reports whether schema is anyOf a type and null.
+func IsNullable(schema *openapi3.Schema) bool { return len(schema.AnyOf) > 0 }
+
+// GetExtension returns an x- keyword of a property, whether it stands beside a $ref or in the schema itself.
+func GetExtension(property *openapi3.SchemaRef, name string) any {
+	if value, found := property.Extensions[name]; found {
+		return value
+	}
+	return property.Value.Extensions[name]
+}
+
+// Check returns a validation_failed error if value does not match schema. path prefixes the error's field.
+func Check(schema *openapi3.Schema, value any, path ...string) error {
+	err := schema.VisitJSON(value)
+	if schemaErr, isSchemaErr := errors.AsType[*openapi3.SchemaError](err); isSchemaErr {
+		field := strings.Join(slices.Concat(path, schemaErr.JSONPointer()), ".")
+		return apperror.NewValidation(field, "violates its "+schemaErr.SchemaField+" constraint")
+	}
+	return err
+}
+
+// Normalize returns value with text trimmed, blank optional text as null, IDs in lower case and timestamps
+// in UTC, or an error if it does not match property. path is the value's dotted field path.
+func (v *Validator) Normalize(property *openapi3.SchemaRef, value any, path string) (any, error) {
+	schema := property.Value
+	if text, isText := value.(string); isText {
+		value = strings.TrimSpace(text)
+	}
+	if IsNullable(schema) {
+		if value == nil || value == "" {
+			return nil, nil
+		}
+		schema = schema.AnyOf[0].Value
+	}
+	var err error
+	switch typedValue := value.(type) {
+	case string:
+		value, err = normalizeText(schema, typedValue, path)
+	case []any:
+		err = v.normalizeItems(schema, typedValue, path)
+	case map[string]any:
+		err = v.normalizeProperties(schema, typedValue, path)
+	}
+	if err != nil {
+		return nil, err
+	}
+	if err := Check(schema, value, path); err != nil {
+		return nil, err
+	}
+	if table, isReference := GetExtension(property, "x-references").(string); isReference {
+		v.References = append(v.References, Reference{Table: table, ID: value.(string), Field: path})
+	}
+	return value, nil
+}
+
+func normalizeText(schema *openapi3.Schema, text, path string) (string, error) {
+	if strings.ContainsRune(text, 0) {
+		return "", apperror.NewValidation(path, "contains a NUL character")
+	}
+	switch schema.Format {
+	case "uuid":
+		return strings.ToLower(text), nil
+	case "date":
+		if _, err := time.Parse(time.DateOnly, text); err != nil {
+			return "", apperror.NewValidation(path, "is not a calendar date")
+		}
+	case "date-time":
+		instant, err := time.Parse(time.RFC3339, text)
+		if err != nil {
+			return "", apperror.NewValidation(path, "is not an RFC 3339 timestamp")
+		}
+		return instant.UTC().Truncate(time.Microsecond).Format(time.RFC3339Nano), nil
+	}
+	return text, nil
+}
+
+func (v *Validator) normalizeItems(schema *openapi3.Schema, items []any, path string) (err error) {
+	if schema.Items == nil {
+		return nil // Check reports the type mismatch.
+	}
+	for index, item := range items {
+		if items[index], err = v.Normalize(schema.Items, item, path+"."+strconv.Itoa(index)); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func (v *Validator) normalizeProperties(schema *openapi3.Schema, object map[string]any, path string) (err error) {
+	for _, name := range slices.Sorted(maps.Keys(schema.Properties)) {
+		property := schema.Properties[name]
+		value, isPresent := object[name]
+		if isPresent {
+			if object[name], err = v.Normalize(property, value, path+"."+name); err != nil {
+				return err
+			}
+		} else if property.Value.Default != nil {
+			object[name] = property.Value.Default
+		}
+	}
+	return nil
+}
