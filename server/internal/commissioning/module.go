@@ -1,7 +1,17 @@
-// Package commissioning holds the business rules of installed equipment, string tests and the handover pack.
+// Package commissioning holds the business rules of installed equipment and string tests.
 package commissioning
 
-import "sunwright/server/internal/syncengine"
+import (
+	"sunwright/server/internal/database"
+	"sunwright/server/internal/syncengine"
+)
 
 // Module registers the package's tables and observers.
-var Module = syncengine.Module{}
+var Module = syncengine.Module{
+	Tables: []syncengine.Table{equipmentRules, stringTestRules},
+	Observers: []database.Observer{
+		database.NewObserver(deleteProjectStringTests),
+		database.NewObserver(rejectInstalledItemDelete),
+		database.NewObserver(fillMissingWarranties),
+	},
+}
