@@ -30,3 +30,6 @@ type Invoice struct {
 
 // TableName implements Row.
 func (*Invoice) TableName() string { return "invoices" }
+
+// Balance returns what the customer still owes. It is negative when a refund is due.
+func (i *Invoice) Balance() Money { return i.Total.Minus(i.Credited).Minus(i.Paid).Plus(i.Refunded) }
