@@ -390,6 +390,7 @@ components:
     Password:
       description: At least 8 characters and at most 72 bytes.
       type: string
+      format: password
       minLength: 8
       maxLength: 72
     Currency:
@@ -665,7 +666,9 @@ components:
       type: object
       additionalProperties: false
       required: [email, password]
-      properties: { email: { type: string }, password: { type: string } }
+      properties:
+        email: { type: string }
+        password: { type: string, format: password }
     RefreshTokenRequest:
       description: A refresh token.
       type: object

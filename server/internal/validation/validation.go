@@ -47,11 +47,11 @@ func Check(schema *openapi3.Schema, value any, path ...string) error {
 	return err
 }
 
-// Normalize returns value with text trimmed, blank optional text as null, IDs in lower case and timestamps
-// in UTC, or an error if it does not match property. path is the value's dotted field path.
+// Normalize returns value with text other than passwords trimmed, blank optional text as null, IDs in lower case and
+// timestamps in UTC, or an error if it does not match property. path is the value's dotted field path.
 func (v *Validator) Normalize(property *openapi3.SchemaRef, value any, path string) (any, error) {
 	schema := property.Value
-	if text, isText := value.(string); isText {
+	if text, isText := value.(string); isText && schema.Format != "password" {
 		value = strings.TrimSpace(text)
 	}
 	if IsNullable(schema) {
@@ -79,6 +79,19 @@ func (v *Validator) Normalize(property *openapi3.SchemaRef, value any, path stri
 		v.References = append(v.References, Reference{Table: table, ID: value.(string), Field: path})
 	}
 	return value, nil
+}
+
+// NormalizeBody applies Normalize to the fields of a request body, in place, and checks the whole against schema.
+func NormalizeBody(schema *openapi3.Schema, body map[string]any) error {
+	for _, field := range slices.Sorted(maps.Keys(body)) {
+		if schema.Properties[field] == nil {
+			return apperror.NewValidation(field, "is not a field of this request")
+		}
+	}
+	if err := new(Validator).normalizeProperties(schema, body, ""); err != nil {
+		return err
+	}
+	return Check(schema, body)
 }
 
 func normalizeText(schema *openapi3.Schema, text, path string) (string, error) {
@@ -119,7 +132,7 @@ func (v *Validator) normalizeProperties(schema *openapi3.Schema, object map[stri
 		property := schema.Properties[name]
 		value, isPresent := object[name]
 		if isPresent {
-			if object[name], err = v.Normalize(property, value, path+"."+name); err != nil {
+			if object[name], err = v.Normalize(property, value, strings.TrimPrefix(path+"."+name, ".")); err != nil {
 				return err
 			}
 		} else if property.Value.Default != nil {
