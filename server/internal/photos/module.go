@@ -1,7 +1,21 @@
-// Package photos holds the business rules of photo rows and their stored images.
+// Package photos holds the business rules of photo rows, and stores their images encrypted.
 package photos
 
-import "sunwright/server/internal/syncengine"
+import (
+	"sunwright/server/api"
+	"sunwright/server/internal/database"
+	"sunwright/server/internal/model"
+	"sunwright/server/internal/syncengine"
+)
 
 // Module registers the package's tables and observers.
-var Module = syncengine.Module{}
+var Module = syncengine.Module{
+	Tables: []syncengine.Table{photoRules},
+	Observers: []database.Observer{
+		newOwnerObserver[*model.Task](api.PhotoOwnerTypeTask),
+		newOwnerObserver[*model.Ticket](api.PhotoOwnerTypeTicket),
+		newOwnerObserver[*model.Project](api.PhotoOwnerTypeProject),
+		database.NewObserver(unlinkDeletedChecklistItem),
+		database.NewObserver(enqueueObjectDeletion),
+	},
+}

@@ -1,0 +1,67 @@
+package objectstore
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"io/fs"
+	"os"
+	"path/filepath"
+)
+
+const directoryMode = 0o700
+
+// DiskStore keeps each object in a file under one directory.
+type DiskStore struct {
+	directory string
+}
+
+// NewDiskStore creates directory if it is missing.
+func NewDiskStore(directory string) (*DiskStore, error) {
+	if err := os.MkdirAll(directory, directoryMode); err != nil {
+		return nil, fmt.Errorf("create object directory: %w", err)
+	}
+	return &DiskStore{directory: directory}, nil
+}
+
+// Put implements Store. It renames a complete temporary file, so a crash leaves no partial object.
+func (s *DiskStore) Put(_ context.Context, name string, content []byte) error {
+	path := filepath.Join(s.directory, name)
+	if err := os.MkdirAll(filepath.Dir(path), directoryMode); err != nil {
+		return err
+	}
+	file, err := os.CreateTemp(filepath.Dir(path), ".partial-*")
+	if err != nil {
+		return err
+	}
+	defer os.Remove(file.Name())
+	_, err = file.Write(content)
+	if err := errors.Join(err, file.Sync(), file.Close()); err != nil {
+		return err
+	}
+	if err := os.Rename(file.Name(), path); err != nil {
+		return err
+	}
+	return syncDirectory(filepath.Dir(path))
+}
+
+func syncDirectory(path string) error {
+	directory, err := os.Open(path)
+	if err != nil {
+		return err
+	}
+	return errors.Join(directory.Sync(), directory.Close())
+}
+
+// Get implements Store.
+func (s *DiskStore) Get(_ context.Context, name string) ([]byte, error) {
+	return os.ReadFile(filepath.Join(s.directory, name))
+}
+
+// Delete implements Store.
+func (s *DiskStore) Delete(_ context.Context, name string) error {
+	if err := os.Remove(filepath.Join(s.directory, name)); !errors.Is(err, fs.ErrNotExist) {
+		return err
+	}
+	return nil
+}
