@@ -1,3 +1,4 @@
+// Package testkit gives tests a company on real PostgreSQL, with users who push and pull through the sync engine.
 package testkit
 
 import (
@@ -7,6 +8,7 @@ import (
 	"testing"
 	"time"
 
+	"sunwright/server/dev/postgres"
 	"sunwright/server/internal/database"
 	"sunwright/server/internal/encryption"
 	"sunwright/server/internal/modules"
@@ -25,7 +27,7 @@ var (
 
 // RunTests is the body of a TestMain. It runs the package's tests on a new, migrated database.
 func RunTests(m *testing.M) {
-	databaseURL, dropDatabase, err := CreateDatabase()
+	databaseURL, dropDatabase, err := postgres.CreateTemporaryDatabase()
 	if err != nil {
 		log.Fatal(err)
 	}

@@ -1,0 +1,75 @@
+package httpapi
+
+import (
+	"encoding/json"
+	"errors"
+	"fmt"
+	"io"
+	"net/http"
+
+	"github.com/gin-gonic/gin"
+
+	"sunwright/server/api"
+	"sunwright/server/internal/apperror"
+	"sunwright/server/internal/validation"
+)
+
+const maxJSONBodySize = 16 << 10
+
+var (
+	errMalformedJSON = apperror.New(api.ErrorCodeValidationFailed, "The request body is not a JSON object of the expected form")
+	// errIncompleteBody is not a 4xx, because a device retries only what the server has not refused.
+	errIncompleteBody = apperror.New(api.ErrorCodeUnavailable, "The request body was not received in full")
+)
+
+// readBody returns the request body, or a payload_too_large error if it exceeds maxSize bytes.
+func readBody(c *gin.Context, maxSize int64) ([]byte, error) {
+	content, err := io.ReadAll(http.MaxBytesReader(c.Writer, c.Request.Body, maxSize))
+	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
+		return nil, apperror.New(api.ErrorCodePayloadTooLarge, fmt.Sprintf("The request body exceeds %d bytes", maxSize))
+	}
+	if err != nil {
+		return nil, errIncompleteBody
+	}
+	return content, nil
+}
+
+func readJSON(c *gin.Context, maxSize int64, target any) error {
+	content, err := readBody(c, maxSize)
+	if err == nil && json.Unmarshal(content, target) != nil {
+		return errMalformedJSON
+	}
+	return err
+}
+
+// decodeRequest returns the JSON body, normalized and validated against the schema called schemaName.
+func decodeRequest[T any](c *gin.Context, schemaName string) (request T, err error) {
+	var body map[string]any
+	if err := readJSON(c, maxJSONBodySize, &body); err != nil {
+		return request, err
+	}
+	if err := validation.NormalizeBody(api.GetSchema(schemaName), body); err != nil {
+		return request, err
+	}
+	normalizedBody, err := json.Marshal(body)
+	if err != nil {
+		return request, err
+	}
+	err = json.Unmarshal(normalizedBody, &request)
+	return request, err
+}
+
+// validateParameter checks an optional text parameter against the schema called schemaName.
+func validateParameter[T ~string](name, schemaName string, value *T) error {
+	if value == nil {
+		return nil
+	}
+	return validation.Check(api.GetSchema(schemaName), string(*value), name)
+}
+
+func validateLimit(limit *int, maxLimit int) error {
+	if limit != nil && (*limit < 1 || *limit > maxLimit) {
+		return apperror.NewValidation("limit", fmt.Sprintf("must be from 1 to %d", maxLimit))
+	}
+	return nil
+}

@@ -1,0 +1,55 @@
+package httpapi
+
+import (
+	"net/http"
+
+	"github.com/gin-gonic/gin"
+
+	"sunwright/server/api"
+	"sunwright/server/internal/apperror"
+	"sunwright/server/internal/syncengine"
+)
+
+const maxPushBodySize = 4 << 20
+
+func (h *handlers) PullChanges(c *gin.Context, params api.PullChangesParams) {
+	if err := validateLimit(params.Limit, syncengine.MaxPullLimit); err != nil {
+		abortWithError(c, err)
+		return
+	}
+	limit := syncengine.MaxPullLimit
+	if params.Limit != nil {
+		limit = *params.Limit
+	}
+	if err := h.Identity.RecordSync(c.Request.Context(), getPrincipal(c)); err != nil {
+		abortWithError(c, err)
+		return
+	}
+	page, err := h.Engine.Pull(c.Request.Context(), getActor(c), params.Since, limit)
+	if err != nil {
+		abortWithError(c, err)
+		return
+	}
+	c.Data(http.StatusOK, "application/json; charset=utf-8", page)
+}
+
+// PushChanges leaves the validation of each change to the engine, so that a malformed one rejects only itself.
+func (h *handlers) PushChanges(c *gin.Context) {
+	var request api.PushRequest
+	if err := readJSON(c, maxPushBodySize, &request); err != nil {
+		abortWithError(c, err)
+		return
+	}
+	if request.Changes == nil {
+		abortWithError(c, apperror.NewValidation("changes", "is required"))
+		return
+	}
+	results, err := h.Engine.Push(c.Request.Context(), getActor(c), request)
+	writeResult(c, http.StatusOK, api.PushResponse{Results: results}, err)
+}
+
+func (h *handlers) OpenLiveSocket(c *gin.Context) {
+	if err := h.Hub.Accept(c.Writer, c.Request); err != nil {
+		abortWithError(c, err)
+	}
+}
