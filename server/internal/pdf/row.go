@@ -8,8 +8,8 @@ type Cell struct {
 
 // Row places its cells side by side, aligned at the top.
 type Row struct {
-	Gap   float64
-	Cells []Cell
+	Gap, PaddingX float64
+	Cells         []Cell
 }
 
 // column is a cell's fragments with their horizontal offset.
@@ -36,7 +36,7 @@ func (w Row) layOut(r *renderer, width float64) []fragment {
 }
 
 func (w Row) layOutColumns(r *renderer, width float64) []column {
-	remainingWidth, flexibleCount := width-w.Gap*float64(len(w.Cells)-1), 0.0
+	remainingWidth, flexibleCount := width-2*w.PaddingX-w.Gap*float64(len(w.Cells)-1), 0.0
 	for _, cell := range w.Cells {
 		remainingWidth -= cell.Width
 		if cell.Width == 0 {
@@ -44,7 +44,7 @@ func (w Row) layOutColumns(r *renderer, width float64) []column {
 		}
 	}
 	columns := make([]column, len(w.Cells))
-	var x float64
+	x := w.PaddingX
 	for index, cell := range w.Cells {
 		if cell.Width == 0 {
 			cell.Width = remainingWidth / flexibleCount

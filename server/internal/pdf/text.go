@@ -42,6 +42,9 @@ func (s Style) WithAlignment(alignment Alignment) Style {
 	return s
 }
 
+// LineHeight returns the height of one line of text.
+func (s Style) LineHeight() float64 { return math.Round(s.Size * lineHeightRatio) }
+
 // NewText returns a block of content that wraps at spaces and keeps its line breaks. Empty content has no height.
 func (s Style) NewText(content string) Block { return text{content: content, style: s} }
 
@@ -71,7 +74,7 @@ func (t text) layOutLine(r *renderer, line string, width float64) fragment {
 		r.recordError(r.canvas.Text(line))
 	}
 	return fragment{
-		height:   math.Round(t.style.Size * lineHeightRatio),
+		height:   t.style.LineHeight(),
 		elements: []element{{y: t.style.Size * baselineRatio, draw: drawLine}},
 	}
 }

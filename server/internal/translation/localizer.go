@@ -32,7 +32,8 @@ func loadBundle() *i18n.Bundle {
 	return result
 }
 
-// Parameters are the values of a message's {{.Name}} placeholders. An integer "Count" also selects the plural form.
+// Parameters are the values of a message's {{.Name}} placeholders.
+// "Count", an integer or a decimal string, also selects the plural form.
 type Parameters map[string]any
 
 // Localizer produces text in one language, with the formats of one region.
