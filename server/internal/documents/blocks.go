@@ -101,10 +101,14 @@ func buildSignature(path, caption string) pdf.Block {
 	}, nil)
 }
 
-// appendSubsection adds body to a section's blocks, under title and its note.
-func appendSubsection(blocks pdf.Stack, title, note string, body pdf.Block) pdf.Stack {
+func buildSubheading(title, note string) pdf.Block {
+	return pdf.Heading{buildNotedText(subheadingStyle, title, note), cellSpace}
+}
+
+// appendSubsection adds subsection to a section's blocks, with a gap after the previous one.
+func appendSubsection(blocks pdf.Stack, subsection ...pdf.Block) pdf.Stack {
 	if len(blocks) > 0 {
 		blocks = append(blocks, subsectionSpace)
 	}
-	return append(blocks, pdf.Heading{buildNotedText(subheadingStyle, title, note), cellSpace}, body)
+	return append(blocks, subsection...)
 }

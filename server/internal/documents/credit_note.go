@@ -32,7 +32,7 @@ func (s *creditNoteSource) compose(c *composer) content {
 		"Number": getInvoiceNumber(invoice), "Date": formatOptional(invoice.IssueDate, c.FormatDate),
 	})
 	return content{
-		title: c.getMessage("credit_note.title"), number: getValue(note.Number),
+		title: c.getMessage("credit_note.title"), subtitle: getValue(note.Number),
 		body: pdf.Stack{
 			buildOverview(
 				c.buildField("label.customer", getValue(invoice.BillToName), getValue(invoice.BillingAddress)),

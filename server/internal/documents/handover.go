@@ -63,7 +63,7 @@ func (s *handoverSource) loadFieldWork(tx *database.Tx, projectID string) (err e
 func (s *handoverSource) compose(c *composer) content {
 	checklists, otherPhotos := s.groupChecklists()
 	return content{
-		title: c.getMessage("handover.title"), number: c.formatLocalDate(c.now),
+		title: c.getMessage("handover.title"), subtitle: c.formatLocalDate(c.now), subject: s.project.Name,
 		body: pdf.Stack{
 			s.buildSummary(c),
 			c.buildSection("equipment.title", s.buildEquipment(c)...),

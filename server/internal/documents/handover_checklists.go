@@ -73,7 +73,7 @@ func (s *handoverSource) buildChecklists(c *composer, checklists []checklist) (b
 			completion = c.formatMessage("checklist.completed", parameters{"Date": c.formatLocalDate(*list.task.CompletedAt)})
 		}
 		summary := joinTexts(listSeparator, c.getMessage("stage."+string(list.task.Stage)), s.getUser(list.task.AssigneeID).Name, completion)
-		blocks = appendSubsection(blocks, list.task.Title, summary, append(body, buildGrid(tiles...)))
+		blocks = appendSubsection(blocks, buildSubheading(list.task.Title, summary), body, buildGrid(tiles...))
 	}
 	return blocks
 }

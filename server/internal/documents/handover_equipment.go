@@ -38,7 +38,9 @@ func (s *handoverSource) buildEquipment(c *composer) (tables pdf.Stack) {
 			})
 		}
 		summary := joinTexts(listSeparator, item.SKU, c.formatMessage("equipment.installed_count", parameters{"Count": installedCount}))
-		tables = appendSubsection(tables, item.Name, summary, c.buildTable(equipmentColumns, rows))
+		table := c.buildTable(equipmentColumns, rows)
+		table.Header = pdf.Stack{buildSubheading(item.Name, summary), table.Header}
+		tables = appendSubsection(tables, table)
 	}
 	return tables
 }

@@ -37,7 +37,7 @@ func (s *invoiceSource) compose(c *composer) content {
 	invoice := s.invoice
 	balanceKey, balance := describeBalance(invoice)
 	return content{
-		title: c.getMessage("invoice.title"), number: getInvoiceNumber(invoice), status: getInvoiceStatus(invoice),
+		title: c.getMessage("invoice.title"), subtitle: getInvoiceNumber(invoice), status: getInvoiceStatus(invoice),
 		body: pdf.Stack{
 			buildOverview(
 				c.buildField("invoice.bill_to", getValue(invoice.BillToName), getValue(invoice.BillingAddress)),

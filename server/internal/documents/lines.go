@@ -27,7 +27,14 @@ func (c *composer) buildLineTable(lines []model.SalesLine) pdf.Block {
 	for _, line := range lines {
 		rows = append(rows, c.buildLineRow(line, "", ""))
 	}
-	return c.buildTable(lineColumns, rows)
+	return c.buildPricedTable(rows)
+}
+
+// buildPricedTable keeps its last row with the totals, so that they never start a page.
+func (c *composer) buildPricedTable(rows []tableRow) pdf.Block {
+	table := c.buildTable(lineColumns, rows)
+	table.KeepsWithNext = true
+	return table
 }
 
 func (c *composer) buildLineRow(line model.SalesLine, note, unit string) tableRow {

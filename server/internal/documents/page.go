@@ -1,6 +1,8 @@
 package documents
 
 import (
+	"cmp"
+	"fmt"
 	"regexp"
 	"slices"
 	"strings"
@@ -10,15 +12,17 @@ import (
 
 var (
 	// letterCurrencies belong to the countries that print on US Letter paper instead of A4.
-	letterCurrencies         = []string{"USD", "CAD", "MXN"}
-	fileNameSeparatorPattern = regexp.MustCompile(`[^\pL\pN]+`)
+	letterCurrencies = []string{"USD", "CAD", "MXN"}
+	wordPattern      = regexp.MustCompile(`[\pL\pN]+`)
 )
 
 // content is the part of a document that differs between its kinds.
 type content struct {
-	title, number string
-	status        *status
-	body          pdf.Stack
+	title, subtitle string
+	// subject, if set, replaces subtitle in the file name and the header of later pages.
+	subject string
+	status  *status
+	body    pdf.Stack
 }
 
 // status is a state that is announced under the letterhead.
@@ -37,7 +41,7 @@ var (
 )
 
 func (c *composer) renderFile(page content) (File, error) {
-	name := joinTexts(" ", page.title, page.number)
+	name := joinTexts(listSeparator, page.title, cmp.Or(page.subject, page.subtitle))
 	document := pdf.Document{
 		Title: name, Author: c.company.Name, PageSize: pdf.A4,
 		Body:        pdf.Stack{c.buildLetterhead(page), sectionSpace, c.buildStatusNotice(page.status), page.body},
@@ -51,7 +55,13 @@ func (c *composer) renderFile(page content) (File, error) {
 		document.Watermark, document.WatermarkColor = c.getStatusLabel(page.status), page.status.tone.color
 	}
 	encoded, err := document.Render()
-	return File{Name: fileNameSeparatorPattern.ReplaceAllString(name, "-") + ".pdf", Content: encoded}, err
+	return File{Name: buildFileName(name), Content: encoded}, err
+}
+
+// buildFileName keeps the letters and digits of name, within the 255 bytes that file systems allow.
+func buildFileName(name string) string {
+	const maxRuneCount = 60
+	return fmt.Sprintf("%.*s.pdf", maxRuneCount, strings.Join(wordPattern.FindAllString(name, -1), "-"))
 }
 
 func (c *composer) buildLetterhead(page content) pdf.Block {
@@ -62,7 +72,7 @@ func (c *composer) buildLetterhead(page content) pdf.Block {
 	}
 	title := pdf.Stack{
 		titleStyle.NewText(page.title),
-		headingStyle.WithColor(amberColor).WithAlignment(pdf.AlignRight).NewText(page.number),
+		headingStyle.WithColor(amberColor).WithAlignment(pdf.AlignRight).NewText(page.subtitle),
 	}
 	return buildBanner(padding, pdf.Row{Gap: columnGap, Cells: []pdf.Cell{{Content: company}, {Width: titleWidth, Content: title}}})
 }
@@ -70,7 +80,6 @@ func (c *composer) buildLetterhead(page content) pdf.Block {
 func (c *composer) buildHeader(name string) pdf.Block {
 	const padding = 16
 	style := strongStyle.WithColor(onNavyColor)
-	style.IsSingleLine = true
 	row := buildColumns(columnGap, style.NewText(c.company.Name), style.WithAlignment(pdf.AlignRight).NewText(name))
 	return pdf.Stack{buildBanner(padding, row), sectionSpace}
 }

@@ -48,7 +48,7 @@ func (s *purchaseOrderSource) compose(c *composer) content {
 		return c.formatMessage("purchase_order.reference", parameters{"Number": number})
 	})
 	return content{
-		title: c.getMessage("purchase_order.title"), number: getValue(order.Number), status: purchaseOrderStatuses[order.Status],
+		title: c.getMessage("purchase_order.title"), subtitle: getValue(order.Number), status: purchaseOrderStatuses[order.Status],
 		body: pdf.Stack{
 			buildOverview(
 				c.buildField("purchase_order.supplier", order.Supplier),
@@ -58,7 +58,7 @@ func (s *purchaseOrderSource) compose(c *composer) content {
 				c.buildFigure(totalKey, c.formatAmount(total)),
 			),
 			sectionSpace,
-			c.buildTable(lineColumns, rows),
+			c.buildPricedTable(rows),
 			buildTotals(totals, noteStyle.NewText(reference)),
 		},
 	}

@@ -55,7 +55,7 @@ func (s *quoteSource) compose(c *composer) content {
 	}
 	owner := getValue(s.owner)
 	return content{
-		title: c.getMessage(titleKey), number: getValue(quote.Number), status: quoteStatuses[quote.Status],
+		title: c.getMessage(titleKey), subtitle: getValue(quote.Number), status: quoteStatuses[quote.Status],
 		body: pdf.Stack{
 			buildOverview(
 				c.buildField("quote.prepared_for", s.customer.Name, getValue(s.customer.Phone), getValue(s.customer.Email)),
@@ -66,11 +66,10 @@ func (s *quoteSource) compose(c *composer) content {
 			),
 			c.buildSection("quote.system", c.buildSystemFields(quote.SystemKwp, quote.PanelCount, quote.InverterModel)...),
 			c.buildEstimate(quote, s.customer.MonthlyKwh),
-			c.buildSection("quote.lines", c.buildLineTable(quote.Lines)),
-			buildTotals(
+			pdf.Group{c.buildSection("quote.lines", c.buildLineTable(quote.Lines)), buildTotals(
 				c.listTotalLines(quote.TaxRate, quote.Subtotal, quote.Tax, quote.Total),
 				c.buildField("quote.contact", owner.Name, owner.Email),
-			),
+			)},
 			pdf.Group{c.buildSection("quote.schedule", c.buildSchedule(s.payments, quote.TaxRate))},
 			pdf.Group{c.buildSection("quote.acceptance", c.buildAcceptance(quote)...)},
 		},

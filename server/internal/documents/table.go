@@ -12,7 +12,7 @@ type column struct {
 // tableRow holds one block per column.
 type tableRow []pdf.Block
 
-func (c *composer) buildTable(columns []column, rows []tableRow) pdf.Block {
+func (c *composer) buildTable(columns []column, rows []tableRow) pdf.Table {
 	var titles tableRow
 	for _, current := range columns {
 		style := labelStyle.WithColor(navyColor).WithAlignment(current.alignment)

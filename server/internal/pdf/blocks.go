@@ -65,7 +65,7 @@ func (b Box) layOut(r *renderer, width float64) []fragment {
 	const seamOverlap = 0.5 // Adjacent fills would otherwise show an antialiased line between them.
 	var bleed float64
 	if b.IsFullBleed {
-		bleed = sideMargin
+		bleed = sideMargin + seamOverlap
 	}
 	fragments := Group{Space(b.PaddingY), b.Content, Space(b.PaddingY)}.layOut(r, width-2*b.PaddingX)
 	for index, content := range fragments {
@@ -81,6 +81,8 @@ func (b Box) layOut(r *renderer, width float64) []fragment {
 type Table struct {
 	Header Block
 	Rows   []Block
+	// KeepsWithNext keeps the last row on the page of the content after the table.
+	KeepsWithNext bool
 }
 
 func (t Table) layOut(r *renderer, width float64) []fragment {
@@ -91,5 +93,6 @@ func (t Table) layOut(r *renderer, width float64) []fragment {
 		row.tableHeader = &header
 		fragments = append(fragments, row)
 	}
+	fragments[len(fragments)-1].keepsWithNext = t.KeepsWithNext
 	return fragments
 }

@@ -37,7 +37,7 @@ func TestTextIsNormalized(t *testing.T) {
 	for input, expected := range map[string]string{
 		"Łódź Αθήνα Київ ₹ ₺ MΩ": "Łódź Αθήνα Київ ₹ ₺ MΩ",
 		"Cafe\u0301":          "Café",
-		"sun ☀️ 🌞 屋":          "sun \ufffd \ufffd \ufffd",
+		"sun ☀️ 👍🏽 屋":         "sun \ufffd",
 		"−0.25 ≥ −1":          "-0.25 >= -1",
 		"a\r\n\r\nb\tc\u202e": "a b c",
 		`(a) \ Tj {{.Name}}`:  `(a) \ Tj {{.Name}}`,
@@ -76,6 +76,14 @@ func TestTableHeaderRepeatsOnEveryPage(t *testing.T) {
 	actual := renderPages(t, pdf.Space(750), table)
 
 	require.Equal(t, []string{"header row 1/2", "header row 2/2"}, actual)
+}
+
+func TestLastRowMovesWithTheContentAfterItsTable(t *testing.T) {
+	table := pdf.Table{Header: style.NewText("header"), Rows: []pdf.Block{style.NewText("first\nlast")}, KeepsWithNext: true}
+
+	actual := renderPages(t, pdf.Space(740), table, style.NewText("total"))
+
+	require.Equal(t, []string{"header first 1/2", "header last total 2/2"}, actual)
 }
 
 func TestRowHigherThanAPageLosesNoText(t *testing.T) {

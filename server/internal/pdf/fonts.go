@@ -38,7 +38,8 @@ func (r *renderer) setStyle(style Style) {
 	r.canvas.SetTextColor(style.Color.getChannels())
 }
 
-// normalizeText returns content in NFC, without invisible characters, and with U+FFFD for those that the current font lacks.
+// normalizeText returns content in NFC, without invisible characters or emoji,
+// and with U+FFFD for any other character that the current font lacks.
 func (r *renderer) normalizeText(content string) string {
 	return strings.Map(func(character rune) rune {
 		if character == '\n' {
@@ -49,9 +50,13 @@ func (r *renderer) normalizeText(content string) string {
 		}
 		hasGlyph, err := r.canvas.IsCurrFontContainGlyph(character)
 		r.recordError(err)
-		if !hasGlyph {
+		switch {
+		case hasGlyph:
+			return character
+		case unicode.In(character, unicode.So, unicode.Sk): // Emoji and their skin tone modifiers.
+			return -1
+		default:
 			return unicode.ReplacementChar
 		}
-		return character
 	}, symbolReplacer.Replace(norm.NFC.String(content)))
 }
