@@ -12,6 +12,7 @@ import (
 	"sunwright/server/api"
 	"sunwright/server/internal/apperror"
 	"sunwright/server/internal/database"
+	"sunwright/server/internal/documents"
 	"sunwright/server/internal/identity"
 	"sunwright/server/internal/live"
 	"sunwright/server/internal/photos"
@@ -31,8 +32,8 @@ type Dependencies struct {
 
 // handlers implements api.ServerInterface.
 type handlers struct {
-	api.ServerInterface
 	Dependencies
+	renderer *documents.Renderer
 }
 
 // NewHandler returns the API. It reads X-Forwarded-For only from trustedProxies, which are IP addresses or CIDR ranges.
@@ -42,7 +43,10 @@ func NewHandler(dependencies Dependencies, trustedProxies []string) (http.Handle
 	if err := router.SetTrustedProxies(trustedProxies); err != nil {
 		return nil, fmt.Errorf("parse trusted proxies: %w", err)
 	}
-	h := &handlers{Dependencies: dependencies}
+	h := &handlers{
+		Dependencies: dependencies,
+		renderer:     &documents.Renderer{Store: dependencies.Store, ReadPhoto: dependencies.Photos.ReadImage},
+	}
 	router.Use(logRequest, setDefaultHeaders, writeError, recoverPanic, h.authenticate)
 	router.NoRoute(func(c *gin.Context) { abortWithError(c, apperror.New(api.ErrorCodeNotFound, "Route not found")) })
 	api.RegisterHandlersWithOptions(router, h, api.GinServerOptions{ErrorHandler: rejectMalformedParameter})
