@@ -1,20 +1,17 @@
 package pdf
 
 import (
-	"bytes"
 	"fmt"
 	"image"
-	"image/color"
-	"image/draw"
-	"image/jpeg"
 
-	"github.com/kovidgoyal/imaging"
 	"github.com/signintech/gopdf"
+
+	"sunwright/server/internal/images"
 )
 
 const (
-	maxImageSide = 1024
-	jpegQuality  = 70
+	maxSideLength = 1024
+	jpegQuality   = 70
 )
 
 // Image is a JPEG that is ready to embed.
@@ -25,30 +22,21 @@ type Image struct {
 
 // NewImage converts a JPEG or PNG to an upright JPEG, at a resolution at which it has at most maxByteCount bytes.
 func NewImage(content []byte, maxByteCount int) (*Image, error) {
-	source, err := imaging.Decode(bytes.NewReader(content), imaging.AutoOrientation(true), imaging.Backends(imaging.GO_IMAGE))
+	source, err := images.Decode(content)
 	if err != nil {
 		return nil, fmt.Errorf("decode image: %w", err)
 	}
-	for side := maxImageSide; side > 0; side = side * 4 / 5 {
-		source = imaging.Fit(source, side, side, imaging.Linear)
-		var encoded bytes.Buffer
-		if err := jpeg.Encode(&encoded, flattenImage(source), &jpeg.Options{Quality: jpegQuality}); err != nil {
+	for sideLength := maxSideLength; sideLength > 0; sideLength = sideLength * 4 / 5 {
+		source = images.Reduce(source, sideLength)
+		encoded, err := images.EncodeJPEG(source, jpegQuality)
+		if err != nil {
 			return nil, fmt.Errorf("encode image: %w", err)
 		}
-		if encoded.Len() <= maxByteCount {
-			return &Image{content: encoded.Bytes(), size: source.Bounds().Size()}, nil
+		if len(encoded) <= maxByteCount {
+			return &Image{content: encoded, size: source.Bounds().Size()}, nil
 		}
 	}
 	return nil, fmt.Errorf("no JPEG fits maxByteCount %d", maxByteCount)
-}
-
-// flattenImage draws source on white, because JPEG has no alpha channel.
-func flattenImage(source image.Image) image.Image {
-	bounds := source.Bounds()
-	flattened := image.NewRGBA(bounds)
-	draw.Draw(flattened, bounds, image.NewUniform(color.White), image.Point{}, draw.Src)
-	draw.Draw(flattened, bounds, source, bounds.Min, draw.Over)
-	return flattened
 }
 
 // Picture shows all of Image, centred in a frame of Height.
