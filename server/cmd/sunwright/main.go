@@ -37,7 +37,7 @@ func main() {
 		flag.Usage()
 		os.Exit(2)
 	}
-	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, nil)))
+	configureLogging()
 	if err := runCommand(name); err != nil {
 		slog.Error("command failed", "command", name, "error", err)
 		os.Exit(1)

@@ -1,6 +1,7 @@
 package identity
 
 import (
+	"regexp"
 	"time"
 
 	"github.com/bojanz/currency"
@@ -13,6 +14,9 @@ import (
 )
 
 const booksLockField = "books_locked_through"
+
+// timeZonePattern excludes host-specific files that time.LoadLocation accepts and devices do not, such as "localtime".
+var timeZonePattern = regexp.MustCompile(`^[A-Z][\w+-]*(/[A-Z][\w+-]*)*$`)
 
 var companyRules = syncengine.Rules[*model.Company]{Update: updateCompany}
 
@@ -29,13 +33,15 @@ func updateCompany(tx *database.Tx, previous, company *model.Company) error {
 			return err
 		}
 	}
-	if !model.HasEqualField(previous, company, booksLockField) {
-		if err := validateBooksLock(tx, company.BooksLockedThrough); err != nil {
-			return err
-		}
-		tx.Audit(company.TableName(), company.ID, api.AuditActionLockBooks, booksLockField)
+	if err := tx.Update(previous, company); err != nil {
+		return err
 	}
-	return tx.Update(previous, company)
+	if model.HasEqualField(previous, company, booksLockField) {
+		return nil
+	}
+	tx.Audit(company.TableName(), company.ID, api.AuditActionLockBooks, booksLockField)
+	// This follows the write, so that it uses a time zone set by the same change.
+	return validateBooksLock(tx, company.BooksLockedThrough)
 }
 
 // validateRegion checks the currency and the time zone. fieldPrefix starts the field path of its errors.
@@ -43,8 +49,8 @@ func validateRegion(company *model.Company, fieldPrefix string) error {
 	if !currency.IsValid(company.Currency) {
 		return apperror.NewValidation(fieldPrefix+"currency", "is not an ISO 4217 code")
 	}
-	// LoadLocation resolves the name "Local" to the host's zone.
-	if location, err := time.LoadLocation(company.TimeZone); err != nil || location == time.Local {
+	location, err := time.LoadLocation(company.TimeZone)
+	if err != nil || location == time.Local || !timeZonePattern.MatchString(company.TimeZone) {
 		return apperror.NewValidation(fieldPrefix+"time_zone", "is not an IANA time zone")
 	}
 	return nil

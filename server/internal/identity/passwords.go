@@ -69,11 +69,15 @@ func matchesPasswordHash(password, passwordHash string) bool {
 	return len(password) <= maxPasswordByteCount && bcrypt.CompareHashAndPassword([]byte(passwordHash), []byte(password)) == nil
 }
 
-// hashPassword returns a validation error for field if password is too long.
-func (s *Service) hashPassword(password, field string) (string, error) {
+// validatePassword checks the length in bytes, which a schema cannot express.
+func validatePassword(password, field string) error {
 	if len(password) > maxPasswordByteCount {
-		return "", apperror.NewValidation(field, "is longer than 72 bytes")
+		return apperror.NewValidation(field, "is longer than 72 bytes")
 	}
+	return nil
+}
+
+func (s *Service) hashPassword(password string) (string, error) {
 	passwordHash, err := bcrypt.GenerateFromPassword([]byte(password), s.options.PasswordCost)
 	return string(passwordHash), err
 }

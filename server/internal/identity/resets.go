@@ -31,12 +31,15 @@ func (s *Service) RequestReset(ctx context.Context, email, clientIP string) erro
 func (s *Service) ConfirmReset(
 	ctx context.Context, request api.ResetConfirmRequest, clientIP string,
 ) (session api.Session, err error) {
+	if err := validatePassword(request.Password, "password"); err != nil {
+		return session, err
+	}
 	codeHash := s.hashCode(request.Code)
 	user, err := s.verifyCode(ctx, request.Email, codeHash, clientIP)
 	if err != nil {
 		return session, err
 	}
-	passwordHash, err := s.hashPassword(request.Password, "password")
+	passwordHash, err := s.hashPassword(request.Password)
 	if err != nil {
 		return session, err
 	}

@@ -30,7 +30,7 @@ type Service struct {
 // NewService returns a Service on store.
 func NewService(store *database.Store, options Options) (service *Service, err error) {
 	service = &Service{store: store, options: options}
-	service.dummyPasswordHash, err = service.hashPassword(rand.Text(), "password")
+	service.dummyPasswordHash, err = service.hashPassword(rand.Text())
 	return service, err
 }
 

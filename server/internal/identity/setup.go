@@ -1,6 +1,7 @@
 package identity
 
 import (
+	"cmp"
 	"context"
 
 	"github.com/google/uuid"
@@ -18,13 +19,13 @@ func (s *Service) SetUpCompany(
 	ctx context.Context, request api.CompanySetupRequest, clientIP string,
 ) (session api.Session, err error) {
 	company := buildCompany(request.Company)
-	if err := validateRegion(company, "company."); err != nil {
+	if err := cmp.Or(validateRegion(company, "company."), validatePassword(request.User.Password, "user.password")); err != nil {
 		return session, err
 	}
 	if err := s.getCompanyCounter(clientIP).Increment(ctx); err != nil {
 		return session, err
 	}
-	passwordHash, err := s.hashPassword(request.User.Password, "user.password")
+	passwordHash, err := s.hashPassword(request.User.Password)
 	if err != nil {
 		return session, err
 	}

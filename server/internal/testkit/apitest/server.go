@@ -4,6 +4,7 @@ package apitest
 
 import (
 	"context"
+	"log/slog"
 	"net"
 	"net/http"
 	"sync"
@@ -38,12 +39,14 @@ type Server struct {
 	// Stop shuts the server down. It also runs when the test ends.
 	Stop func()
 
+	listener    *net.TCPListener
 	clockOffset atomic.Int64
 }
 
 // StartServer starts a server with the production limits. Each of overrides may change its options first.
 func StartServer(t *testing.T, overrides ...func(options *app.Options)) *Server {
 	t.Helper()
+	slog.SetLogLoggerLevel(slog.LevelWarn)
 	_, err := testkit.Store.Execute(t.Context(), "DELETE FROM rate_limits")
 	require.NoError(t, err)
 	server := &Server{Mailbox: &mailbox.Mailbox{}, Redis: miniredis.RunT(t), PhotoDirectory: t.TempDir()}
@@ -66,12 +69,12 @@ func StartServer(t *testing.T, overrides ...func(options *app.Options)) *Server 
 func (s *Server) startApp(t *testing.T) {
 	instance, err := app.New(t.Context(), s.Options)
 	require.NoError(t, err)
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
+	s.listener, err = net.ListenTCP("tcp", &net.TCPAddr{IP: net.IPv4(127, 0, 0, 1)})
 	require.NoError(t, err)
-	s.Client = &Client{t: t, address: listener.Addr().String(), transport: &http.Transport{}}
+	s.Client = &Client{t: t, address: s.listener.Addr().String(), transport: &http.Transport{}}
 	ctx, cancel := context.WithCancel(context.Background())
 	serveErr := make(chan error, 1)
-	go func() { serveErr <- instance.Serve(ctx, listener) }()
+	go func() { serveErr <- instance.Serve(ctx, s.listener) }()
 	s.Stop = sync.OnceFunc(func() {
 		s.transport.CloseIdleConnections()
 		cancel()
@@ -79,6 +82,9 @@ func (s *Server) startApp(t *testing.T) {
 	})
 	t.Cleanup(s.Stop)
 }
+
+// IsListening reports whether the server accepts connections. Only a closed listener refuses a deadline.
+func (s *Server) IsListening() bool { return s.listener.SetDeadline(time.Time{}) == nil }
 
 // AdvanceClock moves the server's clock forward.
 func (s *Server) AdvanceClock(duration time.Duration) { s.clockOffset.Add(int64(duration)) }
