@@ -9,71 +9,45 @@ import (
 )
 
 func (h *handlers) SetUpCompany(c *gin.Context) {
-	request, err := decodeRequest[api.CompanySetupRequest](c, "CompanySetupRequest")
-	if err != nil {
-		abortWithError(c, err)
-		return
-	}
-	session, err := h.Identity.SetUpCompany(c.Request.Context(), request, c.ClientIP())
-	writeResult(c, http.StatusCreated, session, err)
+	handleJSON(c, http.StatusCreated, func(request api.CompanySetupRequest) (any, error) {
+		return h.Identity.SetUpCompany(c.Request.Context(), request, c.ClientIP())
+	})
 }
 
 func (h *handlers) SignIn(c *gin.Context) {
-	request, err := decodeRequest[api.SignInRequest](c, "SignInRequest")
-	if err != nil {
-		abortWithError(c, err)
-		return
-	}
-	session, err := h.Identity.SignIn(c.Request.Context(), request, c.ClientIP())
-	writeResult(c, http.StatusOK, session, err)
+	handleJSON(c, http.StatusOK, func(request api.SignInRequest) (any, error) {
+		return h.Identity.SignIn(c.Request.Context(), request, c.ClientIP())
+	})
 }
 
 func (h *handlers) RefreshSession(c *gin.Context) {
-	request, err := decodeRequest[api.RefreshTokenRequest](c, "RefreshTokenRequest")
-	if err != nil {
-		abortWithError(c, err)
-		return
-	}
-	session, err := h.Identity.RefreshSession(c.Request.Context(), request.RefreshToken)
-	writeResult(c, http.StatusOK, session, err)
+	handleJSON(c, http.StatusOK, func(request api.RefreshTokenRequest) (any, error) {
+		return h.Identity.RefreshSession(c.Request.Context(), request.RefreshToken)
+	})
 }
 
 func (h *handlers) SignOut(c *gin.Context) {
-	request, err := decodeRequest[api.RefreshTokenRequest](c, "RefreshTokenRequest")
-	if err != nil {
-		abortWithError(c, err)
-		return
-	}
-	writeResult(c, http.StatusNoContent, nil, h.Identity.SignOut(c.Request.Context(), request.RefreshToken))
+	handleJSON(c, http.StatusNoContent, func(request api.RefreshTokenRequest) (any, error) {
+		return nil, h.Identity.SignOut(c.Request.Context(), request.RefreshToken)
+	})
 }
 
 func (h *handlers) RequestReset(c *gin.Context) {
-	request, err := decodeRequest[api.ResetRequest](c, "ResetRequest")
-	if err != nil {
-		abortWithError(c, err)
-		return
-	}
-	writeResult(c, http.StatusNoContent, nil, h.Identity.RequestReset(c.Request.Context(), request.Email, c.ClientIP()))
+	handleJSON(c, http.StatusNoContent, func(request api.ResetRequest) (any, error) {
+		return nil, h.Identity.RequestReset(c.Request.Context(), request.Email, c.ClientIP())
+	})
 }
 
 func (h *handlers) ConfirmReset(c *gin.Context) {
-	request, err := decodeRequest[api.ResetConfirmRequest](c, "ResetConfirmRequest")
-	if err != nil {
-		abortWithError(c, err)
-		return
-	}
-	session, err := h.Identity.ConfirmReset(c.Request.Context(), request, c.ClientIP())
-	writeResult(c, http.StatusOK, session, err)
+	handleJSON(c, http.StatusOK, func(request api.ResetConfirmRequest) (any, error) {
+		return h.Identity.ConfirmReset(c.Request.Context(), request, c.ClientIP())
+	})
 }
 
 func (h *handlers) InviteUser(c *gin.Context) {
-	request, err := decodeRequest[api.InviteRequest](c, "InviteRequest")
-	if err != nil {
-		abortWithError(c, err)
-		return
-	}
-	user, err := h.Identity.InviteUser(c.Request.Context(), getActor(c), request)
-	writeResult(c, http.StatusCreated, user, err)
+	handleJSON(c, http.StatusCreated, func(request api.InviteRequest) (any, error) {
+		return h.Identity.InviteUser(c.Request.Context(), getActor(c), request)
+	})
 }
 
 func (h *handlers) GetUserActivity(c *gin.Context, id api.ID) {

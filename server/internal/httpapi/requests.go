@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"io"
 	"net/http"
+	"reflect"
 
 	"github.com/gin-gonic/gin"
 
@@ -42,13 +43,24 @@ func readJSON(c *gin.Context, maxSize int64, target any) error {
 	return err
 }
 
-// decodeRequest returns the JSON body, normalized and validated against the schema called schemaName.
-func decodeRequest[T any](c *gin.Context, schemaName string) (request T, err error) {
+// handleJSON passes the validated body to handle, and responds with its error or with status and its result.
+func handleJSON[T any](c *gin.Context, status int, handle func(request T) (any, error)) {
+	request, err := decodeRequest[T](c)
+	if err != nil {
+		abortWithError(c, err)
+		return
+	}
+	result, err := handle(request)
+	writeResult(c, status, result, err)
+}
+
+// decodeRequest returns the JSON body, normalized and validated. T is a generated type, so it has its schema's name.
+func decodeRequest[T any](c *gin.Context) (request T, err error) {
 	var body map[string]any
 	if err := readJSON(c, maxJSONBodySize, &body); err != nil {
 		return request, err
 	}
-	if err := validation.NormalizeBody(api.GetSchema(schemaName), body); err != nil {
+	if err := validation.NormalizeBody(api.GetSchema(reflect.TypeFor[T]().Name()), body); err != nil {
 		return request, err
 	}
 	normalizedBody, err := json.Marshal(body)

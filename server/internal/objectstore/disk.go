@@ -7,6 +7,7 @@ import (
 	"io/fs"
 	"os"
 	"path/filepath"
+	"runtime"
 )
 
 const directoryMode = 0o700
@@ -45,7 +46,11 @@ func (s *DiskStore) Put(_ context.Context, name string, content []byte) error {
 	return syncDirectory(filepath.Dir(path))
 }
 
+// syncDirectory makes a rename durable. Windows cannot sync a directory.
 func syncDirectory(path string) error {
+	if runtime.GOOS == "windows" {
+		return nil
+	}
 	directory, err := os.Open(path)
 	if err != nil {
 		return err

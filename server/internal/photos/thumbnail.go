@@ -4,14 +4,10 @@ import (
 	"bytes"
 	"context"
 	"image"
-	"image/color"
-	"image/jpeg"
-	"image/png"
-
-	"github.com/kovidgoyal/imaging"
 
 	"sunwright/server/api"
 	"sunwright/server/internal/apperror"
+	"sunwright/server/internal/images"
 )
 
 // MaxImageSize is the size of the largest accepted image, in bytes.
@@ -42,21 +38,9 @@ func (s *Service) createThumbnail(ctx context.Context, content []byte) ([]byte, 
 		return nil, err
 	}
 	defer s.decodedPixels.Release(pixelCount)
-	original, err := decodeImage(content, format)
+	original, err := images.Decode(content)
 	if err != nil {
 		return nil, errInvalidImage
 	}
-	thumbnail := imaging.Fit(original, thumbnailSideLength, thumbnailSideLength, imaging.Linear)
-	var output bytes.Buffer
-	err = jpeg.Encode(&output, imaging.PasteOntoBackground(thumbnail, color.White), &jpeg.Options{Quality: thumbnailQuality})
-	return output.Bytes(), err
-}
-
-func decodeImage(content []byte, format string) (image.Image, error) {
-	if format == "png" {
-		// imaging would decode every frame of an animated PNG, which maxPixelCount does not bound.
-		return png.Decode(bytes.NewReader(content))
-	}
-	// imaging applies the EXIF orientation. Its default backends include an ImageMagick subprocess.
-	return imaging.Decode(bytes.NewReader(content), imaging.Backends(imaging.GO_IMAGE))
+	return images.EncodeJPEG(images.Reduce(original, thumbnailSideLength), thumbnailQuality)
 }
