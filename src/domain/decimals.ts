@@ -1,0 +1,14 @@
+import Big, { type BigSource } from 'big.js';
+
+/** Rounds value to two decimals, half away from zero, in the API's format. */
+export function roundMoney(value: BigSource): string {
+  const rounded = Big(value).round(2, Big.roundHalfUp);
+  return (rounded.eq(0) ? rounded.abs() : rounded).toFixed(2);
+}
+
+export function sumDecimals<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => BigSource,
+): Big {
+  return items.reduce((sum, item) => sum.plus(getValue(item)), Big(0));
+}

@@ -1,0 +1,81 @@
+import type { Row, TableName } from '../../types';
+import { compareText } from '../../domain/ordering';
+import type { Bucket, Buckets } from './buckets';
+
+/** A filter and an order. Each must depend on its rows alone, and the object must keep its identity. */
+export interface RowQuery<Table extends TableName = TableName> {
+  filter?(row: Row<Table>): boolean;
+  compare?(first: Row<Table>, second: Row<Table>): number;
+}
+
+/** Beyond this many changed rows, sorting again is faster than splicing. */
+const MAX_SPLICED_ROW_COUNT = 200;
+
+/** Keeps a query's result current by looking only at the buckets that changed. */
+export class LiveQuery {
+  private buckets: Buckets = {};
+  private rows: readonly Row[] = [];
+
+  constructor(private readonly query: RowQuery) {}
+
+  getRows(buckets: Buckets): readonly Row[] {
+    if (buckets !== this.buckets) {
+      const removedRows = this.listRowsAbsentFrom(buckets, this.buckets);
+      const addedRows = this.listRowsAbsentFrom(this.buckets, buckets);
+      this.buckets = buckets;
+      if (removedRows.length + addedRows.length > 0) {
+        this.rows = this.mergeRows(removedRows, addedRows);
+      }
+    }
+    return this.rows;
+  }
+
+  /** Returns the matching rows of source that other does not hold in the same version. */
+  private listRowsAbsentFrom(other: Buckets, source: Buckets): Row[] {
+    const { filter } = this.query;
+    const rows: Row[] = [];
+    for (const key in source) {
+      const otherBucket: Bucket | undefined = other[key];
+      if (source[key] === otherBucket) {
+        continue;
+      }
+      for (const row of Object.values(source[key])) {
+        if (otherBucket?.[row.id] !== row && (!filter || filter(row))) {
+          rows.push(row);
+        }
+      }
+    }
+    return rows;
+  }
+
+  private mergeRows(removedRows: Row[], addedRows: Row[]): Row[] {
+    if (removedRows.length + addedRows.length > MAX_SPLICED_ROW_COUNT) {
+      const removed = new Set(removedRows);
+      const rows = this.rows.filter(row => !removed.has(row)).concat(addedRows);
+      return this.query.compare ? rows.sort(this.compareRows) : rows;
+    }
+    const rows = this.rows.slice();
+    removedRows.forEach(row => rows.splice(rows.indexOf(row), 1));
+    addedRows.forEach(row =>
+      rows.splice(this.findInsertionIndex(rows, row), 0, row),
+    );
+    return rows;
+  }
+
+  private findInsertionIndex(rows: Row[], row: Row): number {
+    let low = this.query.compare ? 0 : rows.length;
+    let high = rows.length;
+    while (low < high) {
+      const middle = Math.floor((low + high) / 2);
+      if (this.compareRows(rows[middle], row) < 0) {
+        low = middle + 1;
+      } else {
+        high = middle;
+      }
+    }
+    return low;
+  }
+
+  private readonly compareRows = (first: Row, second: Row): number =>
+    this.query.compare?.(first, second) || compareText(first.id, second.id);
+}

@@ -1,0 +1,47 @@
+import type { Row, TableName } from '../../types';
+
+const PARTITIONED_TABLES = [
+  'checklist_items',
+  'photos',
+  'task_notes',
+  'material_usages',
+  'equipment',
+  'string_tests',
+] as const;
+
+/** A table that is stored and loaded by project. A ticket's photos are partitioned by the ticket. */
+export type PartitionedTable = (typeof PARTITIONED_TABLES)[number];
+export type UnpartitionedTable = Exclude<TableName, PartitionedTable>;
+
+/** Rows by ID. An edit copies one bucket, never a whole table. */
+export type Bucket = Readonly<Record<string, Row>>;
+export type Buckets = Readonly<Record<string, Bucket>>;
+export type Tables = Readonly<Partial<Record<TableName, Buckets>>>;
+
+export const ID_BUCKET_KEYS = Array.from({ length: 256 }, (_, index) =>
+  index.toString(16).padStart(2, '0'),
+);
+
+export function isPartitioned(table: TableName): table is PartitionedTable {
+  return (PARTITIONED_TABLES as readonly string[]).includes(table);
+}
+
+export function getIdBucketKey(id: string): string {
+  return id.slice(-2);
+}
+
+export function getBucketKey(
+  table: TableName,
+  row: { id: string; project_id?: string | null; owner_id?: string | null },
+): string {
+  if (!isPartitioned(table)) {
+    return getIdBucketKey(row.id);
+  }
+  const partitionId = row.project_id ?? row.owner_id;
+  if (!partitionId) {
+    throw new Error(
+      `Row ${row.id} of the partitioned table ${table} has no project_id`,
+    );
+  }
+  return partitionId;
+}

@@ -1,0 +1,17 @@
+/** One user of one company on one server. */
+export interface Account {
+  serverUrl: string;
+  companyId: string;
+  userId: string;
+}
+
+const STORAGE_FORMAT_VERSION = 1;
+
+/** Each account has its own keys, so one user's queue is never sent as another's. */
+export function getStorageKeyPrefix({
+  serverUrl,
+  companyId,
+  userId,
+}: Account): string {
+  return `v${STORAGE_FORMAT_VERSION}/${encodeURIComponent(serverUrl)}/${companyId}/${userId}/`;
+}

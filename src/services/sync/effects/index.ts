@@ -1,0 +1,27 @@
+import { groupItems } from '../../../domain/collections';
+import type { TableName } from '../../../types';
+import type { QueueEffect } from './defineEffect';
+import { accountingEffects } from './accountingEffects';
+import { commissioningEffects } from './commissioningEffects';
+import { hrEffects } from './hrEffects';
+import { inventoryEffects } from './inventoryEffects';
+import { projectEffects } from './projectEffects';
+import { quoteEffects } from './quoteEffects';
+import { taskEffects } from './taskEffects';
+
+const effectsByTable = groupItems(
+  [
+    ...accountingEffects,
+    ...commissioningEffects,
+    ...hrEffects,
+    ...inventoryEffects,
+    ...projectEffects,
+    ...quoteEffects,
+    ...taskEffects,
+  ],
+  effect => effect.table,
+);
+
+export function getEffects(table: TableName): readonly QueueEffect[] {
+  return effectsByTable.get(table) ?? [];
+}

@@ -1,0 +1,3 @@
+import type { QueueEffect } from './defineEffect';
+
+export const projectEffects: QueueEffect[] = [];

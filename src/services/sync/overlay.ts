@@ -1,0 +1,100 @@
+import { getTableFields, type Row, type TableName } from '../../types';
+import { getIdBucketKey, type Tables } from '../store/buckets';
+import type { QueuedChange } from '../store/queueSlice';
+import type { Account } from './account';
+import { getEffects } from './effects';
+import type { EffectContext } from './effects/defineEffect';
+
+/** Applies queued changes, with their effects, on top of base. It copies only the buckets that it changes. */
+class Overlay implements EffectContext {
+  readonly tables: Partial<
+    Record<TableName, Record<string, Record<string, Row>>>
+  >;
+  change!: QueuedChange;
+
+  constructor(
+    private readonly base: Tables,
+    readonly account: Account,
+  ) {
+    this.tables = { ...base };
+  }
+
+  applyChange(change: QueuedChange): void {
+    this.change = change;
+    const { table, op, row, localValues } = change;
+    const previous = this.getRow(table, row.id);
+    // An insert whose row is already confirmed, or an edit of a row that is gone, has no effect.
+    if ((op === 'insert') === (previous !== undefined)) {
+      return;
+    }
+    if (op === 'delete') {
+      delete this.getWritableBucket(table, row.id)[row.id];
+    } else {
+      this.putRow(table, {
+        ...localValues,
+        ...row,
+        updated_at: change.queued_at,
+      });
+    }
+    for (const effect of getEffects(table)) {
+      effect.apply(this, previous, this.getRow(table, row.id));
+    }
+  }
+
+  getRow<Table extends TableName>(
+    table: Table,
+    id: string,
+  ): Row<Table> | undefined {
+    return this.tables[table]?.[this.getBucketKey(id)]?.[id] as
+      Row<Table> | undefined;
+  }
+
+  putRow<Table extends TableName>(
+    table: Table,
+    values: Partial<Row<Table>> & { id: string },
+  ): void {
+    const bucket = this.getWritableBucket(table, values.id);
+    bucket[values.id] = {
+      ...(bucket[values.id] ?? this.createDefaultRow(table)),
+      ...values,
+    };
+  }
+
+  private getBucketKey(id: string): string {
+    return id === this.change.row.id
+      ? this.change.bucketKey
+      : getIdBucketKey(id);
+  }
+
+  private getWritableBucket(table: TableName, id: string): Record<string, Row> {
+    const key = this.getBucketKey(id);
+    let buckets = this.tables[table];
+    if (!buckets || buckets === this.base[table]) {
+      buckets = this.tables[table] = { ...buckets };
+    }
+    if (buckets[key] === this.base[table]?.[key]) {
+      buckets[key] = { ...buckets[key] };
+    }
+    return buckets[key];
+  }
+
+  private createDefaultRow(table: TableName): Record<string, unknown> {
+    const row: Record<string, unknown> = {};
+    for (const [name, field] of Object.entries(getTableFields(table))) {
+      const isAuthor = field.referencedTable === 'users' && !field.isNullable;
+      row[name] = isAuthor ? this.account.userId : field.defaultValue;
+    }
+    row.created_at = row.updated_at = this.change.queued_at;
+    return row;
+  }
+}
+
+export function applyQueuedChanges(
+  base: Tables,
+  changes: readonly QueuedChange[],
+  account: Account,
+): Tables {
+  const overlay = new Overlay(base, account);
+  changes.forEach(change => overlay.applyChange(change));
+  return overlay.tables;
+}
