@@ -1,0 +1,5 @@
+import type { dashboard as english } from '../en/dashboard';
+
+export const dashboard: typeof english = {
+  subtitle: '{{company}} · {{role}}',
+};

@@ -1,0 +1,55 @@
+import {
+  Suspense,
+  useContext,
+  useSyncExternalStore,
+  type ComponentType,
+  type ReactNode,
+  Fragment,
+} from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { SyncClientContext } from '../../hooks/contexts';
+import { Skeleton } from '../ui/Skeleton';
+import { FailureState } from './FailureState';
+
+interface LoadingBoundaryProps {
+  /** Wraps the skeleton and the error state. */
+  Frame?: ComponentType<{ children: ReactNode }>;
+  /** Replaces the skeleton. */
+  fallback?: ReactNode;
+  children: ReactNode;
+}
+
+const subscribeToNothing = () => () => undefined;
+
+/** Shows a skeleton while its children load tables, and an error with Retry if they fail. */
+export function LoadingBoundary({
+  Frame = Fragment,
+  fallback,
+  children,
+}: LoadingBoundaryProps) {
+  const client = useContext(SyncClientContext);
+  // Rendering again on each load shows the content at once; React delays its own retry by up to 300 ms.
+  useSyncExternalStore(
+    client?.store.subscribe ?? subscribeToNothing,
+    () => client?.store.getState().replica.tables,
+  );
+  const renderFailure = ({
+    resetErrorBoundary,
+  }: {
+    resetErrorBoundary(): void;
+  }) => (
+    <Frame>
+      <FailureState onRetry={resetErrorBoundary} />
+    </Frame>
+  );
+  return (
+    <ErrorBoundary
+      fallbackRender={renderFailure}
+      onReset={() => client?.replica.clearFailedLoads()}
+    >
+      <Suspense fallback={<Frame>{fallback ?? <Skeleton />}</Frame>}>
+        {children}
+      </Suspense>
+    </ErrorBoundary>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode, Ref } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { spacing } from '../../../theme';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { FAB_SIZE } from '../ui/Fab';
+import { SyncRefreshControl } from './SyncRefreshControl';
+
+interface ScrollBodyProps {
+  /** Pulling down syncs. */
+  isRefreshable?: boolean;
+  hasFab?: boolean;
+  ref?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+/** A screen's scrolling column of cards. */
+export function ScrollBody({
+  isRefreshable,
+  hasFab,
+  ref,
+  children,
+}: ScrollBodyProps) {
+  const paddingBottom =
+    useBottomInset() + spacing.xxxl + (hasFab ? FAB_SIZE : 0);
+  return (
+    <ScrollView
+      ref={ref}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={isRefreshable ? <SyncRefreshControl /> : undefined}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+});

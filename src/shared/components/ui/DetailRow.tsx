@@ -1,0 +1,60 @@
+import { View } from 'react-native';
+import { createStyles, spacing, type ColorName } from '../../../theme';
+import { AppText } from './AppText';
+
+interface DetailRowProps {
+  label: string;
+  /** The row is left out when there is no value. */
+  value: string | null | undefined;
+  /** divided belongs in a RowGroup; plain and total are the lines of a Card. */
+  variant?: 'divided' | 'plain' | 'total';
+  valueColor?: ColorName;
+}
+
+export function DetailRow({
+  label,
+  value,
+  variant = 'divided',
+  valueColor,
+}: DetailRowProps) {
+  const styles = useStyles();
+  if (!value) {
+    return null;
+  }
+  const isTotal = variant === 'total';
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+      style={[styles.row, variant === 'divided' && styles.divided]}
+    >
+      <AppText
+        variant={isTotal ? 'cardTitle' : 'body'}
+        color={isTotal ? 'text' : 'secondaryText'}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+      <AppText
+        variant={isTotal ? 'cardTitle' : 'body'}
+        color={valueColor}
+        align="right"
+        style={styles.value}
+      >
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  row: { flexDirection: 'row', gap: spacing.lg },
+  divided: {
+    paddingVertical: 13,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  label: { maxWidth: '55%' },
+  value: { flex: 1, fontVariant: ['tabular-nums'] },
+}));

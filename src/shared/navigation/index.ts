@@ -1,0 +1,2 @@
+export type * from './routeTypes';
+export * from './useAppNavigation';

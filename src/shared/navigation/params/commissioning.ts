@@ -1,0 +1,6 @@
+export type CommissioningParams = {
+  ProjectEquipment: { projectId: string };
+  SerialCapture: { projectId: string; taskId?: string };
+  StringTests: { projectId: string; taskId?: string };
+  ItemScanner: undefined;
+};

@@ -1,0 +1,4 @@
+export type CustomerParams = {
+  CustomerDetail: { customerId: string };
+  CustomerForm: { customerId?: string } | undefined;
+};

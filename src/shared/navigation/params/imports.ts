@@ -1,0 +1,3 @@
+export type ImportParams = {
+  Import: { table: 'customers' | 'items' };
+};

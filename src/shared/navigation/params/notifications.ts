@@ -1,0 +1,3 @@
+export type NotificationParams = {
+  Notifications: undefined;
+};

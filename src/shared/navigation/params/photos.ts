@@ -1,0 +1,7 @@
+export type PhotoParams = {
+  PhotoViewer: {
+    partitionId: string;
+    photoIds: string[];
+    initialIndex: number;
+  };
+};

@@ -1,0 +1,8 @@
+export type ProjectParams = {
+  ProjectDetail: {
+    projectId: string;
+    tab?: 'overview' | 'tasks' | 'materials' | 'costs' | 'photos';
+  };
+  ProjectForm:
+    { projectId?: string; customerId?: string; quoteId?: string } | undefined;
+};

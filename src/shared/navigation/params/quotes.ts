@@ -1,0 +1,7 @@
+export type QuoteParams = {
+  QuoteList:
+    { filter?: 'open' | 'followUpDue' | 'awaitingProject' } | undefined;
+  QuoteDetail: { quoteId: string };
+  QuoteForm:
+    { quoteId?: string; customerId?: string; projectId?: string } | undefined;
+};

@@ -1,0 +1,3 @@
+export type ReportParams = {
+  Reports: undefined;
+};

@@ -1,0 +1,3 @@
+export type ScheduleParams = {
+  Schedule: { date?: string } | undefined;
+};

@@ -1,0 +1,3 @@
+export type SearchParams = {
+  Search: undefined;
+};

@@ -1,0 +1,4 @@
+export type SettingsParams = {
+  Settings: undefined;
+  CompanySettings: undefined;
+};

@@ -1,0 +1,5 @@
+export type TaskParams = {
+  TaskList: { filter: 'overdue' | 'mine' };
+  TaskDetail: { taskId: string };
+  TaskForm: { projectId: string; taskId?: string; ticketId?: string };
+};

@@ -1,0 +1,3 @@
+export type TemplateParams = {
+  TemplateList: undefined;
+};

@@ -1,0 +1,6 @@
+export type TicketParams = {
+  TicketList: { filter?: 'open' | 'mine' } | undefined;
+  TicketDetail: { ticketId: string };
+  TicketForm:
+    { ticketId?: string; customerId?: string; projectId?: string } | undefined;
+};

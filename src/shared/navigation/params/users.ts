@@ -1,0 +1,4 @@
+export type UserParams = {
+  UserList: undefined;
+  InviteUser: undefined;
+};

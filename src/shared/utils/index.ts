@@ -1,0 +1,4 @@
+export * from './Formatter';
+export * from './links';
+export * from './toasts';
+export * from './validationMessages';
