@@ -1,0 +1,6 @@
+import { existsSync } from 'node:fs';
+
+// Variables that are already set take precedence.
+if (existsSync('.env')) {
+  process.loadEnvFile();
+}

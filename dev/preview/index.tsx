@@ -1,0 +1,15 @@
+import './reactNativeVersion';
+import { createRoot } from 'react-dom/client';
+import { App } from '../../App';
+import { SessionManager } from '../../src/services/session/SessionManager';
+import { browserServices } from './browserServices';
+
+// The preview's dev server proxies the API, so the server's address is the page's own.
+const sessionManager = new SessionManager(
+  browserServices,
+  window.location.origin,
+);
+
+createRoot(document.getElementById('root')!).render(
+  <App services={browserServices} sessionManager={sessionManager} />,
+);

@@ -1,0 +1,1 @@
+export { commissioningRoutes } from './routes';

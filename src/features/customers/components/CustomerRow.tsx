@@ -1,0 +1,28 @@
+import { memo } from 'react';
+import { Avatar, ListRow, StatusBadge } from '../../../shared/components';
+import { useAppNavigation } from '../../../shared/navigation';
+import type { Customer } from '../../../types';
+
+interface CustomerRowProps {
+  customer: Customer;
+}
+
+export const CustomerRow = memo(({ customer }: CustomerRowProps) => {
+  const navigation = useAppNavigation();
+  return (
+    <ListRow
+      leading={<Avatar name={customer.name} />}
+      title={customer.name}
+      subtitle={customer.site_address ?? customer.phone}
+      recordId={customer.id}
+      trailing={
+        customer.type === 'lead' && (
+          <StatusBadge enumName="CustomerType" value="lead" />
+        )
+      }
+      onPress={() =>
+        navigation.navigate('CustomerForm', { customerId: customer.id })
+      }
+    />
+  );
+});

@@ -1,0 +1,2 @@
+export { syncRoutes } from './routes';
+export { InitialSyncScreen } from './screens/InitialSyncScreen';

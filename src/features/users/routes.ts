@@ -1,0 +1,3 @@
+import type { RouteDefinition } from '../../shared/navigation';
+
+export const userRoutes: RouteDefinition[] = [];
