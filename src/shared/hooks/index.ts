@@ -7,6 +7,7 @@ export * from './useConfirmDelete';
 export * from './useEnumOptions';
 export * from './useIsOffline';
 export * from './useNow';
+export * from './useOpenRecord';
 export * from './useParamState';
 export * from './useRows';
 export * from './useSaveChanges';

@@ -43,6 +43,11 @@ export const common = {
   linkFailed: 'No app on this phone can open that.',
   pdfNeedsConnection:
     'The PDF needs a connection. Try again when you’re online.',
+  signature: {
+    label: 'Signature',
+    pad: 'Signature pad',
+    prompt: 'Sign here with your finger',
+  },
   tabs: {
     dashboard: 'Dashboard',
     myTasks: 'My Tasks',

@@ -46,6 +46,11 @@ export const common: typeof english = {
   linkFailed: 'Ninguna aplicación de este teléfono puede abrirlo.',
   pdfNeedsConnection:
     'El PDF necesita conexión. Inténtalo cuando estés en línea.',
+  signature: {
+    label: 'Firma',
+    pad: 'Área de firma',
+    prompt: 'Firme aquí con el dedo',
+  },
   tabs: {
     dashboard: 'Inicio',
     myTasks: 'Mis tareas',

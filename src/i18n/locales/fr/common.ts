@@ -46,6 +46,11 @@ export const common: typeof english = {
   linkFailed: 'Aucune application de ce téléphone ne peut l’ouvrir.',
   pdfNeedsConnection:
     'Le PDF nécessite une connexion. Réessayez une fois en ligne.',
+  signature: {
+    label: 'Signature',
+    pad: 'Zone de signature',
+    prompt: 'Signez ici avec le doigt',
+  },
   tabs: {
     dashboard: 'Accueil',
     myTasks: 'Mes tâches',
