@@ -4,4 +4,6 @@ package accounting
 import "sunwright/server/internal/syncengine"
 
 // Module registers the package's tables and observers.
-var Module = syncengine.Module{}
+var Module = syncengine.Module{
+	Tables: []syncengine.Table{invoiceRules, paymentRules, creditNoteRules, refundRules, expenseRules},
+}
