@@ -27,3 +27,8 @@ export function calculateTotals(
   const tax = calculatePercentOf(subtotal, taxRate);
   return { subtotal, tax, total: roundMoney(Big(subtotal).plus(tax)) };
 }
+
+/** Discount lines may not outweigh the others. */
+export function hasNegativeTotal(lines: readonly PricedLine[]): boolean {
+  return sumDecimals(lines, calculateLineAmount).lt(0);
+}

@@ -1,1 +1,24 @@
-export const accounting = {};
+export const accounting = {
+  lines: {
+    title: 'Items',
+    description: 'Description',
+    quantity: 'Quantity',
+    price: 'Unit price',
+    addLine: 'Add line',
+    pickItem: 'Pick item',
+    catalogTitle: 'Pick an item',
+    remove: 'Remove line {{number}}',
+    required: 'Add at least one line',
+    addDiscount: 'Add discount',
+    applyDiscount: 'Apply discount',
+    discount: 'Discount',
+    discountKind: 'Type',
+    percentage: 'Percentage',
+    fixedAmount: 'Fixed amount',
+    discountHint: 'Taken off {{amount}}, before tax',
+    taxRate: 'Tax rate',
+    subtotal: 'Subtotal',
+    tax: 'Tax {{rate}}',
+    total: 'Total',
+  },
+};
