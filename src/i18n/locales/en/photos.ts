@@ -1,1 +1,46 @@
-export const photos = {};
+export const photos = {
+  title: 'Photos',
+  add: 'Add photo',
+  take: 'Take photo',
+  library: 'Choose from library',
+  torchOn: 'Turn torch on',
+  torchOff: 'Turn torch off',
+  added_one: '{{count}} photo added',
+  added_other: '{{count}} photos added',
+  remove: 'Remove photo {{position}}',
+  label: 'Photo, {{time}}',
+  pendingLabel: 'Photo, {{time}}, waiting to upload',
+  pending: 'Waiting to upload',
+  position: '{{position}} of {{total}}',
+  previous: 'Previous photo',
+  next: 'Next photo',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  delete: 'Delete photo',
+  deleteName: 'this photo',
+  openSettings: 'Open Settings',
+  captureFailed: 'The photo wasn’t taken. Try again.',
+  saveFailed: 'Couldn’t save the photo. Free up some space and try again.',
+  libraryUnavailable: 'The photo library couldn’t be opened.',
+  cameraDenied: {
+    title: 'Camera access is off',
+    message:
+      'Allow the camera in Settings to take site photos and scan labels.',
+  },
+  libraryDenied: {
+    title: 'Photo access is off',
+    message: 'Allow photos in Settings to add pictures from your library.',
+  },
+  cameraUnavailable: {
+    title: 'The camera isn’t available',
+    message: 'Close any other app that is using it.',
+  },
+  notUploaded: {
+    title: 'Not uploaded yet',
+    message: 'It will appear once the phone that took it is back online.',
+  },
+  loadFailed: {
+    title: 'Couldn’t load this photo',
+    message: 'It isn’t on this phone yet. Check your connection and try again.',
+  },
+};

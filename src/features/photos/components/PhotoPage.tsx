@@ -1,0 +1,98 @@
+import { useTranslation } from 'react-i18next';
+import {
+  ActivityIndicator,
+  Image,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { EmptyState } from '../../../shared/components';
+import { useFormatter } from '../../../shared/hooks';
+import { useColors } from '../../../theme';
+import type { Photo } from '../../../types';
+import { usePhotoSource } from '../hooks/usePhotoSource';
+
+const ZOOM_SCALE = 3;
+
+export interface PageSize {
+  width: number;
+  height: number;
+}
+
+interface PhotoPageProps {
+  photo: Photo;
+  size: PageSize;
+  isZoomed: boolean;
+}
+
+/** One page of the viewer. It shows the cached thumbnail for as long as the full image is not on this phone. */
+export function PhotoPage({ photo, size, isZoomed }: PhotoPageProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { formatDateTime } = useFormatter();
+  const { source, retryLoad } = usePhotoSource(photo);
+  const thumbnail = usePhotoSource(photo, 'thumbnail').source;
+  const uri = [source, thumbnail].find(image => image.status === 'ready')?.uri;
+
+  if (!uri) {
+    return (
+      <View style={[size, styles.placeholder]}>
+        {source.status === 'loading' && (
+          <ActivityIndicator
+            aria-label={t('common.loading')}
+            color={colors.onMedia}
+          />
+        )}
+        {source.status === 'notUploaded' && (
+          <EmptyState
+            icon="cloud-upload-outline"
+            tone="warning"
+            title={t('photos.notUploaded.title')}
+            message={t('photos.notUploaded.message')}
+          />
+        )}
+        {source.status === 'failed' && (
+          <EmptyState
+            icon="cloud-offline-outline"
+            tone="neutral"
+            title={t('photos.loadFailed.title')}
+            message={t('photos.loadFailed.message')}
+            action={{ label: t('common.retry'), onPress: retryLoad }}
+          />
+        )}
+      </View>
+    );
+  }
+
+  const scale = isZoomed ? ZOOM_SCALE : 1;
+  const width = size.width * scale;
+  const height = size.height * scale;
+  const image = (
+    <Image
+      accessible
+      aria-label={t('photos.label', { time: formatDateTime(photo.taken_at) })}
+      source={{ uri }}
+      resizeMode="contain"
+      style={{ width, height }}
+    />
+  );
+  return isZoomed ? (
+    <ScrollView
+      nestedScrollEnabled
+      contentOffset={{ x: 0, y: (height - size.height) / 2 }}
+      style={size}
+    >
+      <ScrollView
+        horizontal
+        nestedScrollEnabled
+        contentOffset={{ x: (width - size.width) / 2, y: 0 }}
+      >
+        {image}
+      </ScrollView>
+    </ScrollView>
+  ) : (
+    image
+  );
+}
+
+const styles = StyleSheet.create({ placeholder: { justifyContent: 'center' } });
