@@ -1,1 +1,2 @@
+export { CustomerRow } from './components/CustomerRow';
 export { customerRoutes } from './routes';

@@ -1,16 +1,27 @@
+import type { Permissions } from '../../domain/permissions';
 import type { RouteDefinition } from '../../shared/navigation';
+import { CustomerDetailScreen } from './screens/CustomerDetailScreen';
 import { CustomerFormScreen } from './screens/CustomerFormScreen';
 import { CustomerListScreen } from './screens/CustomerListScreen';
+
+const canReadCustomers = (permissions: Permissions) =>
+  permissions.canAll('read', 'customers');
 
 export const customerRoutes: RouteDefinition[] = [
   {
     name: 'Customers',
     component: CustomerListScreen,
-    isAllowed: permissions => permissions.canAll('read', 'customers'),
+    isAllowed: canReadCustomers,
+  },
+  {
+    name: 'CustomerDetail',
+    component: CustomerDetailScreen,
+    isAllowed: canReadCustomers,
   },
   {
     name: 'CustomerForm',
     component: CustomerFormScreen,
-    isAllowed: permissions => permissions.can('insert', 'customers'),
+    isAllowed: permissions =>
+      permissions.getFieldAccess('customers', 'billing_address') === 'all',
   },
 ];

@@ -1,6 +1,7 @@
 export * from './contexts';
 export * from './useAccount';
 export * from './useAppForm';
+export * from './useArchiving';
 export * from './useBottomInset';
 export * from './useConfirm';
 export * from './useConfirmDelete';

@@ -13,7 +13,7 @@ export const CustomerRow = memo(({ customer }: CustomerRowProps) => {
     <ListRow
       leading={<Avatar name={customer.name} />}
       title={customer.name}
-      subtitle={customer.site_address ?? customer.phone}
+      subtitle={customer.site_address ?? customer.phone ?? customer.email}
       recordId={customer.id}
       trailing={
         customer.type === 'lead' && (
@@ -21,7 +21,7 @@ export const CustomerRow = memo(({ customer }: CustomerRowProps) => {
         )
       }
       onPress={() =>
-        navigation.navigate('CustomerForm', { customerId: customer.id })
+        navigation.navigate('CustomerDetail', { customerId: customer.id })
       }
     />
   );

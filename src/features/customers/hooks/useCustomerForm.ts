@@ -1,22 +1,32 @@
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { buildInsert, buildUpdate } from '../../../services/sync';
 import {
   useAppForm,
+  usePermissions,
   useRowSnapshot,
   useSaveChanges,
 } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
 import { zCustomer } from '../../../types';
+import { isBilledAtSite } from '../utils/addresses';
 
-const customerSchema = zCustomer.pick({
-  name: true,
-  type: true,
-  phone: true,
-  email: true,
-  site_address: true,
-  monthly_kwh: true,
-});
+const customerSchema = zCustomer
+  .pick({
+    name: true,
+    type: true,
+    phone: true,
+    email: true,
+    site_address: true,
+    billing_address: true,
+    roof_type: true,
+    monthly_kwh: true,
+  })
+  .extend({ isSameAsSite: z.boolean() });
+
+export type CustomerValues = z.output<typeof customerSchema>;
 
 export function useCustomerForm(customerId: string | undefined) {
   const { t } = useTranslation();
@@ -35,17 +45,46 @@ export function useCustomerForm(customerId: string | undefined) {
       phone: null,
       email: null,
       site_address: null,
+      billing_address: null,
+      roof_type: null,
       monthly_kwh: null,
       ...customer,
+      isSameAsSite: customer !== undefined && isBilledAtSite(customer),
     },
   );
-  const saveCustomer = async (values: z.output<typeof customerSchema>) => {
+  const [email, hidesBillingAddress] = useWatch({
+    control: form.control,
+    name: ['email', 'isSameAsSite'],
+  });
+  // The error for a missing contact is shown at phone, and typing an email resolves it too.
+  useEffect(() => {
+    if (email && form.getFieldState('phone').invalid) {
+      form.trigger('phone');
+    }
+  }, [email, form]);
+
+  const saveCustomer = async ({ isSameAsSite, ...fields }: CustomerValues) => {
+    const values = isSameAsSite
+      ? { ...fields, billing_address: fields.site_address }
+      : fields;
     const change = customer
       ? buildUpdate('customers', customer, values)
       : buildInsert('customers', values);
-    if (await saveChanges([change], { successMessage: t('common.saved') })) {
+    if (!(await saveChanges([change], { successMessage: t('common.saved') }))) {
+      return;
+    }
+    if (customer) {
       navigation.goBack();
+    } else {
+      navigation.replace('CustomerDetail', { customerId: change.row.id });
     }
   };
-  return { form, saveCustomer };
+
+  return {
+    form,
+    customer,
+    saveCustomer,
+    canEditProfile: usePermissions().canAll('update', 'customers'),
+    hidesBillingAddress,
+  };
 }

@@ -1,40 +1,53 @@
 import { useMemo, useState } from 'react';
-import { compareByName, getFoldedName } from '../../../domain/ordering';
-import { searchRows } from '../../../domain/search';
+import { searchCustomers } from '../../../domain/customers';
+import { compareByName } from '../../../domain/ordering';
 import type { RowQuery } from '../../../services/sync';
 import { useParamState, usePermissions, useRows } from '../../../shared/hooks';
-import type { TabParams } from '../../../shared/navigation';
+import { useAllowedRoutes, type TabParams } from '../../../shared/navigation';
 import type { CustomerType } from '../../../types';
 
-const CUSTOMERS_BY_NAME: RowQuery<'customers'> = { compare: compareByName };
+type CustomerFilter = CustomerType | 'all' | 'archived';
+
+const QUERIES: Record<CustomerFilter, RowQuery<'customers'>> = {
+  all: { filter: row => !row.archived_at, compare: compareByName },
+  lead: {
+    filter: row => !row.archived_at && row.type === 'lead',
+    compare: compareByName,
+  },
+  customer: {
+    filter: row => !row.archived_at && row.type === 'customer',
+    compare: compareByName,
+  },
+  archived: { filter: row => row.archived_at !== null, compare: compareByName },
+};
+
+export const CUSTOMER_FILTERS = Object.keys(QUERIES) as CustomerFilter[];
 
 export function useCustomerList(params: TabParams['Customers']) {
-  const allCustomers = useRows('customers', CUSTOMERS_BY_NAME);
   const [query, setQuery] = useState('');
-  const [type, setType] = useParamState<CustomerType | 'all'>(
+  const [filter, setFilter] = useParamState<CustomerFilter>(
     params,
     params?.type ?? 'all',
   );
+  const filteredCustomers = useRows('customers', QUERIES[filter]);
   const customers = useMemo(
-    () =>
-      searchRows(allCustomers, query, getFoldedName).filter(
-        customer => type === 'all' || customer.type === type,
-      ),
-    [allCustomers, query, type],
+    () => searchCustomers(filteredCustomers, query),
+    [filteredCustomers, query],
   );
+  const canAdd = usePermissions().can('insert', 'customers');
   const clearFilters = () => {
     setQuery('');
-    setType('all');
+    setFilter('all');
   };
-  const canAdd = usePermissions().can('insert', 'customers');
   return {
     customers,
-    hasCustomers: allCustomers.length > 0,
+    hasCustomers: useRows('customers').length > 0,
     canAdd,
+    canImport: useAllowedRoutes().has('Import') && canAdd,
     query,
     setQuery,
-    type,
-    setType,
-    clearFilters,
+    filter,
+    setFilter,
+    clearFilters: query !== '' || filter !== 'all' ? clearFilters : undefined,
   };
 }

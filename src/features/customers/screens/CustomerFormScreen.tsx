@@ -4,25 +4,65 @@ import {
   FormScreen,
   NumberField,
   SegmentField,
+  SwitchField,
   TextField,
+  UnavailableScreen,
 } from '../../../shared/components';
 import { useEnumOptions } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation';
+import { DuplicateNotice } from '../components/DuplicateNotice';
 import { useCustomerForm } from '../hooks/useCustomerForm';
 
 export function CustomerFormScreen({ route }: ScreenProps<'CustomerForm'>) {
   const { t } = useTranslation();
   const customerId = route.params?.customerId;
-  const { form, saveCustomer } = useCustomerForm(customerId);
+  const { form, customer, saveCustomer, canEditProfile, hidesBillingAddress } =
+    useCustomerForm(customerId);
   const { control } = form;
-  return (
-    <FormScreen
-      title={t(
-        customerId ? 'customers.form.editTitle' : 'customers.form.newTitle',
+  const typeOptions = useEnumOptions('CustomerType');
+  const title = t(
+    customerId ? 'customers.form.editTitle' : 'customers.form.newTitle',
+  );
+  if (customerId && !customer) {
+    return <UnavailableScreen title={title} />;
+  }
+  if (!customerId && !canEditProfile) {
+    return <UnavailableScreen title={title} reason="forbidden" />;
+  }
+
+  const billingFields = (
+    <>
+      <SwitchField
+        control={control}
+        name="isSameAsSite"
+        label={t('customers.sameAsSite')}
+        hint={t('customers.form.sameAsSiteHint')}
+      />
+      {!hidesBillingAddress && (
+        <TextField
+          control={control}
+          name="billing_address"
+          kind="name"
+          multiline
+          isOptional
+          label={t('customers.fields.billing_address')}
+        />
       )}
-      form={form}
-      onSubmit={saveCustomer}
-    >
+    </>
+  );
+  if (!canEditProfile) {
+    return (
+      <FormScreen
+        title={t('customers.editBillingAddress')}
+        form={form}
+        onSubmit={saveCustomer}
+      >
+        <Card title={customer?.name}>{billingFields}</Card>
+      </FormScreen>
+    );
+  }
+  return (
+    <FormScreen title={title} form={form} onSubmit={saveCustomer}>
       <Card>
         <TextField
           control={control}
@@ -34,13 +74,14 @@ export function CustomerFormScreen({ route }: ScreenProps<'CustomerForm'>) {
           control={control}
           name="type"
           label={t('customers.fields.type')}
-          options={useEnumOptions('CustomerType')}
+          options={typeOptions}
         />
         <TextField
           control={control}
           name="phone"
           kind="phone"
           label={t('customers.fields.phone')}
+          hint={t('customers.form.contactHint')}
         />
         <TextField
           control={control}
@@ -48,11 +89,23 @@ export function CustomerFormScreen({ route }: ScreenProps<'CustomerForm'>) {
           kind="email"
           label={t('customers.fields.email')}
         />
+        {!customer && <DuplicateNotice control={control} />}
+      </Card>
+      <Card title={t('customers.form.site')}>
         <TextField
           control={control}
           name="site_address"
+          kind="name"
+          multiline
           isOptional
           label={t('customers.fields.site_address')}
+        />
+        <TextField
+          control={control}
+          name="roof_type"
+          isOptional
+          label={t('customers.fields.roof_type')}
+          placeholder={t('customers.form.roofPlaceholder')}
         />
         <NumberField
           control={control}
@@ -62,6 +115,7 @@ export function CustomerFormScreen({ route }: ScreenProps<'CustomerForm'>) {
           label={t('customers.fields.monthly_kwh')}
         />
       </Card>
+      <Card title={t('customers.form.billing')}>{billingFields}</Card>
     </FormScreen>
   );
 }

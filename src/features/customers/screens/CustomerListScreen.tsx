@@ -2,15 +2,16 @@ import { useTranslation } from 'react-i18next';
 import {
   ChipBar,
   Fab,
+  IconButton,
   RecordList,
   Screen,
   SearchBar,
   type Action,
 } from '../../../shared/components';
-import { useEnumOptions } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation';
 import { CustomerRow } from '../components/CustomerRow';
-import { useCustomerList } from '../hooks/useCustomerList';
+import { CustomerShortcuts } from '../components/CustomerShortcuts';
+import { CUSTOMER_FILTERS, useCustomerList } from '../hooks/useCustomerList';
 
 export function CustomerListScreen({
   route,
@@ -18,15 +19,24 @@ export function CustomerListScreen({
 }: ScreenProps<'Customers'>) {
   const { t } = useTranslation();
   const list = useCustomerList(route.params);
-  const typeOptions = useEnumOptions('CustomerType');
   const addAction: Action = {
     label: t('customers.add'),
     icon: 'add',
     onPress: () => navigation.navigate('CustomerForm'),
   };
+  const importAction: Action = {
+    label: t('customers.import'),
+    onPress: () => navigation.navigate('Import', { table: 'customers' }),
+  };
   return (
     <Screen
       title={t('common.tabs.customers')}
+      actions={
+        list.canImport &&
+        list.hasCustomers && (
+          <IconButton {...importAction} icon="download-outline" />
+        )
+      }
       headerContent={
         list.hasCustomers && (
           <>
@@ -36,12 +46,12 @@ export function CustomerListScreen({
               onChange={list.setQuery}
             />
             <ChipBar
-              options={[
-                { value: 'all', label: t('common.all') },
-                ...typeOptions,
-              ]}
-              value={list.type}
-              onChange={list.setType}
+              options={CUSTOMER_FILTERS.map(value => ({
+                value,
+                label: t(`customers.filters.${value}`),
+              }))}
+              value={list.filter}
+              onChange={list.setFilter}
             />
           </>
         )
@@ -50,12 +60,19 @@ export function CustomerListScreen({
       <RecordList
         items={list.customers}
         renderItem={customer => <CustomerRow customer={customer} />}
-        onClearFilters={list.hasCustomers ? list.clearFilters : undefined}
+        header={list.hasCustomers && list.query === '' && <CustomerShortcuts />}
+        onClearFilters={list.clearFilters}
         emptyState={{
           icon: 'people-outline',
-          title: t('customers.empty.title'),
+          title: t(
+            list.hasCustomers
+              ? 'customers.empty.allArchived'
+              : 'customers.empty.title',
+          ),
           message: t('customers.empty.message'),
           action: list.canAdd ? addAction : undefined,
+          secondaryAction:
+            list.canImport && !list.hasCustomers ? importAction : undefined,
         }}
       />
       {list.canAdd && list.hasCustomers && <Fab {...addAction} />}

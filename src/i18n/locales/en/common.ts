@@ -3,8 +3,12 @@ export const common = {
   all: 'All',
   archive: 'Archive',
   archived: 'Archived',
+  archivedNotice: 'Archived, and hidden from lists',
+  archiveInstead:
+    'Archive the record instead: it leaves your lists and keeps its history.',
   back: 'Back',
   cancel: 'Cancel',
+  cannotDeleteTitle: 'Can’t delete {{name}}',
   choose: 'Choose',
   clear: 'Clear',
   clearField: 'Clear {{label}}',

@@ -1,15 +1,41 @@
 export const customers = {
   search: 'Search by name or phone',
   add: 'Add customer',
+  import: 'Import from a spreadsheet',
+  editBillingAddress: 'Edit billing address',
+  sameAsSite: 'Same as site',
+  monthlyKwh: '{{value}} kWh a month',
+  quotes: 'Quotes',
+  openQuotes_one: '{{count}} open',
+  openQuotes_other: '{{count}} open',
+  openTickets_one: '{{count}} open',
+  openTickets_other: '{{count}} open',
+  filters: {
+    all: 'All',
+    lead: 'Leads',
+    customer: 'Customers',
+    archived: 'Archived',
+  },
   empty: {
     title: 'Add your first customer',
+    allArchived: 'All customers are archived',
     message:
       'Keep each site, quote, invoice and ticket together, with or without a signal.',
   },
   form: {
     newTitle: 'New customer',
     editTitle: 'Edit customer',
+    site: 'Site',
+    billing: 'Billing',
+    contactHint: 'A phone or an email is enough.',
     contactRequired: 'Enter a phone or an email',
+    roofPlaceholder: 'Tile, shingle, metal, flat…',
+    sameAsSiteHint: 'Invoices show the site address.',
+    duplicate: {
+      phone: '{{name}} has this phone number',
+      email: '{{name}} has this email',
+      view: 'View',
+    },
   },
   fields: {
     name: 'Name',
@@ -17,6 +43,70 @@ export const customers = {
     phone: 'Phone',
     email: 'Email',
     site_address: 'Site address',
+    billing_address: 'Billing address',
+    roof_type: 'Roof type',
     monthly_kwh: 'Monthly consumption',
+  },
+  actions: {
+    call: 'Call',
+    email: 'Email',
+    quote: 'Quote',
+    directions: 'Route',
+  },
+  tabs: {
+    profile: 'Profile',
+    projects: 'Projects',
+    tickets: 'Tickets',
+    invoices: 'Invoices',
+    history: 'History',
+  },
+  profile: {
+    contact: 'Contact',
+    details: 'Details',
+    siteDirections: 'Site address · Get directions',
+    notSet: 'Not set',
+    added: 'Added',
+    noQuotes: 'No quotes yet',
+    firstQuote: 'Price a system for this site',
+  },
+  projects: {
+    add: 'Add project',
+    emptyTitle: 'No projects yet',
+    emptyMessage:
+      'This customer’s installations will show here, with their progress.',
+  },
+  tickets: {
+    add: 'New ticket',
+    emptyTitle: 'No tickets',
+    emptyMessage:
+      'Open a ticket when this customer reports a fault or has a question.',
+  },
+  invoices: {
+    add: 'New invoice',
+    emptyTitle: 'No invoices yet',
+    emptyMessage:
+      'This customer’s invoices will show here, with what is still owed.',
+  },
+  history: {
+    added: 'Added to your contacts',
+    addedBy: 'by {{name}}',
+    quote: {
+      draft: 'Quote drafted',
+      sent: 'Quote sent',
+      won: 'Quote accepted',
+      lost: 'Quote lost',
+    },
+    projectCreated: 'Project created',
+    projectCompleted: 'Project completed',
+    invoiceDrafted: 'Invoice drafted',
+    invoiceIssued: '{{number}} issued',
+    due: 'Due {{date}}',
+    payment: 'Payment received',
+    refund: 'Payment refunded',
+    siteVisit: 'Site visit',
+  },
+  delete: {
+    message: 'Their tickets and quotes are deleted too. This can’t be undone.',
+    inUse: 'This customer has projects or invoices.',
   },
 };

@@ -5,8 +5,12 @@ export const common: typeof english = {
   all: 'Todos',
   archive: 'Archivar',
   archived: 'Archivado',
+  archivedNotice: 'Ficha archivada, oculta en las listas',
+  archiveInstead:
+    'Archiva la ficha: sale de tus listas y conserva su historial.',
   back: 'Atrás',
   cancel: 'Cancelar',
+  cannotDeleteTitle: 'No se puede eliminar: {{name}}',
   choose: 'Elegir',
   clear: 'Borrar',
   clearField: 'Borrar {{label}}',

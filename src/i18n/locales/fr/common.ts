@@ -5,8 +5,12 @@ export const common: typeof english = {
   all: 'Tous',
   archive: 'Archiver',
   archived: 'Archivé',
+  archivedNotice: 'Fiche archivée, masquée des listes',
+  archiveInstead:
+    'Archivez plutôt la fiche : elle quitte vos listes et garde son historique.',
   back: 'Retour',
   cancel: 'Annuler',
+  cannotDeleteTitle: 'Impossible de supprimer {{name}}',
   choose: 'Choisir',
   clear: 'Effacer',
   clearField: 'Effacer {{label}}',

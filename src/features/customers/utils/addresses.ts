@@ -1,0 +1,8 @@
+import type { Customer } from '../../../types';
+
+export function isBilledAtSite(customer: Customer): boolean {
+  return (
+    customer.site_address !== null &&
+    customer.billing_address === customer.site_address
+  );
+}
