@@ -1,3 +1,5 @@
+// Metro defers every other import until its first use, which is too late for the translations.
+import './src/i18n';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import {
   AppProviders,
