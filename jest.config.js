@@ -17,6 +17,9 @@ const TRANSPILED_PACKAGES = [
 module.exports = {
   preset: '@react-native/jest-preset',
   testMatch: ['<rootDir>/__tests__/**/*.test.ts?(x)'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpClock.ts'],
+  // A file's first test also transforms the modules that it loads.
+  testTimeout: 120_000,
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSPILED_PACKAGES.join('|')})/)`,
   ],

@@ -1,4 +1,4 @@
-import axios, { type AxiosRequestConfig } from 'axios';
+import axios, { type AxiosAdapter, type AxiosRequestConfig } from 'axios';
 import { convertToRequestError, RequestError } from './RequestError';
 
 const REQUEST_TIMEOUT_MS = 20_000;
@@ -9,9 +9,13 @@ export interface ApiClient {
   request<Body>(config: AxiosRequestConfig): Promise<Body>;
 }
 
-/** Returns a client that sends no token. */
-export function createApiClient(serverUrl: string): ApiClient {
+/** Returns a client that sends no token. adapter replaces the platform's HTTP transport. */
+export function createApiClient(
+  serverUrl: string,
+  adapter?: AxiosAdapter,
+): ApiClient {
   const instance = axios.create({
+    adapter,
     baseURL: serverUrl,
     timeout: REQUEST_TIMEOUT_MS,
   });

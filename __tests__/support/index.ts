@@ -1,0 +1,2 @@
+export * from '../../dev/fakes';
+export * from './clients';
