@@ -12,3 +12,8 @@ export function sumDecimals<Item>(
 ): Big {
   return items.reduce((sum, item) => sum.plus(getValue(item)), Big(0));
 }
+
+/** Returns value, or 0 if it is negative. */
+export function clampToZero(value: Big): Big {
+  return value.gt(0) ? value : Big(0);
+}

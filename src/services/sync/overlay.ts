@@ -1,5 +1,5 @@
 import { getTableFields, type Row, type TableName } from '../../types';
-import { getIdBucketKey, type Tables } from '../store/buckets';
+import { getIdBucketKey, type Buckets, type Tables } from '../store/buckets';
 import type { QueuedChange } from '../store/queueSlice';
 import type { Account } from './account';
 import { getEffects } from './effects';
@@ -47,6 +47,13 @@ class Overlay implements EffectContext {
   ): Row<Table> | undefined {
     return this.tables[table]?.[this.getBucketKey(id)]?.[id] as
       Row<Table> | undefined;
+  }
+
+  listRows<Table extends TableName>(table: Table): Row<Table>[] {
+    const buckets: Buckets = this.tables[table] ?? {};
+    return Object.values(buckets).flatMap(bucket =>
+      Object.values(bucket),
+    ) as Row<Table>[];
   }
 
   putRow<Table extends TableName>(

@@ -11,6 +11,8 @@ export interface EffectContext {
     table: Table,
     id: string,
   ): Row<Table> | undefined;
+  /** Scans the whole of table, so it suits small tables only. */
+  listRows<Table extends UnpartitionedTable>(table: Table): Row<Table>[];
   /** Sets values on a row, creating it with its defaults if it is missing. It triggers no effect. */
   putRow<Table extends TableName>(
     table: Table,
