@@ -7,7 +7,7 @@ CREATE TABLE employees (
   join_date date,
   archived_at timestamptz
 );
-CREATE INDEX employees_user_id ON employees (company_id, user_id) WHERE user_id IS NOT NULL;
+CREATE UNIQUE INDEX employees_user_id ON employees (company_id, user_id) WHERE user_id IS NOT NULL;
 
 CREATE TABLE attendance (
   LIKE synced_row_template INCLUDING ALL,

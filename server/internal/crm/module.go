@@ -1,9 +1,18 @@
 // Package crm holds the business rules of customers and their tickets.
 package crm
 
-import "sunwright/server/internal/syncengine"
+import (
+	"sunwright/server/internal/database"
+	"sunwright/server/internal/syncengine"
+)
 
 // Module registers the package's tables and observers.
 var Module = syncengine.Module{
-	Tables: []syncengine.Table{customerRules},
+	Tables: []syncengine.Table{customerRules, ticketRules, commentRules},
+	Observers: []database.Observer{
+		database.NewObserver(promoteLeadOfWonQuote),
+		database.NewObserver(promoteLeadOfProject),
+		database.NewObserver(deleteTicketsOfCustomer),
+		database.NewObserver(deleteCommentsOfTicket),
+	},
 }

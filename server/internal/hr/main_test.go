@@ -1,0 +1,9 @@
+package hr_test
+
+import (
+	"testing"
+
+	"sunwright/server/internal/testkit"
+)
+
+func TestMain(m *testing.M) { testkit.RunTests(m) }
