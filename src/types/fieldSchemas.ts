@@ -13,6 +13,7 @@ interface JsonSchema {
   default?: unknown;
   readOnly?: boolean;
   'x-references'?: TableName;
+  'x-natural-key'?: readonly string[];
 }
 
 /** What the OpenAPI file declares about one field. */
@@ -73,6 +74,26 @@ export function getObjectFields(typeName: string): FieldSchemas {
 
 export function getTableFields(table: TableName): FieldSchemas {
   return getObjectFields(getObjectFields('SyncedRows')[table].typeName);
+}
+
+/** Returns the fields from which the IDs of table's rows are derived; none if they are random. */
+export function getNaturalKeyFields(table: TableName): readonly string[] {
+  const { typeName } = getObjectFields('SyncedRows')[table];
+  return schemas[`${typeName}Schema`]['x-natural-key'] ?? [];
+}
+
+/** Returns the tables that fields, or their array items, refer to. */
+export function listReferencedTables(
+  fields: readonly FieldSchema[],
+): TableName[] {
+  return fields.flatMap(({ referencedTable, items }) =>
+    items
+      ? listReferencedTables([
+          items,
+          ...Object.values(getObjectFields(items.typeName)),
+        ])
+      : (referencedTable ?? []),
+  );
 }
 
 /** Returns the regular expression source of the string schema called typeName. */

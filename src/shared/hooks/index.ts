@@ -10,6 +10,7 @@ export * from './useIsOffline';
 export * from './useNow';
 export * from './useOpenRecord';
 export * from './useParamState';
+export * from './useRecordDescriber';
 export * from './useRows';
 export * from './useSaveChanges';
 export * from './useSharePdf';

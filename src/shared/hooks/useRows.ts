@@ -9,6 +9,7 @@ import {
 } from '../../services/store/buckets';
 import type { RowQuery } from '../../services/store/LiveQuery';
 import { isLoaded } from '../../services/store/replicaSlice';
+import type { SyncClient } from '../../services/sync/SyncClient';
 import type { TableReader } from '../../services/sync/TableReader';
 import type { FieldName, Row, TableName } from '../../types';
 import { useAppSelector, useSyncClient } from './contexts';
@@ -17,15 +18,36 @@ export type RowLookup<Table extends TableName> = (
   id: string | null | undefined,
 ) => Row<Table> | undefined;
 
-/** Suspends until table, or its partition, is in memory. The nearest LoadingBoundary shows a skeleton meanwhile. */
-function useLoadedReader(table: TableName, partitionId?: string): TableReader {
-  const client = useSyncClient();
+/** Returns the load to wait for, or null if the rows are in memory or the role cannot read them. */
+function startLoad(
+  client: SyncClient,
+  table: TableName,
+  bucketKey?: string,
+): Promise<void> | null {
   const { replica } = client.store.getState();
   const isReadable = replica.checkpoint?.permissions[table] !== undefined;
-  if (isReadable && !isLoaded(replica, table, partitionId)) {
-    use(client.replica.load(table, partitionId));
+  return isReadable && !isLoaded(replica, table, bucketKey)
+    ? client.replica.load(table, bucketKey)
+    : null;
+}
+
+/** Suspends until tables, or their bucket bucketKey, are in memory. The nearest LoadingBoundary shows a skeleton meanwhile. */
+export function useLoadedTables(
+  tables: readonly TableName[],
+  bucketKey?: string,
+): TableReader {
+  const client = useSyncClient();
+  for (const table of tables) {
+    const load = startLoad(client, table, bucketKey);
+    if (load) {
+      use(load);
+    }
   }
   return client.reader;
+}
+
+function useLoadedReader(table: TableName, bucketKey?: string): TableReader {
+  return useLoadedTables([table], bucketKey);
 }
 
 /**
@@ -46,6 +68,16 @@ export function useRow<Table extends UnpartitionedTable>(
 ): Row<Table> | undefined {
   const reader = useLoadedReader(table);
   return useAppSelector(() => (id ? reader.getRow(table, id) : undefined));
+}
+
+/** Returns a row of any table, and loads only its bucket. */
+export function useBucketRow<Table extends TableName>(
+  table: Table,
+  id: string,
+  bucketKey: string,
+): Row<Table> | undefined {
+  const reader = useLoadedReader(table, bucketKey);
+  return useAppSelector(() => reader.getRow(table, id, bucketKey));
 }
 
 /** Returns the row as it was when a form opened. Updates built from it hold only what the user changed. */

@@ -1,4 +1,5 @@
 export * from './Formatter';
 export * from './links';
+export * from './RecordDescriber';
 export * from './toasts';
 export * from './validationMessages';

@@ -7,6 +7,7 @@ import { customers } from './customers';
 import { dashboard } from './dashboard';
 import { enums } from './enums';
 import { errors } from './errors';
+import { fields } from './fields';
 import { hr } from './hr';
 import { imports } from './imports';
 import { inventory } from './inventory';
@@ -35,6 +36,7 @@ export const en = {
   dashboard,
   enums,
   errors,
+  fields,
   hr,
   imports,
   inventory,

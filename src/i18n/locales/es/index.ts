@@ -8,6 +8,7 @@ import { customers } from './customers';
 import { dashboard } from './dashboard';
 import { enums } from './enums';
 import { errors } from './errors';
+import { fields } from './fields';
 import { hr } from './hr';
 import { imports } from './imports';
 import { inventory } from './inventory';
@@ -36,6 +37,7 @@ export const es: typeof en = {
   dashboard,
   enums,
   errors,
+  fields,
   hr,
   imports,
   inventory,

@@ -10,12 +10,14 @@ import { Section } from '../ui/Section';
 import { ScrollBody } from './ScrollBody';
 import { SyncRefreshControl } from './SyncRefreshControl';
 
+type ItemLayout = 'rows' | 'cards';
+
 interface RecordListProps<Item> {
   items: readonly Item[];
   /** Returns a memoized component, so that an edit renders only its own row again. */
   renderItem(item: Item): ReactElement;
   /** rows joins ListRows into one card per section; cards spaces separate Cards. */
-  layout?: 'rows' | 'cards';
+  layout?: ItemLayout | ((item: Item) => ItemLayout);
   /** Consecutive items with the same title form a section. */
   getSectionTitle?(item: Item): string;
   header?: ReactNode;
@@ -65,14 +67,14 @@ export function RecordList<Item extends { id: string }>({
     const title = getSectionTitle?.(item);
     const isSectionEdge = (neighbor: Item | undefined) =>
       !neighbor || getSectionTitle?.(neighbor) !== title;
+    const isCard =
+      (typeof layout === 'string' ? layout : layout(item)) === 'cards';
     const isFirst = isSectionEdge(items[index - 1]);
     const isLast = isSectionEdge(items[index + 1]);
     return (
-      <View
-        style={[styles.cell, (isLast || layout === 'cards') && styles.spaced]}
-      >
+      <View style={[styles.cell, (isLast || isCard) && styles.spaced]}>
         {isFirst && title ? <Section title={title} /> : null}
-        {layout === 'cards' ? (
+        {isCard ? (
           renderItem(item)
         ) : (
           <View
