@@ -44,7 +44,9 @@ CREATE TABLE tasks (
   status text NOT NULL,
   started_at timestamptz,
   completed_at timestamptz,
-  reopened_at timestamptz
+  reopened_at timestamptz,
+  cancelled_at timestamptz,
+  removal_times jsonb NOT NULL
 );
 CREATE INDEX tasks_project_id ON tasks (company_id, project_id);
 CREATE INDEX tasks_ticket_id ON tasks (company_id, ticket_id) WHERE ticket_id IS NOT NULL;
@@ -60,7 +62,7 @@ CREATE TABLE time_entries (
   labour_rate numeric(18, 6) NOT NULL,
   is_end_automatic boolean NOT NULL
 );
-CREATE INDEX time_entries_user_id ON time_entries (company_id, user_id, started_at);
+CREATE INDEX time_entries_user_id ON time_entries (company_id, user_id, coalesce(ended_at, 'infinity'));
 CREATE INDEX time_entries_task_id ON time_entries (company_id, task_id);
 CREATE INDEX time_entries_project_id ON time_entries (company_id, project_id);
 

@@ -23,6 +23,9 @@ type Task struct {
 	StartedAt    *time.Time     `json:"started_at"`
 	CompletedAt  *time.Time     `json:"completed_at"`
 	ReopenedAt   *time.Time     `json:"-"`
+	CancelledAt  *time.Time     `json:"-"`
+	// RemovalTimes maps the ID of each former member to the time at which they were taken off the task.
+	RemovalTimes map[string]time.Time `json:"-" gorm:"serializer:json"`
 }
 
 // TableName implements Row.

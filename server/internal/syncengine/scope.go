@@ -90,8 +90,8 @@ func setTaskMembership(tx *database.Tx, task *model.Task, userID string, isCurre
 	if err != nil || hasOtherTask {
 		return err
 	}
-	project, err := database.Get[*model.Project](tx, task.ProjectID)
-	if err != nil {
+	project, err := database.Find[*model.Project](tx, "id = ?", task.ProjectID)
+	if err != nil || project == nil { // trackProjectCustomer handles a deleted project.
 		return err
 	}
 	if err := addScopeEntries(tx, projectScope, project.ID, user); err != nil {
@@ -101,15 +101,15 @@ func setTaskMembership(tx *database.Tx, task *model.Task, userID string, isCurre
 }
 
 func trackProjectCustomer(tx *database.Tx, previous, current *model.Project) error {
-	if previous == nil || current == nil || previous.CustomerID == current.CustomerID {
+	if previous == nil || current != nil && previous.CustomerID == current.CustomerID {
 		return nil
 	}
 	members, err := database.List[*model.User](tx, "id IN (?)",
-		tx.Query("task_members").Select("user_id").Where("project_id = ? AND is_current", current.ID))
+		tx.Query("task_members").Select("user_id").Where("project_id = ? AND is_current", previous.ID))
 	if err != nil {
 		return err
 	}
-	if err := addScopeEntries(tx, customerScope, previous.CustomerID, members...); err != nil {
+	if err := addScopeEntries(tx, customerScope, previous.CustomerID, members...); err != nil || current == nil {
 		return err
 	}
 	return addScopeEntries(tx, customerScope, current.CustomerID, members...)

@@ -1,6 +1,8 @@
 package syncengine
 
 import (
+	"slices"
+
 	"sunwright/server/api"
 	"sunwright/server/internal/apperror"
 	"sunwright/server/internal/database"
@@ -25,6 +27,9 @@ func (r Rules[T]) applyUpdate(tx *database.Tx, grant policy.Grant, change change
 	if err := r.checkUpdate(tx, grant, patch, versions); err != nil {
 		return err
 	}
+	if err := r.recordRepeatedValues(tx, patch.fields, versions); err != nil {
+		return err
+	}
 	outcome, err := r.mergeFields(tx, patch.fields, versions)
 	if err != nil {
 		return err
@@ -47,6 +52,25 @@ func (r Rules[T]) applyUpdate(tx *database.Tx, grant policy.Grant, change change
 	recordEdit(tx, row)
 	tx.Audit(r.getName(), change.rowID, api.AuditActionUpdate, outcome.appliedFields...)
 	return r.Update(tx, stored, row)
+}
+
+// recordRepeatedValues advances the edit time of each field with a Resolver that the change sets to its stored
+// value. The Resolver then compares against the latest such change, in whichever order they sync.
+func (r Rules[T]) recordRepeatedValues(tx *database.Tx, fields []string, versions rowVersions[T]) error {
+	for field := range r.Resolvers {
+		editTimes := versions.stored.GetBase().EditTimes
+		storedTime, isSetByUser := editTimes.GetFieldTime(field)
+		isRepeated := slices.Contains(fields, field) && model.HasEqualField(versions.stored, versions.proposed, field)
+		if !isRepeated || !isSetByUser || !tx.Change.Time.After(storedTime) {
+			continue
+		}
+		previous := model.Clone(versions.stored)
+		editTimes.ByField[field] = tx.Change.Time.UnixMicro()
+		if err := tx.Update(previous, versions.stored); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 // checkUpdate enforces field permissions, immutable fields and preconditions.
