@@ -5,6 +5,7 @@ import (
 	"sunwright/server/internal/apperror"
 	"sunwright/server/internal/database"
 	"sunwright/server/internal/model"
+	"sunwright/server/internal/projects"
 	"sunwright/server/internal/syncengine"
 )
 
@@ -53,7 +54,7 @@ func updateTask(tx *database.Tx, previous, task *model.Task) error {
 }
 
 func deleteTask(tx *database.Tx, task *model.Task) error {
-	isInUse, err := hasFieldWork(tx, task.ID)
+	isInUse, err := projects.HasFieldWork(tx, "id", task.ID)
 	if err != nil {
 		return err
 	}
@@ -82,18 +83,6 @@ func validateTicket(tx *database.Tx, task *model.Task, project *model.Project) e
 		return apperror.NewValidation("ticket_id", "names a ticket of another project or customer")
 	}
 	return err
-}
-
-func hasFieldWork(tx *database.Tx, taskID string) (bool, error) {
-	hasRecords, err := tx.IsReferenced("task_id", taskID, "check_ins", "time_entries", "task_notes", "material_usages")
-	if hasRecords || err != nil {
-		return hasRecords, err
-	}
-	hasPhotos, err := tx.IsReferenced("owner_id", taskID, "photos")
-	if hasPhotos || err != nil {
-		return hasPhotos, err
-	}
-	return tx.Exists("checklist_items", "task_id = ? AND (answer IS NOT NULL OR skip_reason IS NOT NULL)", taskID)
 }
 
 func getProjectID(tx *database.Tx, taskID string) (projectID string, err error) {
