@@ -10,8 +10,8 @@ import (
 )
 
 func (f *fixture) addStockedItem() string {
-	itemID := f.Admin.Insert("items", row{"sku": "PNL-440", "name": "440 W panel", "category": "panel", "unit": "pcs", "unit_cost": "100"})
-	f.Admin.Insert("stock_movements", row{"item_id": itemID, "type": "receive", "qty": "20"})
+	itemID := f.AddItem()
+	f.ReceiveStock(itemID, "20", "100")
 	return itemID
 }
 
