@@ -15,9 +15,9 @@ const effectsByTable = groupItems(
     ...commissioningEffects,
     ...hrEffects,
     ...inventoryEffects,
-    ...projectEffects,
-    ...quoteEffects,
     ...taskEffects,
+    ...projectEffects, // They read the status and labour_cost that taskEffects set.
+    ...quoteEffects,
   ],
   effect => effect.table,
 );
