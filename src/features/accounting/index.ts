@@ -1,1 +1,5 @@
+export { InvoiceRow } from './components/InvoiceRow';
+export { ProjectBudgetCard } from './components/ProjectBudgetCard';
+export { ProjectCostsSection } from './components/ProjectCostsSection';
 export { accountingRoutes } from './routes';
+export { getInvoiceTitle } from './utils/invoiceLabels';

@@ -1,0 +1,31 @@
+import type { LocalDate } from '../types';
+import { addDays } from './dates';
+
+/** Both ends are included. */
+export interface DateRange {
+  start: LocalDate;
+  end: LocalDate;
+}
+
+export function isInRange(date: LocalDate | null, range: DateRange): boolean {
+  return date !== null && date >= range.start && date <= range.end;
+}
+
+function getMonthStart(date: LocalDate): LocalDate {
+  return `${date.slice(0, 7)}-01`;
+}
+
+export function getMonthRange(date: LocalDate): DateRange {
+  const start = getMonthStart(date);
+  const nextMonthStart = getMonthStart(addDays(start, 31));
+  return { start, end: addDays(nextMonthStart, -1) };
+}
+
+export function getPreviousMonthRange(date: LocalDate): DateRange {
+  return getMonthRange(addDays(getMonthStart(date), -1));
+}
+
+export function getYearRange(date: LocalDate): DateRange {
+  const year = date.slice(0, 4);
+  return { start: `${year}-01-01`, end: `${year}-12-31` };
+}

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import {
+  Card,
+  DateField,
+  FormScreen,
+  NamedRecordField,
+  Notice,
+  NumberField,
+  TextField,
+} from '../../../shared/components';
+import { useOpeningInvoiceForm } from '../hooks/useOpeningInvoiceForm';
+
+export function OpeningInvoiceFormScreen() {
+  const { t } = useTranslation();
+  const { form, saveOpeningInvoice } = useOpeningInvoiceForm();
+  const { control } = form;
+  return (
+    <FormScreen
+      title={t('accounting.opening.title')}
+      form={form}
+      onSubmit={saveOpeningInvoice}
+    >
+      <Notice
+        tone="primary"
+        icon="information-circle-outline"
+        message={t('accounting.opening.notice')}
+      />
+      <Card>
+        <NamedRecordField
+          control={control}
+          name="customer_id"
+          table="customers"
+          label={t('enums.TableName.customers')}
+        />
+        <TextField
+          control={control}
+          name="opening_number"
+          kind="code"
+          label={t('accounting.opening.number')}
+        />
+        <NumberField
+          control={control}
+          name="amount"
+          kind="money"
+          label={t('accounting.opening.amount')}
+          hint={t('accounting.opening.amountHint')}
+        />
+        <DateField
+          control={control}
+          name="issue_date"
+          label={t('accounting.fields.issueDate')}
+        />
+        <DateField
+          control={control}
+          name="due_date"
+          isOptional
+          label={t('accounting.fields.dueDate')}
+        />
+      </Card>
+    </FormScreen>
+  );
+}
