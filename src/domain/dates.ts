@@ -69,3 +69,11 @@ export function addDays(date: LocalDate, dayCount: number): LocalDate {
 export function countDaysBetween(start: LocalDate, end: LocalDate): number {
   return (Date.parse(end) - Date.parse(start)) / MILLISECONDS_PER_DAY;
 }
+
+/** Returns the seven days of the week of date, from Monday. */
+export function listWeekDates(date: LocalDate): LocalDate[] {
+  const daysSinceMonday = (new Date(date).getUTCDay() + 6) % 7;
+  return Array.from({ length: 7 }, (_, index) =>
+    addDays(date, index - daysSinceMonday),
+  );
+}

@@ -62,3 +62,4 @@ export * from './ui/StatusBadge';
 export * from './ui/TabStrip';
 export * from './ui/ToastHost';
 export * from './ui/Touchable';
+export * from './ui/WeekStrip';

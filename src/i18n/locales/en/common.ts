@@ -35,6 +35,8 @@ export const common = {
   saved: 'Saved',
   search: 'Search',
   today: 'Today',
+  previousWeek: 'Previous week',
+  nextWeek: 'Next week',
   yes: 'Yes',
   showPassword: 'Show password',
   hidePassword: 'Hide password',

@@ -37,6 +37,8 @@ export const common: typeof english = {
   saved: 'Guardado',
   search: 'Buscar',
   today: 'Hoy',
+  previousWeek: 'Semana anterior',
+  nextWeek: 'Semana siguiente',
   yes: 'Sí',
   showPassword: 'Mostrar contraseña',
   hidePassword: 'Ocultar contraseña',

@@ -37,6 +37,8 @@ export const common: typeof english = {
   saved: 'Enregistré',
   search: 'Rechercher',
   today: 'Aujourd’hui',
+  previousWeek: 'Semaine précédente',
+  nextWeek: 'Semaine suivante',
   yes: 'Oui',
   showPassword: 'Afficher le mot de passe',
   hidePassword: 'Masquer le mot de passe',
