@@ -1,6 +1,7 @@
 export * from './form/DateField';
 export * from './form/FieldFrame';
 export * from './form/FormScreen';
+export * from './form/FormSheet';
 export * from './form/InputBox';
 export * from './form/NamedRecordField';
 export * from './form/NumberField';

@@ -3,13 +3,13 @@ import { useRef, useState } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { AppForm } from '../../hooks/useAppForm';
-import { useConfirm } from '../../hooks/useConfirm';
 import { useAppNavigation } from '../../navigation';
 import { Screen, type ScreenLayoutProps } from '../layout/Screen';
 import { ScrollBody } from '../layout/ScrollBody';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { FocusChainContext } from './focusChain';
+import { useConfirmDiscard } from './useConfirmDiscard';
 
 interface FormScreenProps<
   Values extends FieldValues,
@@ -31,22 +31,13 @@ export function FormScreen<Values extends FieldValues>({
 }: FormScreenProps<Values>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const { isDirty, errors, submitCount } = useFormState({
     control: form.control,
   });
   const [inputRefs] = useState(() => new Set<never>());
   const isSubmittingRef = useRef(false);
 
-  const confirmDiscard = () =>
-    confirm({
-      title: t('common.unsaved.title'),
-      message: t('common.unsaved.message'),
-      icon: 'create-outline',
-      tone: 'danger',
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.unsaved.keepEditing'),
-    });
   usePreventRemove(isDirty, async ({ data }) => {
     if (isSubmittingRef.current || (await confirmDiscard())) {
       navigation.dispatch(data.action);
