@@ -12,8 +12,6 @@ import { SyncRefreshControl } from './SyncRefreshControl';
 
 type ItemLayout = 'rows' | 'cards';
 
-type ItemLayout = 'rows' | 'cards';
-
 interface RecordListProps<Item> {
   items: readonly Item[];
   /** Returns a memoized component, so that an edit renders only its own row again. */
@@ -65,10 +63,8 @@ export function RecordList<Item extends { id: string }>({
     );
   }
 
-  const getLayout = typeof layout === 'function' ? layout : () => layout;
   const renderCell = ({ item, index }: { item: Item; index: number }) => {
     const title = getSectionTitle?.(item);
-    const isCard = getLayout(item) === 'cards';
     const isSectionEdge = (neighbor: Item | undefined) =>
       !neighbor || getSectionTitle?.(neighbor) !== title;
     const isCard =
@@ -101,7 +97,6 @@ export function RecordList<Item extends { id: string }>({
     <FlashList
       data={items}
       keyExtractor={item => item.id}
-      getItemType={getLayout}
       renderItem={renderCell}
       ListHeaderComponent={
         header ? (
