@@ -2159,6 +2159,7 @@ components:
         - amount
         - stage
         - invoice_id
+        - was_drafted
       properties:
         id: { $ref: '#/components/schemas/Id' }
         created_at: { $ref: '#/components/schemas/Timestamp', readOnly: true }
@@ -2179,6 +2180,11 @@ components:
         invoice_id:
           anyOf: [{ $ref: '#/components/schemas/Id' }, { type: 'null' }]
           x-references: invoices
+        was_drafted:
+          description: True once the milestone has had an invoice. The server then drafts no other.
+          type: boolean
+          readOnly: true
+          default: false
     Employee:
       description: 'A member of staff, who may be linked to a user.'
       type: object

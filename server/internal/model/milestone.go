@@ -14,7 +14,7 @@ type Milestone struct {
 	Amount     Money      `json:"amount"`
 	Stage      *api.Stage `json:"stage"`
 	InvoiceID  *string    `json:"invoice_id"`
-	WasDrafted bool       `json:"-"`
+	WasDrafted bool       `json:"was_drafted"`
 }
 
 // TableName implements Row.

@@ -173,4 +173,5 @@ export const fields = {
   value_delta: 'Change in value',
   warranty_end: 'Warranty end',
   warranty_months: 'Warranty in months',
+  was_drafted: 'Invoice drafted',
 } satisfies Record<Api.FieldName | NestedFieldName, string>;

@@ -167,4 +167,5 @@ export const fields: typeof english = {
   value_delta: 'Cambio de valor',
   warranty_end: 'Fin de la garantía',
   warranty_months: 'Garantía en meses',
+  was_drafted: 'Factura preparada',
 };

@@ -167,4 +167,5 @@ export const fields: typeof english = {
   value_delta: 'Variation de valeur',
   warranty_end: 'Fin de garantie',
   warranty_months: 'Garantie en mois',
+  was_drafted: 'Facture préparée',
 };
