@@ -9,3 +9,9 @@ CREATE TABLE notifications (
 );
 CREATE INDEX notifications_row_id ON notifications (company_id, row_id);
 CREATE INDEX notifications_user_id ON notifications (company_id, user_id);
+
+-- The latest day, in company time, for which each company's morning emails were queued.
+CREATE TABLE digest_runs (
+  company_id uuid PRIMARY KEY,
+  sent_on date NOT NULL
+);

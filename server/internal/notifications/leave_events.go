@@ -1,0 +1,59 @@
+package notifications
+
+import (
+	"sunwright/server/api"
+	"sunwright/server/internal/database"
+	"sunwright/server/internal/model"
+)
+
+const isOpenTask = "status NOT IN ('done', 'cancelled')"
+
+func notifyLeaveStatus(tx *database.Tx, previous, request *model.LeaveRequest) error {
+	if request == nil || (previous != nil && previous.Status == request.Status) {
+		return nil
+	}
+	employee, err := database.Get[*model.Employee](tx, request.EmployeeID)
+	if err != nil {
+		return err
+	}
+	if err := updateManagerNotifications(tx, request, employee); err != nil {
+		return err
+	}
+	if request.Status == api.LeaveStatusPending {
+		return notifyRole(tx, api.RoleHr, buildLeaveEvent(api.NotificationKindLeaveRequested, request, employee))
+	}
+	if employee.UserID == nil {
+		return nil
+	}
+	return notifyUsers(tx, []string{*employee.UserID}, buildLeaveEvent(api.NotificationKindLeaveDecided, request, employee))
+}
+
+// updateManagerNotifications notifies the managers of the employee's open tasks that are due during approved leave.
+// Managers read only approved leave, so any other status removes those notifications.
+func updateManagerNotifications(tx *database.Tx, request *model.LeaveRequest, employee *model.Employee) error {
+	if request.Status != api.LeaveStatusApproved {
+		return database.DeleteAll[*model.Notification](tx, "row_id = ? AND kind = ?", request.ID, api.NotificationKindLeaveAffectsTasks)
+	}
+	taskIDs := tx.Query("task_members").Select("task_id").Where("user_id = ? AND is_current", employee.UserID)
+	projectIDs := tx.Query("tasks").Select("project_id").
+		Where("id IN (?) AND due_date BETWEEN ? AND ? AND "+isOpenTask, taskIDs, request.From, request.To)
+	affectedProjects, err := database.List[*model.Project](tx, "id IN (?)", projectIDs)
+	if err != nil {
+		return err
+	}
+	leaveEvent := buildLeaveEvent(api.NotificationKindLeaveAffectsTasks, request, employee)
+	leaveEvent.idempotencyKey = request.ID
+	for _, project := range affectedProjects {
+		if err := notifyManager(tx, project.ManagerID, leaveEvent); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// buildLeaveEvent omits the request's reason, which managers cannot read.
+func buildLeaveEvent(kind api.NotificationKind, request *model.LeaveRequest, employee *model.Employee) event {
+	return event{kind: kind, record: request, parameters: parameters{
+		"employee": employee.Name, "from": string(request.From), "to": string(request.To), "status": string(request.Status),
+	}}
+}
