@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType } from 'react';
+import { NotificationToasts } from '../../features/notifications';
 import { usePermissions } from '../../shared/hooks';
 import { AllowedRoutesContext } from '../../shared/navigation';
 import { NavigationRoot } from './NavigationRoot';
@@ -39,6 +40,7 @@ export function AppNavigator() {
             />
           ))}
         </Stack.Navigator>
+        <NotificationToasts />
       </NavigationRoot>
     </AllowedRoutesContext>
   );

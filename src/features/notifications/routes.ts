@@ -1,3 +1,6 @@
 import type { RouteDefinition } from '../../shared/navigation';
+import { NotificationsScreen } from './screens/NotificationsScreen';
 
-export const notificationRoutes: RouteDefinition[] = [];
+export const notificationRoutes: RouteDefinition[] = [
+  { name: 'Notifications', component: NotificationsScreen },
+];

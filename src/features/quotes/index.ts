@@ -1,1 +1,3 @@
+export { ProjectMilestonesSection } from './components/ProjectMilestonesSection';
+export { QuoteRow } from './components/QuoteRow';
 export { quoteRoutes } from './routes';

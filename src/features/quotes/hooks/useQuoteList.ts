@@ -1,0 +1,91 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { cacheByIdentity } from '../../../domain/collections';
+import { compareNewestFirst, getFoldedName } from '../../../domain/ordering';
+import {
+  isFollowUpDue,
+  isQuoteOpen,
+  listQuotesAwaitingProject,
+} from '../../../domain/quotes';
+import { foldText, searchRows } from '../../../domain/search';
+import type { RowQuery } from '../../../services/sync';
+import {
+  useFormatter,
+  useParamState,
+  usePermissions,
+  useRowLookup,
+  useRows,
+} from '../../../shared/hooks';
+import type { StackParams } from '../../../shared/navigation';
+import type { Quote } from '../../../types';
+
+const QUOTE_FILTERS = [
+  'all',
+  'open',
+  'followUpDue',
+  'awaitingProject',
+  'won',
+  'lost',
+] as const;
+
+type QuoteFilter = (typeof QUOTE_FILTERS)[number];
+
+const NEWEST_FIRST: RowQuery<'quotes'> = { compare: compareNewestFirst };
+
+const getSearchText = cacheByIdentity((quote: Quote) =>
+  foldText(`${quote.number ?? ''} ${quote.site_address ?? ''}`),
+);
+
+export function useQuoteList(params: StackParams['QuoteList']) {
+  const { t } = useTranslation();
+  const { today } = useFormatter();
+  const allQuotes = useRows('quotes', NEWEST_FIRST);
+  const projects = useRows('projects');
+  const getCustomer = useRowLookup('customers');
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useParamState<QuoteFilter>(
+    params,
+    params?.filter ?? 'all',
+  );
+  const quotesByFilter = useMemo(
+    () => ({
+      all: allQuotes,
+      open: allQuotes.filter(isQuoteOpen),
+      followUpDue: allQuotes.filter(quote => isFollowUpDue(quote, today)),
+      awaitingProject: listQuotesAwaitingProject(allQuotes, projects),
+      won: allQuotes.filter(quote => quote.status === 'won'),
+      lost: allQuotes.filter(quote => quote.status === 'lost'),
+    }),
+    [allQuotes, projects, today],
+  );
+  const quotes = useMemo(
+    () =>
+      searchRows(quotesByFilter[filter], query, quote => {
+        const customer = getCustomer(quote.customer_id);
+        return `${getSearchText(quote)} ${customer ? getFoldedName(customer) : ''}`;
+      }),
+    [quotesByFilter, filter, query, getCustomer],
+  );
+  const filterOptions = QUOTE_FILTERS.filter(
+    value => value === filter || quotesByFilter[value].length > 0,
+  ).map(value => ({
+    value,
+    label: `${t(`quotes.filters.${value}`)} ${quotesByFilter[value].length}`,
+  }));
+  const clearFilters = () => {
+    setQuery('');
+    setFilter('all');
+  };
+  return {
+    quotes,
+    hasQuotes: allQuotes.length > 0,
+    canAdd: usePermissions().can('insert', 'quotes'),
+    getCustomer,
+    query,
+    setQuery,
+    filter,
+    filterOptions,
+    setFilter,
+    clearFilters,
+  };
+}
