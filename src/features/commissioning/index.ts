@@ -1,1 +1,3 @@
+export { ProjectEquipmentRows } from './components/ProjectEquipmentRows';
+export { SerialMatchesSection } from './components/SerialMatchesSection';
 export { commissioningRoutes } from './routes';

@@ -1,3 +1,6 @@
 import type { RouteDefinition } from '../../shared/navigation';
+import { MoreScreen } from './screens/MoreScreen';
 
-export const settingsRoutes: RouteDefinition[] = [];
+export const settingsRoutes: RouteDefinition[] = [
+  { name: 'More', component: MoreScreen },
+];

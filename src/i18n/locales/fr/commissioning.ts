@@ -1,3 +1,97 @@
 import type { commissioning as english } from '../en/commissioning';
 
-export const commissioning: typeof english = {};
+export const commissioning: typeof english = {
+  countOfTotal: '{{recorded}} sur {{total}}',
+  equipment: {
+    title: 'Matériel installé',
+    none: 'Aucun numéro de série',
+    count_one: '{{count}} numéro de série',
+    count_other: '{{count}} numéros de série',
+    progress_one: '{{recorded}} sur {{count}} numéro de série',
+    progress_other: '{{recorded}} sur {{count}} numéros de série',
+    emptyMessage:
+      'Les étiquettes scannées sur site apparaissent ici avec leur garantie, prêtes pour le dossier de remise.',
+    add: 'Ajouter des numéros de série',
+    warrantyUntil: 'Garantie jusqu’au {{date}}',
+    warrantyEnded: 'Garantie expirée le {{date}}',
+    noWarranty: 'Aucune garantie enregistrée',
+    installedOn: 'Installé le {{date}}',
+    replaced: 'Remplacé',
+    current: 'En service',
+    history: 'Historique des remplacements',
+    replace: 'Remplacer l’appareil',
+    replaceNotice:
+      'Remplace {{serial}}, qui reste dans l’historique. Le nouvel appareil reprend sa fin de garantie.',
+    editTitle: 'Modifier le numéro de série',
+    matches: 'Numéros de série',
+    moreMatches_one: '{{count}} autre résultat. Saisissez plus de caractères.',
+    moreMatches_other:
+      '{{count}} autres résultats. Saisissez plus de caractères.',
+  },
+  capture: {
+    title: 'Numéros de série',
+    itemHint: 'Choisissez-le une fois, puis ajoutez les étiquettes à la suite.',
+    scan: 'Scanner les étiquettes',
+    scanOne: 'Scanner l’étiquette',
+    placeholder: 'Ou saisissez-le ici',
+    addTyped: 'Ajouter le numéro de série',
+    added: 'Ajouté : {{serial}}',
+    duplicate: '{{serial}} est déjà enregistré',
+    duplicateElsewhere: '{{serial}} est déjà enregistré sur {{project}}',
+    invalid:
+      'Ce n’est pas un numéro de série. Utilisez le code à côté de « S/N ».',
+    complete: 'Tout est enregistré',
+    remaining: 'Encore {{count}}',
+    excess: '{{count}} de plus que prévu',
+    recorded: 'Enregistrés',
+  },
+  scanner: {
+    hint: 'Placez un seul code dans le cadre',
+    failed: 'La caméra ne fournit pas d’image. Fermez-la et réessayez.',
+    itemTitle: 'Scanner un article',
+    unknownSku: 'Aucun article n’a la référence {{sku}}',
+    addItem: 'L’ajouter comme nouvel article',
+  },
+  tests: {
+    title: 'Tests de chaînes',
+    none: 'Aucun test de chaîne',
+    count_one: '{{count}} test',
+    count_other: '{{count}} tests',
+    emptyMessage:
+      'Les mesures de chaque chaîne sont comparées à la fiche du panneau dès la saisie.',
+    add: 'Ajouter un test',
+    newTitle: 'Nouveau test de chaîne',
+    editTitle: 'Modifier le test de chaîne',
+    defaultLabel: 'Chaîne {{number}}',
+    moduleCount_one: '{{count}} module',
+    moduleCount_other: '{{count}} modules',
+    dataSheet: 'Fiche du module',
+    conditions: 'Conditions',
+    readings: 'Mesures',
+    coefficientHint: 'De Voc, par exemple −0,25.',
+    coefficientSign: 'Voc baisse avec la chaleur : saisissez le signe moins',
+    moduleElectronics:
+      'Ne mesurez ni Voc ni Isc ici : le test peut endommager optimiseurs et micro-onduleurs.',
+    expected: 'Attendu : {{value}}',
+    minimum: 'Minimum : {{value}}',
+    needsInputs:
+      'Remplissez la fiche et les conditions pour voir la valeur attendue.',
+    voc: 'Voc',
+    isc: 'Isc',
+    insulation: 'Isolement',
+    standard:
+      'Basé sur la norme IEC 62446-1. Ce formulaire ne certifie pas la conformité.',
+    results: {
+      pass: 'Conforme',
+      warn: 'Alerte',
+      fail: 'Échec',
+    },
+    withinLimits: 'Les mesures sont dans les limites',
+    findings: {
+      wrong_polarity: 'La polarité est inversée',
+      low_insulation: 'L’isolement est trop faible',
+      voc_deviation: 'Voc s’écarte de plus de 5 %',
+      isc_deviation: 'Isc s’écarte de plus de 10 %',
+    },
+  },
+};
