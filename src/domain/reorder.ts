@@ -1,6 +1,7 @@
 import Big from 'big.js';
-import type { Item, PurchaseOrder } from '../types';
-import { groupItems } from './collections';
+import type { Item, OrderLine, PurchaseOrder } from '../types';
+import { PurchaseOrderSchema } from '../types/generated/schemas.gen';
+import { groupItems, splitIntoChunks } from './collections';
 import { foldText } from './search';
 import {
   calculateProjectedStock,
@@ -57,18 +58,27 @@ export function listReorderSuggestions(
   ];
 }
 
-/** Returns one order per supplier. Supplier names are compared ignoring case and accents. */
+export function buildOrderLine(item: Item, qty: string): OrderLine {
+  return {
+    item_id: item.id,
+    qty,
+    unit_cost: item.unit_cost ?? '0',
+    received_qty: '0',
+  };
+}
+
+/** Returns one order per supplier, ignoring case and accents, or more where one cannot hold all the lines. */
 export function groupIntoOrders(
   requests: readonly ReorderRequest[],
 ): Pick<PurchaseOrder, 'supplier' | 'lines'>[] {
-  const groups = groupItems(requests, request => foldText(request.supplier));
-  return Array.from(groups.values(), group => ({
-    supplier: group[0].supplier,
-    lines: group.map(({ item, qty }) => ({
-      item_id: item.id,
-      qty,
-      unit_cost: item.unit_cost ?? '0',
-      received_qty: '0',
-    })),
-  }));
+  return [
+    ...groupItems(requests, request => foldText(request.supplier)).values(),
+  ]
+    .flatMap(group =>
+      splitIntoChunks(group, PurchaseOrderSchema.properties.lines.maxItems),
+    )
+    .map(group => ({
+      supplier: group[0].supplier,
+      lines: group.map(({ item, qty }) => buildOrderLine(item, qty)),
+    }));
 }

@@ -78,3 +78,16 @@ export function buildCommitmentLookup(
   }
   return getCommitments;
 }
+
+/**
+ * Returns the issue that covers as much of material's unissued allocation as the store holds, or 0.
+ * It includes automatic_qty, because an issue first replaces the automatic ones.
+ */
+export function getKitQuantity(material: ProjectMaterial, item: Item): Big {
+  const availableQty = getUnissuedQuantity(material).minus(
+    getShortage(material, item),
+  );
+  return availableQty.gt(0)
+    ? availableQty.plus(material.automatic_qty)
+    : Big(0);
+}

@@ -1,1 +1,6 @@
+export { ItemRow } from './components/ItemRow';
+export { ProjectMaterialsSection } from './components/ProjectMaterialsSection';
+export { PurchaseOrderList } from './components/PurchaseOrderList';
+export { PurchaseOrderRow } from './components/PurchaseOrderRow';
+export { TaskMaterialsSection } from './components/TaskMaterialsSection';
 export { inventoryRoutes } from './routes';

@@ -1,0 +1,42 @@
+import type { BigSource } from 'big.js';
+import { View } from 'react-native';
+import { AppText, Columns } from '../../../shared/components';
+import { useFormatter } from '../../../shared/hooks';
+import { createStyles, radius, spacing, type ColorName } from '../../../theme';
+
+interface QuantityFiguresProps {
+  figures: readonly { label: string; qty: BigSource; color?: ColorName }[];
+}
+
+/** A panel of labelled quantities, side by side. */
+export function QuantityFigures({ figures }: QuantityFiguresProps) {
+  const { formatNumber } = useFormatter();
+  return (
+    <View style={useStyles().panel}>
+      <Columns gap={spacing.xs}>
+        {figures.map(({ label, qty, color }) => (
+          <View
+            key={label}
+            accessible
+            role="group"
+            aria-label={`${label}: ${formatNumber(qty)}`}
+          >
+            <AppText variant="amount" color={color}>
+              {formatNumber(qty)}
+            </AppText>
+            <AppText variant="secondary">{label}</AppText>
+          </View>
+        ))}
+      </Columns>
+    </View>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  panel: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
+    backgroundColor: colors.background,
+  },
+}));

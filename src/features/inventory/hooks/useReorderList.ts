@@ -1,0 +1,125 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { calculateOrderTotals } from '../../../domain/purchaseOrders';
+import {
+  groupIntoOrders,
+  listReorderSuggestions,
+  type ReorderSuggestion,
+} from '../../../domain/reorder';
+import { parseTypedNumber } from '../../../domain/typedNumbers';
+import { buildInsert } from '../../../services/sync';
+import {
+  useFormatter,
+  usePermissions,
+  useRows,
+  useSaveChanges,
+} from '../../../shared/hooks';
+import { useAppNavigation } from '../../../shared/navigation';
+import { describeIssue } from '../../../shared/utils';
+import { zName, zQuantity } from '../../../types';
+import { isPositiveQuantity } from '../utils/formValidation';
+import { ITEMS_BY_NAME } from './useItemList';
+import { useStockCommitments } from './useStockCommitments';
+
+export interface ReorderEntry extends ReorderSuggestion {
+  id: string;
+  /** The quantity as typed, or the suggestion. */
+  text: string;
+  /** Undefined while text is not a valid quantity. */
+  qty: string | undefined;
+  error: string | undefined;
+}
+
+/** The list recycles its cards, so the typed text is kept here by item ID instead of in form fields. */
+export function useReorderList() {
+  const { t } = useTranslation();
+  const { decimalSeparator } = useFormatter();
+  const navigation = useAppNavigation();
+  const saveChanges = useSaveChanges();
+  const items = useRows('items', ITEMS_BY_NAME);
+  const { getCommitments } = useStockCommitments();
+  const suggestions = useMemo(
+    () => listReorderSuggestions(items, getCommitments),
+    [items, getCommitments],
+  );
+  const [typedQuantities, setTypedQuantities] = useState<
+    Partial<Record<string, string>>
+  >({});
+  const [fallbackSupplier, setFallbackSupplier] = useState('');
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  const validate = (
+    schema: typeof zQuantity | typeof zName,
+    value: string | null,
+  ) => schema.safeParse(value, { error: issue => describeIssue(issue, t) });
+
+  const entries = suggestions.map((suggestion): ReorderEntry => {
+    const { id } = suggestion.item;
+    const text =
+      typedQuantities[id] ??
+      suggestion.suggestedQty.replace('.', decimalSeparator);
+    const { data, error } = validate(
+      zQuantity,
+      parseTypedNumber(text || '0', decimalSeparator) ?? text,
+    );
+    return {
+      ...suggestion,
+      id,
+      text,
+      qty: data,
+      error: error?.issues[0].message,
+    };
+  });
+  const requests = entries.flatMap(({ item, qty = null }) =>
+    isPositiveQuantity(qty)
+      ? { item, qty, supplier: item.supplier ?? fallbackSupplier.trim() }
+      : [],
+  );
+  const orders = groupIntoOrders(requests);
+  const supplierError = requests.some(({ item }) => !item.supplier)
+    ? validate(zName, fallbackSupplier.trim() || null).error?.issues[0].message
+    : undefined;
+  const hasErrors =
+    Boolean(supplierError) || entries.some(entry => entry.error);
+
+  const createOrders = async () => {
+    setIsSubmitted(true);
+    if (hasErrors || !navigation.isFocused()) {
+      return;
+    }
+    const changes = orders.map(order => buildInsert('purchase_orders', order));
+    if (
+      !(await saveChanges(changes, {
+        successMessage: t('inventory.reorder.created', {
+          count: orders.length,
+        }),
+      }))
+    ) {
+      return;
+    }
+    if (changes.length === 1) {
+      navigation.replace('PurchaseOrderDetail', {
+        purchaseOrderId: changes[0].row.id,
+      });
+    } else {
+      navigation.replace('PurchaseOrderList');
+    }
+  };
+  return {
+    entries,
+    setQuantity: (itemId: string, text: string) =>
+      setTypedQuantities(current => ({ ...current, [itemId]: text })),
+    needsSupplier: entries.some(({ item }) => !item.supplier),
+    fallbackSupplier,
+    setFallbackSupplier,
+    supplierError: isSubmitted ? supplierError : undefined,
+    showsErrorSummary: isSubmitted && hasErrors,
+    orderCount: orders.length,
+    subtotal: calculateOrderTotals({
+      lines: orders.flatMap(order => order.lines),
+      tax_rate: null,
+    }).subtotal,
+    canOrder: usePermissions().can('insert', 'purchase_orders'),
+    createOrders,
+  };
+}

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { sumOutstandingQuantity } from '../../../domain/purchaseOrders';
+import {
+  FormScreen,
+  ListRow,
+  RowGroup,
+  UnavailableScreen,
+} from '../../../shared/components';
+import { useFormatter, useRow } from '../../../shared/hooks';
+import type { ScreenProps } from '../../../shared/navigation';
+import type { Item, PurchaseOrder } from '../../../types';
+import { QuantityLinesCard } from '../components/QuantityLinesCard';
+import { useOrderReceiptForm } from '../hooks/useOrderReceiptForm';
+import { joinDetails } from '../utils/joinDetails';
+
+export function OrderReceiptFormScreen({
+  route,
+}: ScreenProps<'OrderReceiptForm'>) {
+  const { t } = useTranslation();
+  const order = useRow('purchase_orders', route.params.purchaseOrderId);
+  return order ? (
+    <OrderReceiptForm order={order} />
+  ) : (
+    <UnavailableScreen title={t('inventory.receipt.title')} />
+  );
+}
+
+interface OrderReceiptFormProps {
+  order: PurchaseOrder;
+}
+
+function OrderReceiptForm({ order }: OrderReceiptFormProps) {
+  const { t } = useTranslation();
+  const { formatQuantity } = useFormatter();
+  const { form, saveReceipt } = useOrderReceiptForm(order);
+  const getHint = (item: Item) =>
+    joinDetails(
+      item.sku,
+      t('inventory.onOrder', {
+        quantity: formatQuantity(
+          sumOutstandingQuantity(order, item.id),
+          item.unit,
+        ),
+      }),
+    );
+  return (
+    <FormScreen
+      title={t('inventory.receipt.title')}
+      form={form}
+      submitLabel={t('inventory.movement.submit.receive')}
+      onSubmit={saveReceipt}
+    >
+      <RowGroup>
+        <ListRow
+          icon="cart-outline"
+          title={order.supplier}
+          subtitle={order.number}
+        />
+      </RowGroup>
+      <QuantityLinesCard
+        form={form}
+        description={t('inventory.receipt.description')}
+        getHint={getHint}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,6 @@
+/** Joins the parts of a subtitle that are present. */
+export function joinDetails(
+  ...parts: (string | false | null | undefined)[]
+): string {
+  return parts.filter(Boolean).join(' · ');
+}
