@@ -54,3 +54,14 @@ export function validateLeaveRange(
     ? 'leave_overlap'
     : null;
 }
+
+/** Returns the dates that are approved leave in request and not in other. */
+export function subtractApprovedDates(
+  request: LeaveRequest,
+  other: LeaveRequest | undefined,
+): LocalDate[] {
+  const dates = request.status === 'approved' ? listLeaveDates(request) : [];
+  return other?.status === 'approved'
+    ? dates.filter(date => !coversDate(other, date))
+    : dates;
+}

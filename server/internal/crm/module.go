@@ -12,6 +12,7 @@ var Module = syncengine.Module{
 	Observers: []database.Observer{
 		database.NewObserver(promoteLeadOfWonQuote),
 		database.NewObserver(promoteLeadOfProject),
+		database.NewObserver(linkTicketToProject),
 		database.NewObserver(deleteTicketsOfCustomer),
 		database.NewObserver(deleteCommentsOfTicket),
 	},

@@ -92,6 +92,19 @@ func requireNoSiteVisit(tx *database.Tx, ticket *model.Ticket) error {
 	return err
 }
 
+// linkTicketToProject gives a ticket the project of its new service task. A project manager, who books
+// site visits, may not edit the ticket.
+func linkTicketToProject(tx *database.Tx, previous, task *model.Task) error {
+	if previous != nil || task.TicketID == nil {
+		return nil
+	}
+	ticket, err := database.Find[*model.Ticket](tx, "id = ? AND project_id IS NULL", *task.TicketID)
+	if err != nil || ticket == nil {
+		return err
+	}
+	return tx.Modify(ticket, func() { ticket.ProjectID = &task.ProjectID })
+}
+
 func deleteTicketsOfCustomer(tx *database.Tx, previous, customer *model.Customer) error {
 	if customer != nil {
 		return nil

@@ -101,3 +101,12 @@ func TestTicketWithASiteVisitKeepsItsProject(t *testing.T) {
 	actual := company.Admin.Push(testkit.NewUpdate("tickets", ticketID, testkit.Row{"project_id": nil}))
 	testkit.RequireRejected(t, api.ErrorCodeNotEditable, actual)
 }
+
+func TestSiteVisitLinksItsTicketToTheProject(t *testing.T) {
+	company := testkit.NewCompany(t)
+	manager, customerID := company.AddUser(api.RoleProjectManager), company.AddCustomer()
+	ticketID := company.AddTicket(testkit.Row{"customer_id": customerID})
+	expected := manager.Insert("projects", testkit.Row{"customer_id": customerID, "system_kwp": "4.2", "status": "completed"})
+	manager.Insert("tasks", testkit.Row{"project_id": expected, "ticket_id": ticketID, "title": "Check inverter", "stage": "inspection"})
+	require.Equal(t, expected, manager.GetRow("tickets", ticketID)["project_id"])
+}

@@ -79,11 +79,7 @@ func insertEmployeeOfUser(tx *database.Tx, previous, user *model.User) error {
 	if err != nil || isLinked {
 		return err
 	}
-	joinDate, err := tx.GetLocalDate(tx.Now)
-	if err != nil {
-		return err
-	}
-	return tx.Insert(&model.Employee{UserID: &user.ID, Name: user.Name, JoinDate: &joinDate})
+	return tx.Insert(&model.Employee{UserID: &user.ID, Name: user.Name})
 }
 
 func hasJoined(user *model.User) bool { return user != nil && !user.InvitePending }

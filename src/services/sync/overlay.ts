@@ -28,7 +28,7 @@ class Overlay implements EffectContext {
       return;
     }
     if (op === 'delete') {
-      delete this.getWritableBucket(table, row.id)[row.id];
+      this.deleteRow(table, row.id);
     } else {
       this.putRow(table, {
         ...localValues,
@@ -65,6 +65,10 @@ class Overlay implements EffectContext {
       ...(bucket[values.id] ?? this.createDefaultRow(table)),
       ...values,
     };
+  }
+
+  deleteRow(table: TableName, id: string): void {
+    delete this.getWritableBucket(table, id)[id];
   }
 
   private getBucketKey(id: string): string {

@@ -17,6 +17,7 @@ export * from './form/TextBox';
 export * from './form/TextField';
 export * from './form/focusChain';
 export * from './form/salesForm';
+export * from './form/useConfirmDiscard';
 export * from './form/useTypedValue';
 export * from './layout/Columns';
 export * from './layout/FailureState';

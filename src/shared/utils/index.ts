@@ -1,4 +1,5 @@
 export * from './Formatter';
+export * from './labels';
 export * from './links';
 export * from './RecordDescriber';
 export * from './toasts';

@@ -18,6 +18,8 @@ export interface EffectContext {
     table: Table,
     values: Partial<Row<Table>> & { id: string },
   ): void;
+  /** Removes a row. It triggers no effect. */
+  deleteRow(table: TableName, id: string): void;
 }
 
 /** Predicts what the server derives from a queued change of table, such as a movement's effect on on_hand. */

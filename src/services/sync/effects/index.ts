@@ -3,6 +3,7 @@ import type { TableName } from '../../../types';
 import type { QueueEffect } from './defineEffect';
 import { accountingEffects } from './accountingEffects';
 import { commissioningEffects } from './commissioningEffects';
+import { customerEffects } from './customerEffects';
 import { hrEffects } from './hrEffects';
 import { inventoryEffects } from './inventoryEffects';
 import { projectEffects } from './projectEffects';
@@ -13,6 +14,7 @@ const effectsByTable = groupItems(
   [
     ...accountingEffects,
     ...commissioningEffects,
+    ...customerEffects,
     ...hrEffects,
     ...inventoryEffects,
     ...taskEffects,

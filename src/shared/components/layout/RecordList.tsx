@@ -21,7 +21,8 @@ interface RecordListProps<Item> {
   /** Consecutive items with the same title form a section. */
   getSectionTitle?(item: Item): string;
   header?: ReactNode;
-  emptyState: EmptyStateProps;
+  /** Omitted only by a list that always has an item. */
+  emptyState?: EmptyStateProps;
   /** Pass it while a search or filter is active. An empty list then offers Clear filters. */
   onClearFilters?(): void;
   onEndReached?(): void;
@@ -57,7 +58,7 @@ export function RecordList<Item extends { id: string }>({
             }}
           />
         ) : (
-          <EmptyState {...emptyState} />
+          emptyState && <EmptyState {...emptyState} />
         )}
       </ScrollBody>
     );

@@ -3,4 +3,5 @@ export type TicketParams = {
   TicketDetail: { ticketId: string };
   TicketForm:
     { ticketId?: string; customerId?: string; projectId?: string } | undefined;
+  ExistingSystemForm: { ticketId: string; customerId: string };
 };
