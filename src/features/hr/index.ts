@@ -1,1 +1,2 @@
+export { usePendingLeaveCount } from './hooks/usePendingLeaveCount';
 export { hrRoutes } from './routes';

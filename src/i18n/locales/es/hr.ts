@@ -1,3 +1,86 @@
 import type { hr as english } from '../en/hr';
 
-export const hr: typeof english = {};
+export const hr: typeof english = {
+  title: 'RR. HH.',
+  employees: {
+    title: 'Empleados',
+    search: 'Buscar por nombre o puesto',
+    current: 'En plantilla',
+    archived: 'Archivados',
+    add: 'Añadir empleado',
+    newTitle: 'Nuevo empleado',
+    editTitle: 'Editar empleado',
+    emptyTitle: 'No hay empleados',
+    emptyMessage: 'Añade a tu equipo para llevar su asistencia y sus permisos.',
+    account: 'Cuenta',
+    noAccount: 'Sin vincular',
+    accountHint:
+      'Con una cuenta, pide sus propios permisos y al fichar consta como presente.',
+    inUse: 'Este empleado tiene asistencia o permisos.',
+  },
+  attendance: {
+    title: 'Asistencia',
+    unmarked: 'Sin marcar',
+    markAllPresent: 'Marcar a todos presentes',
+    previousMonth: 'Mes anterior',
+    nextMonth: 'Mes siguiente',
+    clearTitle: '¿Borrar el {{date}}?',
+    clearMessage: '{{name}} quedará sin marcar ese día.',
+    emptyTitle: 'Nadie en plantilla ese día',
+    emptyMessage: 'Los empleados aparecen desde su fecha de alta.',
+  },
+  leave: {
+    title: 'Permisos',
+    search: 'Buscar por empleado',
+    add: 'Añadir permiso',
+    request: 'Pedir permiso',
+    editTitle: 'Editar permiso',
+    send: 'Enviar solicitud',
+    days_one: '{{count}} día',
+    days_other: '{{count}} días',
+    calendarDays_one: '{{count}} día natural',
+    calendarDays_other: '{{count}} días naturales',
+    reasonHint: 'Solo lo ven RR. HH. y los administradores.',
+    endsBeforeStart: 'El último día no puede ser anterior al primero',
+    emptyTitle: 'Aún no hay permisos',
+    emptyMessage:
+      'Aquí llegan las solicitudes de tu equipo. También puedes añadirlas tú.',
+    sections: {
+      pending: 'Por decidir',
+      upcoming: 'En curso y próximos',
+      past: 'Pasados',
+      rejected: 'No concedidos',
+    },
+    alsoAway: 'También ausentes esos días',
+    nobodyAway: 'Nadie más falta esos días',
+    awaitingDecision: 'Recibirás un aviso cuando RR. HH. decida',
+    approve: 'Aprobar',
+    reject: 'Rechazar',
+    decided: {
+      approved: 'Permiso aprobado',
+      rejected: 'Permiso rechazado',
+    },
+    keep: 'Mantener',
+    clearsDays: 'Esos días dejarán de constar como permiso.',
+    cancel: {
+      title: '¿Anular el permiso ({{range}})?',
+      confirm: 'Anular permiso',
+    },
+    withdraw: {
+      action: 'Retirar solicitud',
+      title: '¿Retirar tu solicitud ({{range}})?',
+      confirm: 'Retirar',
+    },
+    delete: {
+      title: '¿Eliminar la solicitud ({{range}})?',
+      confirm: 'Eliminar',
+    },
+  },
+  myLeave: {
+    title: 'Mis permisos',
+    emptyMessage: 'Pide aquí tus días libres y consulta si se aprueban.',
+    unlinkedTitle: 'Sin ficha de empleado',
+    unlinkedMessage:
+      'Pide a RR. HH. que vincule tu cuenta con tu ficha para poder pedir permisos.',
+  },
+};

@@ -1,0 +1,60 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { buildInsert, buildUpdate } from '../../../services/sync';
+import {
+  useAppForm,
+  useFormatter,
+  useRowSnapshot,
+  useSaveChanges,
+} from '../../../shared/hooks';
+import { useAppNavigation } from '../../../shared/navigation';
+import { zEmployee, type User } from '../../../types';
+import { useEmployees } from './useEmployees';
+
+const employeeSchema = zEmployee.pick({
+  name: true,
+  position: true,
+  phone: true,
+  join_date: true,
+  user_id: true,
+});
+
+export function useEmployeeForm(employeeId: string | undefined) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const saveChanges = useSaveChanges();
+  const employees = useEmployees();
+  const employee = useRowSnapshot('employees', employeeId);
+  const form = useAppForm(employeeSchema, {
+    name: null,
+    position: null,
+    phone: null,
+    join_date: useFormatter().today,
+    user_id: null,
+    ...employee,
+  });
+  const isUserLinkable = useCallback(
+    (user: User) =>
+      !employees.some(
+        other => other.user_id === user.id && other.id !== employeeId,
+      ),
+    [employees, employeeId],
+  );
+
+  const saveEmployee = async (values: z.output<typeof employeeSchema>) => {
+    const change = employee
+      ? buildUpdate('employees', employee, values)
+      : buildInsert('employees', values);
+    if (await saveChanges([change], { successMessage: t('common.saved') })) {
+      navigation.goBack();
+    }
+  };
+
+  return {
+    form,
+    saveEmployee,
+    isUserLinkable,
+    isMissing: employeeId !== undefined && !employee,
+  };
+}

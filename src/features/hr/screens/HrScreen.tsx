@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { Screen, TabStrip } from '../../../shared/components';
+import { useParamState } from '../../../shared/hooks';
+import type { ScreenProps } from '../../../shared/navigation';
+import { AttendanceTab } from '../components/AttendanceTab';
+import { EmployeesTab } from '../components/EmployeesTab';
+import { LeaveTab } from '../components/LeaveTab';
+import { usePendingLeaveCount } from '../hooks/usePendingLeaveCount';
+
+const TAB_COMPONENTS = {
+  employees: EmployeesTab,
+  attendance: AttendanceTab,
+  leave: LeaveTab,
+};
+
+export function HrScreen({ route }: ScreenProps<'Hr'>) {
+  const { t } = useTranslation();
+  const [tab, setTab] = useParamState(
+    route.params,
+    route.params?.tab ?? 'employees',
+  );
+  const pendingCount = usePendingLeaveCount();
+  const TabContent = TAB_COMPONENTS[tab];
+  return (
+    <Screen
+      title={t('hr.title')}
+      headerContent={
+        <TabStrip
+          options={[
+            { value: 'employees', label: t('hr.employees.title') },
+            { value: 'attendance', label: t('hr.attendance.title') },
+            {
+              value: 'leave',
+              label:
+                pendingCount > 0
+                  ? `${t('hr.leave.title')} (${pendingCount})`
+                  : t('hr.leave.title'),
+            },
+          ]}
+          value={tab}
+          onChange={setTab}
+        />
+      }
+    >
+      <TabContent />
+    </Screen>
+  );
+}
