@@ -1,6 +1,6 @@
 import { Provider as StoreProvider } from 'react-redux';
 import { AuthNavigator } from '../../features/auth';
-import { FailureState } from '../../shared/components';
+import { UnreadableStorageScreen } from '../../features/sync';
 import {
   SyncClientContext,
   useSessionManager,
@@ -20,7 +20,9 @@ export function SessionGate() {
     case 'unreadable':
       return (
         <LocaleProvider>
-          <FailureState onRetry={() => sessionManager.restoreSession()} />
+          <UnreadableStorageScreen
+            onRetry={() => sessionManager.restoreSession()}
+          />
         </LocaleProvider>
       );
     case 'signedOut':

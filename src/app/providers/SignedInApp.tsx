@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { InitialSyncScreen } from '../../features/sync';
+import { InitialSyncScreen, useConflictToasts } from '../../features/sync';
 import { LoadingBoundary } from '../../shared/components';
 import {
   useAppSelector,
@@ -9,14 +9,22 @@ import {
   useSyncClient,
 } from '../../shared/hooks';
 import { AppNavigator } from '../navigation/AppNavigator';
+import { navigationRef, NavigationRoot } from '../navigation/NavigationRoot';
 import { LaunchScreen } from './LaunchScreen';
 import { LocaleProvider } from './LocaleProvider';
+
+function openSyncScreen(): void {
+  if (navigationRef.isReady()) {
+    navigationRef.navigate('Sync');
+  }
+}
 
 export function SignedInApp() {
   const client = useSyncClient();
   const hasReplica = useAppSelector(
     state => state.replica.checkpoint?.isComplete === true,
   );
+  useConflictToasts(openSyncScreen);
   useEffect(() => {
     const subscription = AppState.addEventListener('change', state => {
       if (state === 'active') {
@@ -31,7 +39,9 @@ export function SignedInApp() {
     </LoadingBoundary>
   ) : (
     <LocaleProvider>
-      <InitialSyncScreen />
+      <NavigationRoot>
+        <InitialSyncScreen />
+      </NavigationRoot>
     </LocaleProvider>
   );
 }

@@ -1,2 +1,5 @@
+export { useConflictToasts } from './hooks/useConflictToasts';
+export { useSyncNow } from './hooks/useSyncNow';
 export { syncRoutes } from './routes';
 export { InitialSyncScreen } from './screens/InitialSyncScreen';
+export { UnreadableStorageScreen } from './screens/UnreadableStorageScreen';

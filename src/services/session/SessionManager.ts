@@ -6,6 +6,7 @@ import { signOut } from '../api/endpoints/auth.api';
 import type { SyncServices } from '../device';
 import type { Account } from '../sync/account';
 import { SyncClient } from '../sync/SyncClient';
+import { eraseStaleReplicas } from './staleReplicas';
 
 const SERVER_URL_KEY = 'serverUrl';
 
@@ -59,6 +60,7 @@ export class SessionManager {
             status: 'signedOut',
             serverUrl: serverUrl ?? this.defaultServerUrl,
           });
+          await eraseStaleReplicas(this.services.storage);
         }
       } catch {
         this.setState({ status: 'unreadable' });
@@ -94,7 +96,10 @@ export class SessionManager {
     return this.mutex.runExclusive(async () => {
       await this.services.keychain.writeSecret(JSON.stringify(session));
       await this.services.storage.setMany({ [SERVER_URL_KEY]: serverUrl });
-      await this.openClient(session);
+      await eraseStaleReplicas(this.services.storage, session.account);
+      await this.openClient(session).catch(() =>
+        this.setState({ status: 'unreadable' }),
+      );
     });
   }
 
@@ -114,9 +119,12 @@ export class SessionManager {
           client.api.tokens.refresh_token,
         ).catch(() => undefined);
       }
-      await client.stop({ erasesReplica: reason !== 'expired' });
-      // A token refresh that was in flight may have stored the session again.
-      await this.services.keychain.deleteSecret();
+      try {
+        await client.stop({ erasesReplica: reason !== 'expired' });
+      } finally {
+        // A token refresh that was in flight may have stored the session again.
+        await this.services.keychain.deleteSecret();
+      }
     });
   }
 

@@ -10,6 +10,8 @@ const MAX_KEYS_PER_CALL = 900;
 /** Lists by name. */
 export type Lists = Record<string, readonly unknown[]>;
 
+type Entry = [key: string, value: string];
+
 /** The first part of a list says how many parts it has; the others are stored under "<name>#<index>". */
 type StoredPart<Item> = [partCount: number, items: Item[]];
 
@@ -17,6 +19,8 @@ type StoredPart<Item> = [partCount: number, items: Item[]];
 export class ListStorage {
   private readonly mutex = new Mutex();
   private isClosed = false;
+  /** The highest part count seen of each list that has had several parts. */
+  private readonly maxPartCounts = new Map<string, number>();
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -47,6 +51,7 @@ export class ListStorage {
     for (const [index, firstPart] of firstParts.entries()) {
       const [partCount, items]: StoredPart<Item> =
         firstPart === null ? [1, []] : JSON.parse(firstPart);
+      this.recordPartCount(names[index], partCount);
       lists.push(
         partCount === 1
           ? items
@@ -58,23 +63,24 @@ export class ListStorage {
     return lists;
   }
 
-  /** Writes lists in one atomic call if they fit. If not, finalLists are written last, together. */
+  /** Writes lists in one atomic call if they fit. If not, each list is still atomic, and finalLists are written last, together. */
   async writeLists(lists: Lists, finalLists: Lists = {}): Promise<void> {
-    const entries = [
-      ...Object.entries(lists),
-      ...Object.entries(finalLists),
-    ].flatMap(([name, items]) =>
-      encodeParts(items).map((part, index, parts) => [
-        this.keyPrefix + getPartName(name, index),
-        `[${parts.length},${part}]`,
-      ]),
-    );
-    for (const chunk of splitIntoChunks(
-      entries.reverse(),
-      MAX_KEYS_PER_CALL,
-    ).reverse()) {
-      await this.storage.setMany(Object.fromEntries(chunk));
+    const atomicGroups = [
+      ...this.encodeLists(lists),
+      this.encodeLists(finalLists).flat(),
+    ];
+    let entries: Entry[] = [];
+    for (const group of atomicGroups) {
+      if (
+        entries.length > 0 &&
+        entries.length + group.length > MAX_KEYS_PER_CALL
+      ) {
+        await this.storage.setMany(Object.fromEntries(entries));
+        entries = [];
+      }
+      entries.push(...group);
     }
+    await this.storage.setMany(Object.fromEntries(entries));
   }
 
   /** Returns the rest of the name of every list whose name starts with namePrefix. */
@@ -91,6 +97,27 @@ export class ListStorage {
       MAX_KEYS_PER_CALL,
     )) {
       await this.storage.removeMany(keys);
+    }
+  }
+
+  /** Returns the entries of each list. Parts that a shorter list no longer needs are emptied, so that removed items leave the disk. */
+  private encodeLists(lists: Lists): Entry[][] {
+    return Object.entries(lists).map(([name, items]) => {
+      const parts = encodeParts(items);
+      this.recordPartCount(name, parts.length);
+      return Array.from(
+        { length: this.maxPartCounts.get(name) ?? 1 },
+        (_, index) => [
+          this.keyPrefix + getPartName(name, index),
+          `[${parts.length},${parts[index] ?? '[]'}]`,
+        ],
+      );
+    });
+  }
+
+  private recordPartCount(name: string, partCount: number): void {
+    if (partCount > (this.maxPartCounts.get(name) ?? 1)) {
+      this.maxPartCounts.set(name, partCount);
     }
   }
 

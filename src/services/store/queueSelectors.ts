@@ -3,6 +3,7 @@ import type { ErrorCode, RecordKey } from '../../types';
 import {
   listUnsentChanges,
   type PendingUpload,
+  type QueuedChange,
   type RejectedChange,
 } from './queueSlice';
 import type { AppState } from './store';
@@ -16,35 +17,62 @@ export interface SyncError {
   refusedUploads: PendingUpload[];
 }
 
+/** A record with work that the server has not yet received. */
+export interface PendingGroup extends RecordKey {
+  changes: QueuedChange[];
+  uploads: PendingUpload[];
+}
+
 const selectQueue = (state: AppState) => state.queue;
 
-/** The unsent changes and the uploads that are not held back by a refusal. */
-const selectPendingWork = createSelector([selectQueue], queue => {
+/** The banner counts them. An upload that a refusal holds back belongs to a sync error instead. */
+export const selectPendingGroups = createSelector([selectQueue], queue => {
+  const groups = new Map<string, PendingGroup>();
+  const getGroup = ({ table, id }: RecordKey) => {
+    const group = groups.get(id) ?? { table, id, changes: [], uploads: [] };
+    groups.set(id, group);
+    return group;
+  };
+  for (const change of listUnsentChanges(queue)) {
+    getGroup(change.group).changes.push(change);
+  }
   const rejectedRowIds = new Set(
     queue.rejectedChanges.map(({ change }) => change.row.id),
   );
-  return [
-    ...listUnsentChanges(queue).map(({ group, row }) => ({
-      group,
-      rowId: row.id,
-    })),
-    ...queue.uploads
-      .filter(
-        upload => !upload.rejectionCode && !rejectedRowIds.has(upload.photo.id),
-      )
-      .map(({ group, photo }) => ({ group, rowId: photo.id })),
-  ];
+  for (const upload of queue.uploads) {
+    if (!upload.rejectionCode && !rejectedRowIds.has(upload.photo.id)) {
+      getGroup(upload.group).uploads.push(upload);
+    }
+  }
+  return [...groups.values()];
 });
-
-/** The records with work that the server has not yet received. The banner counts them. */
-export const selectPendingGroups = createSelector([selectPendingWork], work => [
-  ...new Map(work.map(({ group }) => [group.id, group])).values(),
-]);
 
 /** The IDs of the pending rows and of their groups. */
 export const selectPendingIds = createSelector(
-  [selectPendingWork],
-  work => new Set(work.flatMap(({ group, rowId }) => [group.id, rowId])),
+  [selectPendingGroups],
+  groups => {
+    const ids = new Set<string>();
+    for (const { id, changes, uploads } of groups) {
+      ids.add(id);
+      changes.forEach(change => ids.add(change.row.id));
+      uploads.forEach(upload => ids.add(upload.photo.id));
+    }
+    return ids;
+  },
+);
+
+/** The lost edits whose change has left the queue, which means that a pull has brought the winning value. */
+export const selectLostEdits = createSelector(
+  [
+    (state: AppState) => state.queue.lostEdits,
+    (state: AppState) => state.queue.changes,
+  ],
+  (lostEdits, changes) => {
+    const queuedIds = new Set(
+      lostEdits.length > 0 ? changes.map(change => change.id) : [],
+    );
+    return lostEdits.filter(edit => !queuedIds.has(edit.change.id));
+  },
 );
 
 export const selectSyncErrors = createSelector(

@@ -1,11 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type {
-  ErrorCode,
-  PendingChange,
-  Photo,
-  RecordKey,
-  TableName,
-} from '../../types';
+import type { ErrorCode, PendingChange, Photo, RecordKey } from '../../types';
 import { replicaUpdated } from './replicaSlice';
 
 /** An edit that is ready to be queued. */
@@ -24,6 +18,9 @@ export interface QueuedChange
   sequenceNumber: number;
   /** The record that the user acted on. */
   group: RecordKey;
+  /** The names at the time of the edit. They identify records that have since been deleted. */
+  groupName?: string;
+  rowName?: string;
 }
 
 export interface RejectedChange {
@@ -35,12 +32,8 @@ export interface RejectedChange {
 /** A value of this user's that lost to a later edit. */
 export interface LostEdit {
   id: string;
-  table: TableName;
-  rowId: string;
-  bucketKey: string;
-  group: RecordKey;
+  change: QueuedChange;
   field: string;
-  value: unknown;
 }
 
 export interface PendingUpload {

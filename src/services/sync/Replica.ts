@@ -31,7 +31,7 @@ export class Replica {
   constructor(
     private readonly storage: ListStorage,
     private readonly store: AppStore,
-    private readonly onUnreadable: () => void,
+    private readonly onLoadFailure: () => void,
   ) {}
 
   async restoreCheckpoint(): Promise<void> {
@@ -54,6 +54,7 @@ export class Replica {
         );
         this.activeLoads.delete(loadKey);
       });
+      activeLoad.catch(this.onLoadFailure);
       this.activeLoads.set(loadKey, activeLoad);
     }
     return activeLoad;
@@ -122,13 +123,11 @@ export class Replica {
     return loadedBuckets;
   }
 
-  /** Removes the checkpoint first, so that an interrupted erase leaves no cursor over missing rows. */
   erase(): Promise<void> {
     return this.storage.runExclusive(async () => {
-      await this.storage.removeLists(CHECKPOINT_LIST);
       this.store.dispatch(replicaErased());
       this.clearFailedLoads();
-      await this.storage.removeLists(ROW_LIST_PREFIX);
+      await eraseStoredReplica(this.storage);
       this.isUnreadable = false;
     });
   }
@@ -152,10 +151,15 @@ export class Replica {
       );
     } catch (error) {
       this.isUnreadable = true;
-      this.onUnreadable();
       throw error;
     }
   }
+}
+
+/** Removes the checkpoint first, so that an interrupted erase leaves no cursor over missing rows. */
+export async function eraseStoredReplica(storage: ListStorage): Promise<void> {
+  await storage.removeLists(CHECKPOINT_LIST);
+  await storage.removeLists(ROW_LIST_PREFIX);
 }
 
 function getListName(table: TableName, bucketKey: string): string {

@@ -1,5 +1,4 @@
 import { formatTimestamp } from '../../domain/dates';
-import type { RecordKey } from '../../types';
 import type { AuthenticatedClient } from '../api/AuthenticatedClient';
 import { RequestError } from '../api/RequestError';
 import type { SyncServices } from '../device';
@@ -7,24 +6,22 @@ import { ListStorage } from '../storage/ListStorage';
 import { connectionChanged } from '../store/connectionSlice';
 import {
   queueStored,
-  type ChangeDraft,
   type PendingUpload,
-  type QueuedChange,
   type QueueState,
 } from '../store/queueSlice';
 import { createAppStore } from '../store/store';
 import { getStorageKeyPrefix, type Account } from './account';
-import { isEmptyUpdate } from './changeBuilders';
+import type { ConflictNotice } from './conflicts';
+import { appendEdits, type Edit } from './edits';
 import { LiveConnection } from './LiveConnection';
 import { pullReplica } from './pull';
-import { pushQueue, type ConflictNotice } from './push';
+import { pushQueue } from './push';
 import { loadQueuedRows } from './queuedRows';
 import { readQueue } from './queueStorage';
 import {
-  appendChanges,
-  discardGroup,
-  retryGroup,
-  type NewChange,
+  discardGroups,
+  retryGroups,
+  type ChangeEditor,
 } from './queueTransitions';
 import { Replica } from './Replica';
 import { RetryingLoop } from './RetryingLoop';
@@ -32,14 +29,9 @@ import { updateQueue, type SyncContext } from './SyncContext';
 import { TableReader } from './TableReader';
 import { uploadPendingPhotos } from './uploads';
 
-/** One user action. */
-export interface Edit {
-  changes: ChangeDraft[];
-  /** The record that the user acted on. Defaults to the row of the first change. */
-  group?: RecordKey;
-  /** Files to upload for the photo rows among changes. */
-  uploads?: Omit<PendingUpload, 'group'>[];
-}
+export type { Edit };
+
+type ConflictListener = (notices: ConflictNotice[]) => void;
 
 /** One signed-in account's data: its replica and queue, and the loops that sync them. */
 export class SyncClient implements SyncContext {
@@ -52,9 +44,7 @@ export class SyncClient implements SyncContext {
   private readonly uploadLoop = new RetryingLoop(() =>
     uploadPendingPhotos(this, () => this.requestSync()),
   );
-  private readonly conflictListeners = new Set<
-    (notice: ConflictNotice) => void
-  >();
+  private readonly conflictListeners = new Set<ConflictListener>();
   private unsubscribeFromNetwork?: () => void;
 
   constructor(
@@ -105,11 +95,14 @@ export class SyncClient implements SyncContext {
     this.live.stop();
     this.api.close();
     await Promise.all([this.syncLoop.stop(), this.uploadLoop.stop()]);
-    if (erasesReplica) {
-      await this.replica.erase();
-      await this.services.photoFiles.clearCache();
+    try {
+      if (erasesReplica) {
+        await this.replica.erase();
+        await this.services.photoFiles.clearCache();
+      }
+    } finally {
+      await this.storage.close();
     }
-    await this.storage.close();
   }
 
   /** Opens a new socket and syncs, as after a return to the foreground. */
@@ -123,59 +116,34 @@ export class SyncClient implements SyncContext {
     return this.syncLoop.requestRun();
   }
 
-  subscribeToConflicts(listener: (notice: ConflictNotice) => void): () => void {
+  subscribeToConflicts(listener: ConflictListener): () => void {
     this.conflictListeners.add(listener);
     return () => this.conflictListeners.delete(listener);
   }
 
   /** Queues edits in one write. Resolves when they are on disk and on screen. */
-  async saveEdits(edits: Edit[]): Promise<void> {
-    const queuedAt = formatTimestamp(this.services.getTime());
-    const cursor = this.store.getState().replica.checkpoint?.cursor;
-    const changes: NewChange[] = [];
-    const uploads: PendingUpload[] = [];
-    for (const edit of edits.filter(
-      ({ changes: drafts }) => drafts.length > 0,
-    )) {
-      const group = edit.group ?? {
-        table: edit.changes[0].table,
-        id: edit.changes[0].row.id,
-      };
-      for (const draft of edit.changes.filter(
-        change => !isEmptyUpdate(change),
-      )) {
-        changes.push({
-          ...draft,
-          group,
-          queued_at: queuedAt,
-          base_cursor: cursor,
-        });
-      }
-      edit.uploads?.forEach(upload => uploads.push({ ...upload, group }));
-    }
-    const deletedIds = new Set(
-      changes
-        .filter(change => change.op === 'delete')
-        .map(change => change.row.id),
+  saveEdits(edits: Edit[]): Promise<void> {
+    const editTime = {
+      queued_at: formatTimestamp(this.services.getTime()),
+      base_cursor: this.store.getState().replica.checkpoint?.cursor,
+    };
+    return this.editQueue(queue =>
+      appendEdits(queue, edits, editTime, this.reader),
     );
-    await this.editQueue(queue => ({
-      ...appendChanges(queue, changes),
-      uploads: queue.uploads
-        .filter(upload => !deletedIds.has(upload.photo.id))
-        .concat(uploads),
-    }));
   }
 
-  /** Sends a sync error's changes again, each as editChange returns it, with their original times. */
-  retrySyncError(
-    groupId: string,
-    editChange: (change: QueuedChange) => NewChange = change => change,
+  /** Sends the rejected changes of groupIds again as editChanges returns them, with their original times. */
+  retrySyncErrors(
+    groupIds: string[],
+    editChanges: ChangeEditor = changes => changes,
   ): Promise<void> {
-    return this.editQueue(queue => retryGroup(queue, groupId, editChange));
+    return this.editQueue(queue =>
+      retryGroups(queue, new Set(groupIds), editChanges),
+    );
   }
 
-  discardSyncError(groupId: string): Promise<void> {
-    return this.editQueue(queue => discardGroup(queue, groupId));
+  discardSyncErrors(groupIds: string[]): Promise<void> {
+    return this.editQueue(queue => discardGroups(queue, new Set(groupIds)));
   }
 
   dismissLostEdit(id: string): Promise<void> {
@@ -216,8 +184,8 @@ export class SyncClient implements SyncContext {
   private async pushAndPull(): Promise<void> {
     this.store.dispatch(connectionChanged({ isSyncing: true }));
     try {
-      await pushQueue(this, notice =>
-        this.conflictListeners.forEach(listener => listener(notice)),
+      await pushQueue(this, notices =>
+        this.conflictListeners.forEach(listener => listener(notices)),
       );
       this.uploadLoop.requestRun();
       await pullReplica(this);

@@ -15,3 +15,9 @@ export function getStorageKeyPrefix({
 }: Account): string {
   return `v${STORAGE_FORMAT_VERSION}/${encodeURIComponent(serverUrl)}/${companyId}/${userId}/`;
 }
+
+/** Returns the key prefixes of the accounts that own any of storageKeys. */
+export function listStorageKeyPrefixes(storageKeys: string[]): string[] {
+  const pattern = new RegExp(`^v${STORAGE_FORMAT_VERSION}/([^/]+/){3}`);
+  return [...new Set(storageKeys.flatMap(key => pattern.exec(key)?.[0] ?? []))];
+}

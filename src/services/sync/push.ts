@@ -3,6 +3,7 @@ import type { ChangeResult, PendingChange } from '../../types';
 import { pushChanges } from '../api/endpoints/sync.api';
 import { hasErrorCode, RequestError } from '../api/RequestError';
 import { listUnsentChanges, type QueuedChange } from '../store/queueSlice';
+import { addConflictNotice, type ConflictNotice } from './conflicts';
 import { applyPushResults } from './queueTransitions';
 import { updateQueue, type SyncContext } from './SyncContext';
 
@@ -10,37 +11,31 @@ const MAX_BATCH_CHANGE_COUNT = 500;
 /** At three bytes a character, a batch stays under the server's 4 MB limit. */
 const MAX_BATCH_LENGTH = 1_000_000;
 
-/** How an accepted change met someone else's edit of the same record. */
-export interface ConflictNotice {
-  outcome: 'lost' | 'won' | 'merged';
-  change: QueuedChange;
-}
-
-/** Pushes until nothing is unsent. */
+/** Pushes until nothing is unsent, and then passes onConflicts one notice per record. */
 export async function pushQueue(
   context: SyncContext,
-  onConflict: (notice: ConflictNotice) => void,
+  onConflicts: (notices: ConflictNotice[]) => void,
 ): Promise<void> {
-  for (
-    let batch = takeBatch(context);
-    batch.length > 0;
-    batch = takeBatch(context)
-  ) {
-    const sentChanges = batch;
-    const results = await sendBatch(context, sentChanges);
-    await updateQueue(context, queue =>
-      applyPushResults(queue, sentChanges, results),
-    );
-    results.forEach(({ conflict, merged }, index) => {
-      if (conflict) {
-        onConflict({
-          outcome: conflict.winner === 'server' ? 'lost' : 'won',
-          change: sentChanges[index],
-        });
-      } else if (merged) {
-        onConflict({ outcome: 'merged', change: sentChanges[index] });
-      }
-    });
+  const notices = new Map<string, ConflictNotice>();
+  try {
+    for (
+      let batch = takeBatch(context);
+      batch.length > 0;
+      batch = takeBatch(context)
+    ) {
+      const sentChanges = batch;
+      const results = await sendBatch(context, sentChanges);
+      await updateQueue(context, queue =>
+        applyPushResults(queue, sentChanges, results),
+      );
+      sentChanges.forEach((change, index) =>
+        addConflictNotice(notices, change, results[index]),
+      );
+    }
+  } finally {
+    if (notices.size > 0) {
+      onConflicts([...notices.values()]);
+    }
   }
 }
 

@@ -1,13 +1,13 @@
 import type { ChangeResult } from '../../types';
 import {
   listUnsentChanges,
-  type LostEdit,
   type PendingUpload,
   type QueuedChange,
   type QueueState,
   type RejectedChange,
 } from '../store/queueSlice';
 import { createId } from './changeBuilders';
+import { removeSupersededEdits, updateLostEdits } from './conflicts';
 
 export type NewChange = Omit<QueuedChange, 'id' | 'sequenceNumber'>;
 
@@ -25,7 +25,11 @@ export function appendChanges(
     id: createId(),
     sequenceNumber: lastNumber + index + 1,
   }));
-  return { ...queue, changes: queue.changes.concat(numberedChanges) };
+  return {
+    ...queue,
+    changes: queue.changes.concat(numberedChanges),
+    lostEdits: removeSupersededEdits(queue.lostEdits, numberedChanges),
+  };
 }
 
 /** Records a push's results, which are in the order of sentChanges. */
@@ -35,22 +39,17 @@ export function applyPushResults(
   results: ChangeResult[],
 ): QueueState {
   const rejections: RejectedChange[] = [];
-  const lostEdits = new Map(queue.lostEdits.map(edit => [edit.id, edit]));
   sentChanges.forEach((change, index) => {
-    const { status, code = 'internal_error', field, conflict } = results[index];
+    const { status, code = 'internal_error', field } = results[index];
     if (status === 'rejected') {
       rejections.push({ change, code, field });
-    } else if (conflict?.winner === 'server') {
-      buildLostEdits(change, conflict.fields).forEach(edit =>
-        lostEdits.set(edit.id, edit),
-      );
     }
   });
   const rejectedChanges = new Set(rejections.map(({ change }) => change));
   const next = {
     ...queue,
     acceptedSequenceNumber: sentChanges[sentChanges.length - 1].sequenceNumber,
-    lostEdits: [...lostEdits.values()],
+    lostEdits: updateLostEdits(queue.lostEdits, sentChanges, results),
   };
   // Unchanged lists keep their identity, so that nothing derived from them is computed or stored again.
   return rejections.length === 0
@@ -62,23 +61,6 @@ export function applyPushResults(
       };
 }
 
-function buildLostEdits(
-  { table, row, bucketKey, group }: QueuedChange,
-  fields: string[],
-): LostEdit[] {
-  return fields
-    .filter(field => !(table === 'tasks' && field === 'status'))
-    .map(field => ({
-      id: `${row.id}/${field}`,
-      table,
-      rowId: row.id,
-      bucketKey,
-      group,
-      field,
-      value: row[field],
-    }));
-}
-
 /** Drops the accepted changes, once a pull has brought their rows. */
 export function removeAcceptedChanges(queue: QueueState): QueueState {
   return {
@@ -88,67 +70,67 @@ export function removeAcceptedChanges(queue: QueueState): QueueState {
   };
 }
 
-function removeRejectedChanges(queue: QueueState, groupId: string): QueueState {
-  return {
-    ...queue,
-    rejectedChanges: queue.rejectedChanges.filter(
-      ({ change }) => change.group.id !== groupId,
-    ),
-  };
-}
+/** Receives rejected changes in order, and returns the changes to queue in their place. */
+export type ChangeEditor = (rejectedChanges: QueuedChange[]) => NewChange[];
 
-function listRejectedChanges(
+/** Queues the rejected changes of groupIds again as editChanges returns them, with their uploads. */
+export function retryGroups(
   queue: QueueState,
-  groupId: string,
-): QueuedChange[] {
-  return queue.rejectedChanges
-    .map(({ change }) => change)
-    .filter(change => change.group.id === groupId);
-}
-
-/** Queues a group's rejected changes and refused uploads again, each change as editChange returns it. */
-export function retryGroup(
-  queue: QueueState,
-  groupId: string,
-  editChange: (change: QueuedChange) => NewChange,
+  groupIds: ReadonlySet<string>,
+  editChanges: ChangeEditor,
 ): QueueState {
-  const changes = listRejectedChanges(queue, groupId).map(editChange);
-  const uploads = queue.uploads.map(upload =>
-    upload.group.id === groupId ? buildRetriedUpload(upload, changes) : upload,
-  );
+  const isRetried = ({ change }: RejectedChange) =>
+    groupIds.has(change.group.id);
+  const rejectedChanges = queue.rejectedChanges
+    .filter(isRetried)
+    .map(({ change }) => change);
+  const changes = editChanges(rejectedChanges);
+  const rejectedInserts = indexInserts(rejectedChanges);
+  const retriedInserts = indexInserts(changes);
+  const uploads = queue.uploads.flatMap((upload): PendingUpload[] => {
+    const { photo, fileName, group } = upload;
+    if (!rejectedInserts.has(photo.id)) {
+      return [groupIds.has(group.id) ? { photo, fileName, group } : upload];
+    }
+    // editChanges may have left the photo's row out, or moved it to another owner. Its file follows.
+    const insert = retriedInserts.get(photo.id);
+    return insert
+      ? [
+          {
+            photo: { ...photo, owner_id: insert.row.owner_id as string },
+            fileName,
+            group: insert.group,
+          },
+        ]
+      : [];
+  });
   return appendChanges(
-    { ...removeRejectedChanges(queue, groupId), uploads },
+    {
+      ...queue,
+      uploads,
+      rejectedChanges: queue.rejectedChanges.filter(
+        rejection => !isRetried(rejection),
+      ),
+    },
     changes,
   );
 }
 
-/** An edit may have moved the photo's row to another owner; its file follows. */
-function buildRetriedUpload(
-  { photo, fileName, group }: PendingUpload,
-  changes: NewChange[],
-): PendingUpload {
-  const insert = changes.find(
-    change => change.op === 'insert' && change.row.id === photo.id,
+/** Drops the rejected changes of groupIds, with the uploads that were refused or whose row was. */
+export function discardGroups(
+  queue: QueueState,
+  groupIds: ReadonlySet<string>,
+): QueueState {
+  const uploads = queue.uploads.filter(
+    upload => !(upload.rejectionCode && groupIds.has(upload.group.id)),
   );
-  return insert
-    ? {
-        photo: { ...photo, owner_id: insert.row.owner_id as string },
-        fileName,
-        group: insert.group,
-      }
-    : { photo, fileName, group };
+  return retryGroups({ ...queue, uploads }, groupIds, () => []);
 }
 
-/** Drops a group's rejected changes, with the uploads that were refused or whose row was. */
-export function discardGroup(queue: QueueState, groupId: string): QueueState {
-  const rowIds = new Set(
-    listRejectedChanges(queue, groupId).map(change => change.row.id),
+function indexInserts(changes: NewChange[]): Map<string, NewChange> {
+  return new Map(
+    changes
+      .filter(change => change.op === 'insert')
+      .map(change => [change.row.id, change]),
   );
-  const isDiscarded = (upload: PendingUpload) =>
-    upload.group.id === groupId &&
-    (upload.rejectionCode !== undefined || rowIds.has(upload.photo.id));
-  return {
-    ...removeRejectedChanges(queue, groupId),
-    uploads: queue.uploads.filter(upload => !isDiscarded(upload)),
-  };
 }

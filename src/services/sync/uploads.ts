@@ -3,7 +3,10 @@ import { hasErrorCode, RequestError } from '../api/RequestError';
 import { listUnsentChanges, type PendingUpload } from '../store/queueSlice';
 import { updateQueue, type SyncContext } from './SyncContext';
 
-/** Uploads the files whose rows the server has accepted, and calls onUploaded after each. */
+/**
+ * Uploads the files whose rows the server has accepted, and calls onUploaded after each.
+ * A file that fails goes to the end of the list, so that it cannot block the others.
+ */
 export async function uploadPendingPhotos(
   context: SyncContext,
   onUploaded: () => void,
@@ -69,8 +72,19 @@ async function sendUpload(
     ) {
       return replaceUpload([{ ...upload, rejectionCode: error.code }]);
     }
+    await moveUploadToEnd(context, upload.photo.id);
     throw error;
   }
   await replaceUpload([]);
   await photoFiles.movePendingPhotoToCache(upload.fileName);
+}
+
+function moveUploadToEnd(context: SyncContext, photoId: string): Promise<void> {
+  return updateQueue(context, queue => ({
+    ...queue,
+    uploads: [
+      ...queue.uploads.filter(upload => upload.photo.id !== photoId),
+      ...queue.uploads.filter(upload => upload.photo.id === photoId),
+    ],
+  }));
 }

@@ -14,4 +14,5 @@ export * from './useRecordDescriber';
 export * from './useRows';
 export * from './useSaveChanges';
 export * from './useSharePdf';
+export * from './useSignOut';
 export * from './useSingleFlight';

@@ -4,6 +4,8 @@ import type { TableReader } from '../../services/sync/TableReader';
 import {
   getObjectFields,
   getTableFields,
+  zId,
+  zSignature,
   type FieldName,
   type FieldSchema,
   type TableName,
@@ -65,6 +67,20 @@ export function getFieldLabel(field: string, t: TFunction): string {
 
 export function isMoneyField({ typeName }: FieldSchema): boolean {
   return /(Amount|UnitCost|UnitPrice)$/.test(typeName);
+}
+
+/** Returns a checklist answer in words. Its format tells its kind, so the checklist item may be gone. */
+export function describeAnswer(answer: string, t: TFunction): string {
+  if (answer === 'true' || answer === 'pass' || answer === 'fail') {
+    return t(`sync.answers.${answer}`);
+  }
+  if (zId.safeParse(answer).success) {
+    return t('enums.ChecklistKind.photo');
+  }
+  // Text such as the bolt size M10 is valid path data too, but draws no line.
+  const isSignature =
+    answer.includes('L') && zSignature.safeParse(answer).success;
+  return isSignature ? t('enums.ChecklistKind.signature') : answer;
 }
 
 /** Turns the rows and values of any table into text. A reference is named only if its row is in memory. */
@@ -146,6 +162,8 @@ export class RecordDescriber {
         return formatter.formatKwp(value);
       case 'Signature':
         return t('fields.signature');
+      case 'Answer':
+        return describeAnswer(value, t);
       default:
         return schema.isDecimal ? formatter.formatNumber(value) : value;
     }

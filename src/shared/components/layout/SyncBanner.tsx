@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
+  selectLostEdits,
   selectPendingGroups,
   selectSyncErrors,
 } from '../../../services/store/queueSelectors';
@@ -22,7 +23,7 @@ function useBanner(): { message: string; icon: IconName; tone: Tone } | null {
     isOffline ? selectPendingGroups(state).length : 0,
   );
   const problemCount = useAppSelector(
-    state => selectSyncErrors(state).length + state.queue.lostEdits.length,
+    state => selectSyncErrors(state).length + selectLostEdits(state).length,
   );
   if (isOffline) {
     const message =

@@ -6,8 +6,8 @@ interface DetailRowProps {
   label: string;
   /** The row is left out when there is no value. */
   value: string | null | undefined;
-  /** divided belongs in a RowGroup; plain and total are the lines of a Card. */
-  variant?: 'divided' | 'plain' | 'total';
+  /** divided belongs in a RowGroup; the others are the lines of a Card. emphasized has a bold value. */
+  variant?: 'divided' | 'plain' | 'emphasized' | 'total';
   valueColor?: ColorName;
 }
 
@@ -37,7 +37,7 @@ export function DetailRow({
         {label}
       </AppText>
       <AppText
-        variant={isTotal ? 'cardTitle' : 'body'}
+        variant={isTotal || variant === 'emphasized' ? 'cardTitle' : 'body'}
         color={valueColor}
         align="right"
         style={styles.value}

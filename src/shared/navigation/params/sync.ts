@@ -1,3 +1,4 @@
 export type SyncParams = {
   Sync: undefined;
+  SyncRetry: { groupId: string };
 };

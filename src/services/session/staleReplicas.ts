@@ -1,0 +1,28 @@
+import type { KeyValueStorage } from '../device';
+import { ListStorage } from '../storage/ListStorage';
+import {
+  getStorageKeyPrefix,
+  listStorageKeyPrefixes,
+  type Account,
+} from '../sync/account';
+import { eraseStoredReplica } from '../sync/Replica';
+
+/**
+ * Erases the replicas that an expired session or an interrupted sign-out left, except that of keptAccount.
+ * Queues stay. Never rejects.
+ */
+export async function eraseStaleReplicas(
+  storage: KeyValueStorage,
+  keptAccount?: Account,
+): Promise<void> {
+  const keptPrefix = keptAccount && getStorageKeyPrefix(keptAccount);
+  try {
+    for (const prefix of listStorageKeyPrefixes(await storage.getAllKeys())) {
+      if (prefix !== keptPrefix) {
+        await eraseStoredReplica(new ListStorage(storage, prefix));
+      }
+    }
+  } catch {
+    // A storage failure must not block a sign-in. The next one erases what is left.
+  }
+}
