@@ -25,11 +25,13 @@ func insertOrder(tx *database.Tx, order *model.PurchaseOrder) error {
 		return err
 	}
 	order.Number, order.TaxAmount = &number, calculateTax(order)
-	draft := model.Clone(order)
-	draft.Status = api.PurchaseOrderStatusDraft
-	if err := tx.Insert(draft); err != nil {
+	requestedStatus := order.Status
+	order.Status = api.PurchaseOrderStatusDraft
+	if err := tx.Insert(order); err != nil {
 		return err
 	}
+	draft := model.Clone(order)
+	order.Status = requestedStatus
 	return storeOrder(tx, draft, order)
 }
 

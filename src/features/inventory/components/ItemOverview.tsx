@@ -35,11 +35,11 @@ export function ItemOverview({ item }: ItemOverviewProps) {
           {item.is_stocked ? (
             <>
               <DetailRow
-                label={t('inventory.fields.reorderLevel')}
+                label={t('fields.reorder_level')}
                 value={formatQuantity(item.reorder_level, item.unit)}
               />
               <DetailRow
-                label={t('inventory.fields.reorderQuantity')}
+                label={t('fields.reorder_qty')}
                 value={formatQuantity(item.reorder_qty, item.unit)}
               />
               <DetailRow
@@ -56,20 +56,17 @@ export function ItemOverview({ item }: ItemOverviewProps) {
               />
             </>
           ) : (
-            <DetailRow label={t('inventory.fields.unit')} value={item.unit} />
+            <DetailRow label={t('fields.unit')} value={item.unit} />
           )}
           <DetailRow
-            label={t('inventory.fields.unitCost')}
+            label={t('fields.unit_cost')}
             value={item.unit_cost && formatUnitPrice(item.unit_cost)}
           />
           <DetailRow
-            label={t('inventory.fields.salePrice')}
+            label={t('fields.sale_price')}
             value={item.sale_price && formatUnitPrice(item.sale_price)}
           />
-          <DetailRow
-            label={t('inventory.fields.supplier')}
-            value={item.supplier}
-          />
+          <DetailRow label={t('fields.supplier')} value={item.supplier} />
           <DetailRow
             label={t('inventory.fields.warranty')}
             value={

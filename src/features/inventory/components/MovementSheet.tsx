@@ -27,9 +27,9 @@ export function MovementSheet({ movement, onClose }: MovementSheetProps) {
     useAllowedRoutes().has('ReceiptCorrectionForm') &&
     movement.type === 'receive';
   const details = [
-    { label: t('inventory.fields.quantity'), value: summary.quantity },
+    { label: t('fields.qty'), value: summary.quantity },
     {
-      label: t('inventory.fields.unitCost'),
+      label: t('fields.unit_cost'),
       value:
         movement.type === 'correction'
           ? null
@@ -42,12 +42,12 @@ export function MovementSheet({ movement, onClose }: MovementSheetProps) {
         correction &&
         `${formatNumber(correction.qty)} × ${formatUnitPrice(correction.unit_cost)}`,
     },
-    { label: t('inventory.fields.project'), value: summary.projectName },
+    { label: t('fields.project_id'), value: summary.projectName },
     { label: t('enums.TableName.purchase_orders'), value: summary.orderName },
-    { label: t('inventory.fields.date'), value: summary.date },
+    { label: t('fields.date'), value: summary.date },
     { label: t('inventory.history.postedOn'), value: summary.postingDate },
     { label: t('inventory.history.author'), value: author?.name },
-    { label: t('inventory.fields.note'), value: movement.note },
+    { label: t('fields.note'), value: movement.note },
   ];
   const openCorrectionForm = () => {
     onClose();

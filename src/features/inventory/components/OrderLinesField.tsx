@@ -53,13 +53,13 @@ export function OrderLinesField({ control }: OrderLinesFieldProps) {
                 control={control}
                 name={`lines.${index}.qty`}
                 suffix={item?.unit}
-                label={t('inventory.fields.quantity')}
+                label={t('fields.qty')}
               />
               <NumberField
                 control={control}
                 name={`lines.${index}.unit_cost`}
                 kind="money"
-                label={t('inventory.fields.unitCost')}
+                label={t('fields.unit_cost')}
               />
             </Columns>
           </Card>

@@ -43,7 +43,7 @@ export function AllocationFormScreen({ route }: ScreenProps<'AllocationForm'>) {
           control={form.control}
           name="allocated_qty"
           suffix={item?.unit}
-          label={t('inventory.fields.quantity')}
+          label={t('fields.qty')}
           hint={t('inventory.materials.quantityHint')}
         />
       </Card>

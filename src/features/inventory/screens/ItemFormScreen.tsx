@@ -27,36 +27,32 @@ export function ItemFormScreen({ route }: ScreenProps<'ItemForm'>) {
       onSubmit={saveItem}
     >
       <Card>
-        <TextField
-          control={control}
-          name="name"
-          label={t('inventory.fields.name')}
-        />
+        <TextField control={control} name="name" label={t('fields.name')} />
         <TextField
           control={control}
           name="sku"
           kind="code"
-          label={t('inventory.fields.sku')}
+          label={t('fields.sku')}
         />
         <Columns>
           <SelectField
             control={control}
             name="category"
-            label={t('inventory.fields.category')}
+            label={t('fields.category')}
             options={useEnumOptions('ItemCategory')}
           />
           <TextField
             control={control}
             name="unit"
             autoCapitalize="none"
-            label={t('inventory.fields.unit')}
+            label={t('fields.unit')}
           />
         </Columns>
         <NumberField
           control={control}
           name="unit_cost"
           kind="money"
-          label={t('inventory.fields.unitCost')}
+          label={t('fields.unit_cost')}
           hint={isInUse ? t('inventory.form.revalueHint') : undefined}
         />
         <NumberField
@@ -64,7 +60,7 @@ export function ItemFormScreen({ route }: ScreenProps<'ItemForm'>) {
           name="sale_price"
           kind="money"
           isOptional
-          label={t('inventory.fields.salePrice')}
+          label={t('fields.sale_price')}
         />
       </Card>
       <Section title={t('inventory.form.stockSection')}>
@@ -73,7 +69,7 @@ export function ItemFormScreen({ route }: ScreenProps<'ItemForm'>) {
             <SwitchField
               control={control}
               name="is_stocked"
-              label={t('inventory.fields.isStocked')}
+              label={t('fields.is_stocked')}
               hint={t('inventory.form.isStockedHint')}
             />
           )}
@@ -92,14 +88,14 @@ export function ItemFormScreen({ route }: ScreenProps<'ItemForm'>) {
                 control={control}
                 name="reorder_level"
                 suffix={unit}
-                label={t('inventory.fields.reorderLevel')}
+                label={t('fields.reorder_level')}
                 hint={t('inventory.form.reorderLevelHint')}
               />
               <NumberField
                 control={control}
                 name="reorder_qty"
                 suffix={unit}
-                label={t('inventory.fields.reorderQuantity')}
+                label={t('fields.reorder_qty')}
               />
             </>
           )}
@@ -111,7 +107,7 @@ export function ItemFormScreen({ route }: ScreenProps<'ItemForm'>) {
             control={control}
             name="supplier"
             isOptional
-            label={t('inventory.fields.supplier')}
+            label={t('fields.supplier')}
           />
           <NumberField
             control={control}

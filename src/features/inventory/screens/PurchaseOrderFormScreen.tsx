@@ -32,13 +32,13 @@ export function PurchaseOrderFormScreen({
         <SupplierField
           control={control}
           name="supplier"
-          label={t('inventory.fields.supplier')}
+          label={t('fields.supplier')}
         />
         <DateField
           control={control}
           name="expected_date"
           isOptional
-          label={t('inventory.fields.expectedDate')}
+          label={t('fields.expected_date')}
         />
       </Card>
       {canEditLines ? (
@@ -57,7 +57,7 @@ export function PurchaseOrderFormScreen({
             name="tax_rate"
             isOptional
             suffix="%"
-            label={t('inventory.fields.taxRate')}
+            label={t('fields.tax_rate')}
             hint={t('inventory.orders.taxHint')}
           />
         )}

@@ -66,14 +66,14 @@ function ReceiptCorrectionForm({ movement, item }: ReceiptCorrectionFormProps) {
             control={form.control}
             name="qty"
             suffix={item.unit}
-            label={t('inventory.fields.quantity')}
+            label={t('fields.qty')}
             hint={t('inventory.correction.quantityHint')}
           />
           <NumberField
             control={form.control}
             name="unit_cost"
             kind="money"
-            label={t('inventory.fields.unitCost')}
+            label={t('fields.unit_cost')}
           />
         </Card>
       </Section>

@@ -63,7 +63,7 @@ export function ReorderListScreen() {
           list.needsSupplier && (
             <Card>
               <TextBox
-                label={t('inventory.fields.supplier')}
+                label={t('fields.supplier')}
                 hint={t('inventory.reorder.supplierHint')}
                 autoCapitalize="words"
                 value={list.fallbackSupplier}

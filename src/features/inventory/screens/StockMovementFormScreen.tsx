@@ -44,7 +44,7 @@ export function StockMovementFormScreen({
     >
       {item && <ItemSummaryCard item={item} />}
       <Segments
-        label={t('inventory.fields.type')}
+        label={t('fields.type')}
         options={typeOptions}
         value={type}
         onChange={setType}
@@ -64,7 +64,7 @@ export function StockMovementFormScreen({
           <SegmentField
             control={control}
             name="direction"
-            label={t('inventory.fields.direction')}
+            label={t('fields.direction')}
             options={directionOptions}
           />
         )}
@@ -72,7 +72,7 @@ export function StockMovementFormScreen({
           control={control}
           name="qty"
           suffix={item?.unit}
-          label={t('inventory.fields.quantity')}
+          label={t('fields.qty')}
         />
         {type === 'receive' && (
           <NumberField
@@ -80,7 +80,7 @@ export function StockMovementFormScreen({
             name="unit_cost"
             kind="money"
             isOptional
-            label={t('inventory.fields.unitCost')}
+            label={t('fields.unit_cost')}
             hint={
               item?.unit_cost &&
               t('inventory.movement.costHint', {
@@ -96,7 +96,7 @@ export function StockMovementFormScreen({
               name="project_id"
               options={projectOptions}
               getFallbackLabel={id => getProject(id)?.name}
-              label={t('inventory.fields.project')}
+              label={t('fields.project_id')}
             />
             {material && <MaterialFigures material={material} />}
           </>
@@ -105,13 +105,9 @@ export function StockMovementFormScreen({
           control={control}
           name="note"
           isOptional
-          label={t('inventory.fields.note')}
+          label={t('fields.note')}
         />
-        <DateField
-          control={control}
-          name="date"
-          label={t('inventory.fields.date')}
-        />
+        <DateField control={control} name="date" label={t('fields.date')} />
       </Card>
     </FormScreen>
   );
