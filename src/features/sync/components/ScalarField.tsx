@@ -49,7 +49,7 @@ export function ScalarField({ schema, ...fieldProps }: SchemaFieldProps) {
     case 'Timestamp':
       return <TimestampField {...fieldProps} />;
     case 'Signature':
-      return <SignatureField {...fieldProps} />;
+      return <SignatureField {...fieldProps} isOptional={false} />;
     case 'Email':
       return <TextField {...fieldProps} kind="email" />;
     case 'Phone':

@@ -1,5 +1,5 @@
 import { z, type ZodType } from 'zod';
-import { zId, zSyncedRows } from '../../../types';
+import { zId, zSignature, zSyncedRows } from '../../../types';
 import type { RetryEntry, Values } from './retryPlan';
 
 export type RetryValues = {
@@ -14,9 +14,12 @@ export function buildRetrySchema(
   entries: RetryEntry[],
   isTaskRequired: boolean,
 ): ZodType<RetryValues, Values> {
-  const changeSchemas = entries.map(({ change, editableFields }) => {
-    const shape: Record<string, ZodType> =
-      zSyncedRows.shape[change.table].shape;
+  const changeSchemas = entries.map(entry => {
+    const { change, editableFields } = entry;
+    const shape: Record<string, ZodType> = {
+      ...zSyncedRows.shape[change.table].shape,
+      ...(needsNewSignature(entry) && { signature: zSignature }),
+    };
     return [
       change.id,
       z.object(
