@@ -1,4 +1,5 @@
-import { mergeStatus } from '../../../domain/tasks';
+import { countTask, deriveProgressFields } from '../../../domain/progress';
+import { isOpenTask, mergeStatus } from '../../../domain/tasks';
 import { calculateLabourCost } from '../../../domain/timeEntries';
 import { zTaskStatus } from '../../../types';
 import { defineEffect, type QueueEffect } from './defineEffect';
@@ -42,6 +43,40 @@ const defaultSiteEffect = defineEffect({
   },
 });
 
+const projectCancellationEffect = defineEffect({
+  table: 'projects',
+  requiredTables: ['tasks'],
+  apply(context, previous, project) {
+    if (project?.status !== 'cancelled' || previous?.status === 'cancelled') {
+      return;
+    }
+    let counts = project.stage_counts;
+    for (const task of context.listRows('tasks')) {
+      if (task.project_id === project.id && isOpenTask(task)) {
+        context.putRow('tasks', { id: task.id, status: 'cancelled' });
+        counts = countTask(counts, task, -1);
+      }
+    }
+    context.putRow('projects', {
+      id: project.id,
+      ...deriveProgressFields(counts),
+    });
+  },
+});
+
+const projectDeletionEffect = defineEffect({
+  table: 'projects',
+  requiredTables: ['tasks'],
+  apply(context, previous, project) {
+    if (previous && !project) {
+      context
+        .listRows('tasks')
+        .filter(task => task.project_id === previous.id)
+        .forEach(task => context.deleteRow('tasks', task.id));
+    }
+  },
+});
+
 /** Estimates with the current labour_rate. The server keeps the rate at which an entry was first stored. */
 const labourCostEffect = defineEffect({
   table: 'time_entries',
@@ -60,5 +95,7 @@ const labourCostEffect = defineEffect({
 export const taskEffects: QueueEffect[] = [
   statusEffect,
   defaultSiteEffect,
+  projectCancellationEffect,
+  projectDeletionEffect,
   labourCostEffect,
 ];
