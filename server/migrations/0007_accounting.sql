@@ -18,7 +18,7 @@ CREATE TABLE invoices (
   credited numeric(14, 2) NOT NULL,
   refunded numeric(14, 2) NOT NULL
 );
-CREATE UNIQUE INDEX invoices_number ON invoices (company_id, number);
+CREATE UNIQUE INDEX invoices_number ON invoices (company_id, number) WHERE opening_number IS NULL OR status <> 'void';
 CREATE INDEX invoices_customer_id ON invoices (company_id, customer_id);
 CREATE INDEX invoices_project_id ON invoices (company_id, project_id) WHERE project_id IS NOT NULL;
 

@@ -69,3 +69,15 @@ export function findPaymentDeleteError(
     (isRefunded ? 'payment_refunded' : null)
   );
 }
+
+/** A voided opening invoice releases its number, so that a mistyped one can be entered again. */
+export function isNumberInUse(
+  invoices: readonly Invoice[],
+  number: string,
+): boolean {
+  return invoices.some(
+    invoice =>
+      invoice.number === number &&
+      (invoice.opening_number === null || invoice.status !== 'void'),
+  );
+}

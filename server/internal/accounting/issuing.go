@@ -8,6 +8,9 @@ import (
 	"sunwright/server/internal/model"
 )
 
+// numberInUseCondition repeats the predicate of the invoices_number index.
+const numberInUseCondition = "number = ? AND (opening_number IS NULL OR status <> 'void')"
+
 // issueInvoice sets the dates, recipient, number and status that invoice has once it leaves draft.
 func issueInvoice(tx *database.Tx, invoice *model.Invoice) error {
 	if err := assignDates(tx, invoice); err != nil {
@@ -18,7 +21,7 @@ func issueInvoice(tx *database.Tx, invoice *model.Invoice) error {
 		return err
 	}
 	invoice.BillToName, invoice.BillingAddress = &customer.Name, customer.BillingAddress
-	invoice.Status = calculateStatus(invoice)
+	invoice.Status = CalculateStatus(invoice)
 	if invoice.OpeningNumber != nil {
 		return assignOpeningNumber(tx, invoice)
 	}
@@ -43,9 +46,10 @@ func assignDates(tx *database.Tx, invoice *model.Invoice) error {
 	return requireUnlockedDate(tx, "issue_date", *invoice.IssueDate)
 }
 
+// assignOpeningNumber allows the number of a voided opening invoice, so that a mistyped one can be entered again.
 func assignOpeningNumber(tx *database.Tx, invoice *model.Invoice) error {
 	invoice.Number = invoice.OpeningNumber
-	isDuplicate, err := tx.Exists("invoices", "number = ?", invoice.Number)
+	isDuplicate, err := tx.Exists("invoices", numberInUseCondition, invoice.Number)
 	if err == nil && isDuplicate {
 		return apperror.New(api.ErrorCodeDuplicateInvoiceNumber, "Another invoice has this number").WithField("opening_number")
 	}
@@ -60,7 +64,7 @@ func assignNextNumber(tx *database.Tx, invoice *model.Invoice) error {
 			return err
 		}
 		invoice.Number = new(database.FormatDocumentNumber("INV", sequenceNumber))
-		if isDuplicate, err := tx.Exists("invoices", "number = ?", invoice.Number); err != nil || !isDuplicate {
+		if isDuplicate, err := tx.Exists("invoices", numberInUseCondition, invoice.Number); err != nil || !isDuplicate {
 			return err
 		}
 	}

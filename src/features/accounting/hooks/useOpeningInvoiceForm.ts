@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { isNumberInUse } from '../../../domain/books';
 import { buildInsert } from '../../../services/sync';
 import { useAppForm, useRows } from '../../../shared/hooks';
 import { zInvoice, zName, zPositiveAmount } from '../../../types';
@@ -13,7 +14,7 @@ export function useOpeningInvoiceForm() {
   const invoices = useRows('invoices');
   const schema = zInvoice.pick({ customer_id: true, due_date: true }).extend({
     opening_number: zName.refine(
-      number => invoices.every(invoice => invoice.number !== number),
+      number => !isNumberInUse(invoices, number),
       t('errors.duplicate_invoice_number'),
     ),
     issue_date: usePostingDateSchema(),
