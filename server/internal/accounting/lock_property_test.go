@@ -81,7 +81,7 @@ func (g *changeGenerator) buildStockChanges() map[string]testkit.Change {
 		values := row{"stock_movement_id": g.drawID(kind), "qty": g.drawAmount(100), "unit_cost": g.drawAmount(200)}
 		return testkit.NewInsert("receipt_corrections", values)
 	}
-	orderLines := []row{{"item_id": g.itemID, "qty": "500", "unit_cost": g.drawAmount(200)}}
+	orderLines := []row{{"item_id": g.itemID, "qty": "500", "received_qty": "0", "unit_cost": g.drawAmount(200)}}
 	return map[string]testkit.Change{
 		"receive":               buildMovement("receive", 100, row{"unit_cost": g.drawAmount(200)}),
 		"issue stock":           buildMovement("issue", 20, row{"project_id": g.projectID}),

@@ -9,6 +9,7 @@ import {
 } from '../../../shared/components';
 import type { ScreenProps } from '../../../shared/navigation';
 import { spacing } from '../../../theme';
+import { PurchaseOrderList } from '../../inventory';
 import { ExpensesTab } from '../components/ExpensesTab';
 import { InvoicesTab } from '../components/InvoicesTab';
 import { PaymentsTab } from '../components/PaymentsTab';
@@ -87,6 +88,7 @@ export function AccountingScreen({
       {tab === 'invoices' && <InvoicesTab {...tabProps} />}
       {tab === 'payments' && <PaymentsTab {...tabProps} />}
       {tab === 'expenses' && <ExpensesTab {...tabProps} />}
+      {tab === 'orders' && <PurchaseOrderList />}
     </Screen>
   );
 }
