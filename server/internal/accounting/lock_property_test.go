@@ -26,6 +26,7 @@ type changeGenerator struct {
 	random                    *rand.Rand
 	itemID, projectID, taskID string
 	acceptedRowsByKind        map[string][]row
+	remainingKindIndexes      []int
 }
 
 func newChangeGenerator(t *testing.T, seed uint64) *changeGenerator {
@@ -35,6 +36,16 @@ func newChangeGenerator(t *testing.T, seed uint64) *changeGenerator {
 		fixture: f, random: rand.New(rand.NewPCG(seed, 0)), acceptedRowsByKind: map[string][]row{},
 		itemID: f.Company.AddItem(), projectID: projectID, taskID: f.Company.AddTask(projectID),
 	}
+}
+
+// drawKind returns each of kinds once, in random order, before it repeats any.
+func (g *changeGenerator) drawKind(kinds []string) string {
+	if len(g.remainingKindIndexes) == 0 {
+		g.remainingKindIndexes = g.random.Perm(len(kinds))
+	}
+	index := g.remainingKindIndexes[0]
+	g.remainingKindIndexes = g.remainingKindIndexes[1:]
+	return kinds[index]
 }
 
 // drawRow returns the row of an accepted change of kind. Without one, it returns values that will be rejected.
@@ -104,7 +115,7 @@ func (g *changeGenerator) pushRandomChange(dayCount int) (kind string, isAccepte
 	date := model.Date("2024-07-01").AddDays(g.random.IntN(dayCount))
 	changes := g.buildMoneyChanges(string(date))
 	maps.Copy(changes, g.buildStockChanges())
-	kind = slices.Sorted(maps.Keys(changes))[g.random.IntN(len(changes))]
+	kind = g.drawKind(slices.Sorted(maps.Keys(changes)))
 	isAccepted = g.Company.Admin.Push(changes[kind].WithTime(date.Time())).Status == api.ChangeStatusAccepted
 	if isAccepted {
 		g.acceptedRowsByKind[kind] = append(g.acceptedRowsByKind[kind], changes[kind].Row)
