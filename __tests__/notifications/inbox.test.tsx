@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildQuote, customer } from '../quotes/rows';
 import { advanceTime, buildRow } from '../support';
+import { pressButton } from '../support/controls';
 import { navigateTo, renderApp, runAndFlush } from '../support/renderApp';
 
 const TITLE = 'Quote won: Nora Whitfield';
@@ -27,11 +28,6 @@ const renderManagerApp = (notificationCount: number) =>
       ),
     },
   });
-
-const pressButton = (name: string | RegExp) =>
-  runAndFlush(() =>
-    fireEvent.press(screen.getAllByRole('button', { name })[0]),
-  );
 
 const waitForToast = () => runAndFlush(() => advanceTime(1000));
 

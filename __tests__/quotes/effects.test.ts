@@ -43,20 +43,6 @@ test('returning to draft offline clears the decision', async () => {
 });
 
 test.each([
-  ['won', 'customer'],
-  ['sent', 'lead'],
-] as const)(
-  'a quote that is %s offline leaves its lead a %s',
-  async (status, expected) => {
-    const client = await updateOffline(buildQuote(), { status });
-
-    expect(await readRows(client, 'customers')).toMatchObject([
-      { type: expected },
-    ]);
-  },
-);
-
-test.each([
   ['won', '11000.00'],
   ['sent', '10000.00'],
 ] as const)(

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { Quote, Role } from '../../src/types';
 import { buildRow } from '../support';
+import { fillField, pressButton, pressControl } from '../support/controls';
 import { navigateTo, renderApp, runAndFlush } from '../support/renderApp';
 import { buildQuote, customer } from './rows';
 
@@ -11,24 +12,14 @@ const panel = buildRow('items', {
   sale_price: '400',
 });
 
-const pressControl = (name: string | RegExp, role = 'button') =>
-  runAndFlush(() =>
-    fireEvent.press(screen.getAllByRole(role, { name }).at(-1)!),
-  );
-
-const fillField = (label: string, text: string) =>
-  runAndFlush(() =>
-    fireEvent.changeText(screen.getAllByLabelText(label).at(-1)!, text),
-  );
-
 async function openNewQuote(quotes: Quote[] = []) {
   const app = await renderApp({
     role: 'sales',
     rows: { customers: [customer], items: [panel], quotes },
   });
   await navigateTo('QuoteForm', { customerId: customer.id });
-  await pressControl('Pick item');
-  await pressControl(/440 W mono panel/, 'radio');
+  await pressButton('Pick item');
+  await pressControl('radio', /440 W mono panel/);
   return app;
 }
 
@@ -45,7 +36,7 @@ test("a new quote starts from the last one's assumptions", async () => {
   const expected = { specific_yield: '1450', price_per_kwh: '0.16' };
   const { server } = await openNewQuote([buildQuote(expected)]);
 
-  await pressControl('Save');
+  await pressButton('Save');
 
   expect(server.appliedChanges).toMatchObject([{ row: expected }]);
 });
@@ -69,12 +60,12 @@ test('a typed panel count is kept when the lines change', async () => {
 
 test('a deposit above the subtotal is not saved', async () => {
   const { server } = await openNewQuote();
-  await pressControl('Edit Deposit');
-  await pressControl('Fixed amount', 'radio');
-  await fillField('Fixed amount', '500');
-  await pressControl('Done');
+  await pressButton('Edit Deposit');
+  await pressControl('radio', 'Fixed amount');
+  await fillField('Amount before tax', '500');
+  await pressButton('Done');
 
-  await pressControl('Save');
+  await pressButton('Save');
 
   expect(
     screen.getByText('The payment schedule is more than the quote'),
@@ -89,10 +80,10 @@ test('saving an unedited quote queues no change', async () => {
       lines: [{ desc: 'Panel', qty: '2', price: '500', item_id: null }],
     }),
   );
-  await pressControl('More actions');
-  await pressControl('Edit');
+  await pressButton('More actions');
+  await pressButton('Edit');
 
-  await pressControl('Save');
+  await pressButton('Save');
 
   expect(screen.getByRole('button', { name: 'Send quote' })).toBeOnTheScreen();
   expect(server.appliedChanges).toEqual([]);
@@ -100,11 +91,11 @@ test('saving an unedited quote queues no change', async () => {
 
 test('a lost quote stores its reason', async () => {
   const { server } = await openQuote('sales', buildQuote({ status: 'sent' }));
-  await pressControl('More actions');
-  await pressControl('Mark as lost');
-  await pressControl('Too expensive', 'checkbox');
+  await pressButton('More actions');
+  await pressButton('Mark as lost');
+  await pressControl('checkbox', 'Too expensive');
 
-  await pressControl('Mark as lost');
+  await pressButton('Mark as lost');
 
   expect(server.database.listRows('quotes')).toMatchObject([
     { status: 'lost', lost_reason: 'Too expensive' },
@@ -113,10 +104,10 @@ test('a lost quote stores its reason', async () => {
 
 test('winning a quote sends the total that the user saw', async () => {
   const { server } = await openQuote('sales', buildQuote({ status: 'sent' }));
-  await pressControl('More actions');
-  await pressControl('Mark as won');
+  await pressButton('More actions');
+  await pressButton('Mark as won');
 
-  await pressControl('Mark as won');
+  await pressButton('Mark as won');
 
   expect(server.appliedChanges).toMatchObject([
     { base_values: { total: '1100.00' } },
@@ -125,9 +116,9 @@ test('winning a quote sends the total that the user saw', async () => {
 
 test('a blank signature is not accepted', async () => {
   await openQuote('sales', buildQuote());
-  await pressControl('Sign now');
+  await pressButton('Sign now');
 
-  await pressControl('Accept and sign');
+  await pressButton('Accept and sign');
 
   expect(screen.getByText('Required')).toBeOnTheScreen();
 });
@@ -136,7 +127,7 @@ test('sending offline leaves the quote a draft', async () => {
   const { device } = await openQuote('sales', buildQuote());
   await runAndFlush(() => device.setOnline(false));
 
-  await pressControl('Send quote');
+  await pressButton('Send quote');
 
   expect(screen.getByText('Draft')).toBeOnTheScreen();
 });
@@ -154,3 +145,19 @@ test.each([
     ).toHaveLength(expected);
   },
 );
+
+test('a duplicate drops the reference to a deleted item', async () => {
+  const line = { desc: 'Panel', qty: '2', price: '500' };
+  const { server } = await openQuote(
+    'sales',
+    buildQuote({ lines: [{ ...line, item_id: panel.id }] }),
+  );
+  await pressButton('More actions');
+  await pressButton('Duplicate');
+
+  await pressButton('Save');
+
+  expect(server.appliedChanges).toMatchObject([
+    { op: 'insert', row: { lines: [{ ...line, item_id: null }] } },
+  ]);
+});

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { Formatter } from '../../../shared/utils';
+import { joinLabels, type Formatter } from '../../../shared/utils';
 import { zStage, type Notification } from '../../../types';
 
 interface NotificationText {
@@ -41,6 +41,6 @@ export function describeNotification(
         replace: { ...parameters, stage: stage && t(`enums.Stage.${stage}`) },
       },
     ),
-    subtitle: details.filter(Boolean).join(' · '),
+    subtitle: joinLabels(...details),
   };
 }

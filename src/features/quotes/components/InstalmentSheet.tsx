@@ -103,9 +103,7 @@ export function InstalmentSheet({
         name="value"
         suffix={isPercent ? '%' : currency}
         label={t(
-          isPercent
-            ? 'accounting.lines.percentage'
-            : 'accounting.lines.fixedAmount',
+          isPercent ? 'accounting.lines.percentage' : 'quotes.fields.amount',
         )}
       />
       <SelectField

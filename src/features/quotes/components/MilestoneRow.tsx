@@ -9,6 +9,7 @@ import {
 import { useFormatter, useOpenRecord } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
 import { spacing } from '../../../theme';
+import { joinLabels } from '../../../shared/utils';
 import type { Invoice, Milestone } from '../../../types';
 import { needsRedraft } from '../utils/milestones';
 import { getPaymentTrigger } from '../utils/paymentTriggers';
@@ -48,7 +49,7 @@ export function MilestoneRow({
         subtitle={
           isUnlinked
             ? t('quotes.milestones.invoiceRemoved')
-            : [invoice?.number, trigger].filter(Boolean).join(' · ')
+            : joinLabels(invoice?.number, trigger)
         }
         subtitleColor={isUnlinked ? 'warning' : undefined}
         value={formatMoney(milestone.amount)}

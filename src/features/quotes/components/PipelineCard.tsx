@@ -19,7 +19,7 @@ interface PipelineCardProps {
   quotes: readonly Quote[];
 }
 
-/** The value of the listed quotes before tax, split by status. */
+/** The sum of the listed quotes, split by status. */
 export function PipelineCard({ quotes }: PipelineCardProps) {
   const { t } = useTranslation();
   const colors = useColors();
@@ -77,7 +77,7 @@ function summarizeQuotes(quotes: readonly Quote[]) {
         status,
         value: sumDecimals(
           quotesByStatus.get(status) ?? [],
-          quote => quote.subtotal,
+          quote => quote.total,
         ),
       }))
       .filter(segment => segment.value.gt(0)),

@@ -4,6 +4,7 @@ import { isFollowUpDue } from '../../../domain/quotes';
 import { Badge, ListRow, StatusBadge } from '../../../shared/components';
 import { useFormatter } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
+import { joinLabels } from '../../../shared/utils';
 import type { Quote } from '../../../types';
 import { getQuoteTitle } from '../utils/quoteTitle';
 
@@ -26,7 +27,7 @@ export const QuoteRow = memo(({ quote, customerName }: QuoteRowProps) => {
   return (
     <ListRow
       title={customerName ?? getQuoteTitle(quote, t)}
-      subtitle={details.filter(Boolean).join(' · ') || quote.lines[0]?.desc}
+      subtitle={joinLabels(...details) || quote.lines[0]?.desc}
       value={formatMoney(quote.total)}
       trailing={
         quote.status === 'sent' && isFollowUpDue(quote, today) ? (

@@ -10,7 +10,7 @@ import {
   StatusBadge,
 } from '../../../shared/components';
 import { useFormatter } from '../../../shared/hooks';
-import { Formatter } from '../../../shared/utils';
+import type { Formatter } from '../../../shared/utils';
 import { spacing } from '../../../theme';
 import type { Quote } from '../../../types';
 import { EstimateFigures } from './EstimateFigures';

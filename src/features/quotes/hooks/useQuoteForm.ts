@@ -60,6 +60,7 @@ export function useQuoteForm({
   const navigation = useAppNavigation();
   const saveChanges = useSaveChanges();
   const getCustomer = useRowLookup('customers');
+  const getItem = useRowLookup('items');
   const source = useRowSnapshot('quotes', quoteId ?? sourceQuoteId);
   const project = useRow('projects', source?.project_id ?? projectId);
   const draft = buildQuoteDraft(
@@ -72,6 +73,7 @@ export function useQuoteForm({
       company: useCompany(),
       userId: useCurrentUser().id,
       today: useFormatter().today,
+      getItem,
     },
     t,
   );
@@ -80,7 +82,7 @@ export function useQuoteForm({
     control: form.control,
     name: ['customer_id', 'lines'],
   });
-  const system = deriveSystem(lines, useRowLookup('items'));
+  const system = deriveSystem(lines, getItem);
   useDerivedField(form, 'panel_count', project ? null : system.panel_count);
   useDerivedField(
     form,

@@ -12,6 +12,7 @@ import {
 } from '../../../shared/components';
 import { useFormatter } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation';
+import { joinLabels } from '../../../shared/utils';
 import { spacing } from '../../../theme';
 import { QuoteTermsSection } from '../components/QuoteTermsSection';
 import { useQuoteSignature } from '../hooks/useQuoteSignature';
@@ -44,9 +45,7 @@ export function QuoteSignatureScreen({ route }: ScreenProps<'QuoteSignature'>) {
       <Card style={styles.summary}>
         <AppText variant="secondary">{t('quotes.detail.total')}</AppText>
         <AppText variant="display">{formatMoney(quote.total)}</AppText>
-        <AppText variant="secondary">
-          {details.filter(Boolean).join(' · ')}
-        </AppText>
+        <AppText variant="secondary">{joinLabels(...details)}</AppText>
       </Card>
       <Card>
         <TextField

@@ -66,6 +66,7 @@ interface QuoteDraftSources {
   company: Company;
   userId: string;
   today: LocalDate;
+  getItem: RowLookup<'items'>;
 }
 
 export function buildQuoteDraft(
@@ -81,7 +82,11 @@ export function buildQuoteDraft(
   if (source) {
     return {
       ...source,
-      lines: source.lines.map(line => ({ item_id: null, ...line })),
+      // The server rejects a line whose item was deleted, so such a line becomes free text.
+      lines: source.lines.map(line => ({
+        ...line,
+        item_id: sources.getItem(line.item_id)?.id ?? null,
+      })),
       payment_schedule: source.payment_schedule.map(fillInstalment),
       ...(isCopy && followUpValues),
     };

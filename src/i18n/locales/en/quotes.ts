@@ -6,8 +6,8 @@ export const quotes = {
   numberPending: 'Number pending',
   variation: 'Variation',
   system: 'System',
-  pipeline_one: '{{count}} quote, before tax',
-  pipeline_other: '{{count}} quotes, before tax',
+  pipeline_one: '{{count}} quote, with tax',
+  pipeline_other: '{{count}} quotes, with tax',
   units: {
     kwp: 'kWp',
     yield: 'kWh/kWp',

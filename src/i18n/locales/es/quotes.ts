@@ -8,8 +8,8 @@ export const quotes: typeof english = {
   numberPending: 'Número pendiente',
   variation: 'Ampliación',
   system: 'Sistema',
-  pipeline_one: '{{count}} presupuesto, sin impuestos',
-  pipeline_other: '{{count}} presupuestos, sin impuestos',
+  pipeline_one: '{{count}} presupuesto, con impuestos',
+  pipeline_other: '{{count}} presupuestos, con impuestos',
   units: {
     kwp: 'kWp',
     yield: 'kWh/kWp',

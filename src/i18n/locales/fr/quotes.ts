@@ -8,8 +8,8 @@ export const quotes: typeof english = {
   numberPending: 'Numéro en attente',
   variation: 'Avenant',
   system: 'Système',
-  pipeline_one: '{{count}} devis, hors taxes',
-  pipeline_other: '{{count}} devis, hors taxes',
+  pipeline_one: '{{count}} devis, TTC',
+  pipeline_other: '{{count}} devis, TTC',
   units: {
     kwp: 'kWc',
     yield: 'kWh/kWc',

@@ -31,19 +31,6 @@ const decisionEffect = defineEffect({
   },
 });
 
-const leadPromotionEffect = defineEffect({
-  table: 'quotes',
-  requiredTables: ['customers'],
-  apply(context, _, quote) {
-    if (
-      quote?.status === 'won' &&
-      context.getRow('customers', quote.customer_id)?.type === 'lead'
-    ) {
-      context.putRow('customers', { id: quote.customer_id, type: 'customer' });
-    }
-  },
-});
-
 const variationEffect = defineEffect({
   table: 'quotes',
   requiredTables: ['projects'],
@@ -84,7 +71,6 @@ const conversionEffect = defineEffect({
 export const quoteEffects: QueueEffect[] = [
   totalsEffect,
   decisionEffect,
-  leadPromotionEffect,
   variationEffect,
   conversionEffect,
 ];
