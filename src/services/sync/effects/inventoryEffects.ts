@@ -14,7 +14,12 @@ import {
   predictUsage,
   type StockChange,
 } from '../../../domain/stockMovements';
-import type { LocalDate, ProjectMaterial, StockMovement } from '../../../types';
+import type {
+  LocalDate,
+  ProjectMaterial,
+  PurchaseOrder,
+  StockMovement,
+} from '../../../types';
 import { buildNaturalId } from '../changeBuilders';
 import {
   defineEffect,
@@ -54,20 +59,42 @@ function applyProjectChange(
   addStock(context, key.item_id, onHandDelta);
 }
 
+function getOrder(
+  context: EffectContext,
+  { purchase_order_id }: StockMovement,
+): PurchaseOrder | undefined {
+  return purchase_order_id
+    ? context.getRow('purchase_orders', purchase_order_id)
+    : undefined;
+}
+
 function addToOrder(
   context: EffectContext,
   receipt: StockMovement,
   qtyDelta: Big,
 ): void {
-  const order =
-    receipt.purchase_order_id &&
-    context.getRow('purchase_orders', receipt.purchase_order_id);
+  const order = getOrder(context, receipt);
   if (order) {
     context.putRow(
       'purchase_orders',
       addReceivedQuantity(order, receipt.item_id, qtyDelta),
     );
   }
+}
+
+function estimateUnitCost(
+  context: EffectContext,
+  movement: StockMovement,
+): string {
+  const line = getOrder(context, movement)?.lines.find(
+    ({ item_id }) => item_id === movement.item_id,
+  );
+  return (
+    movement.unit_cost ??
+    line?.unit_cost ??
+    context.getRow('items', movement.item_id)?.unit_cost ??
+    '0'
+  );
 }
 
 function estimatePostingDate(
@@ -98,8 +125,7 @@ const movementEffect = defineEffect({
     };
     const { project_id, item_id } = movement;
     const signedQty = getSignedQuantity(movement);
-    const unitCost =
-      movement.unit_cost ?? context.getRow('items', item_id)?.unit_cost ?? '0';
+    const unitCost = estimateUnitCost(context, movement);
     context.putRow('stock_movements', {
       ...movement,
       unit_cost: unitCost,
