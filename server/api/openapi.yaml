@@ -19,7 +19,11 @@ paths:
       summary: Check that the database answers
       security: []
       responses:
-        '200': { description: The server is healthy. }
+        '200':
+          description: The server is healthy.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Health' }
         default: { $ref: '#/components/responses/Error' }
   /companies:
     post:
@@ -716,6 +720,14 @@ components:
         company:
           allOf: [{ $ref: '#/components/schemas/Company' }]
           x-go-type: json.RawMessage
+    Health:
+      description: Tells a Sunwright server from anything else that answers at an address.
+      type: object
+      additionalProperties: false
+      required: [service]
+      properties:
+        service: { type: string, pattern: '^sunwright$' }
+
     UserActivity:
       description: "When a user's device last contacted the server."
       type: object

@@ -64,5 +64,5 @@ func (h *handlers) CheckHealth(c *gin.Context) {
 		abortWithError(c, fmt.Errorf("%w: %w", errDatabaseUnavailable, err))
 		return
 	}
-	c.Status(http.StatusOK)
+	c.JSON(http.StatusOK, api.Health{Service: "sunwright"})
 }
