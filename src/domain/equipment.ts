@@ -1,12 +1,13 @@
 import { addMonths } from 'date-fns/addMonths';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import type {
-  Equipment,
-  Item,
-  ItemCategory,
-  LocalDate,
-  ProjectMaterial,
+import {
+  zEquipment,
+  type Equipment,
+  type Item,
+  type ItemCategory,
+  type LocalDate,
+  type ProjectMaterial,
 } from '../types';
 import { cacheByIdentity } from './collections';
 import { foldText, searchRows } from './search';
@@ -115,4 +116,13 @@ export function searchUnits(
   query: string,
 ): readonly Equipment[] {
   return searchRows(units, query, getFoldedSerial);
+}
+
+/** Returns text without control characters such as GS1 separators, or null if it is blank, too long or a web link. */
+export function parseSerialNumber(text: string): string | null {
+  const serialNumber = text.replace(/[^ -~\u00a0-\uffff]+/g, ' ').trim();
+  return zEquipment.shape.serial_number.safeParse(serialNumber).success &&
+    !serialNumber.includes('://')
+    ? serialNumber
+    : null;
 }

@@ -11,6 +11,7 @@ import {
 } from '../../../shared/components';
 import { useFormatter, useRow, useRows } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
+import { joinLabels } from '../../../shared/utils';
 import type { Equipment } from '../../../types';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { describeWarranty } from '../utils/descriptions';
@@ -87,13 +88,9 @@ function SerialMatchCard({ unit }: SerialMatchCardProps) {
         })
       }
     >
-      <AppText>
-        {[project?.name, project?.site_address].filter(Boolean).join(' · ')}
-      </AppText>
+      <AppText>{joinLabels(project?.name, project?.site_address)}</AppText>
       <AppText variant="secondary">
-        {[item?.name, describeWarranty(unit, formatter, t)]
-          .filter(Boolean)
-          .join(' · ')}
+        {joinLabels(item?.name, describeWarranty(unit, formatter, t))}
       </AppText>
     </Card>
   );

@@ -40,6 +40,8 @@ export const commissioning = {
     remaining: '{{count}} to go',
     excess: '{{count}} more than allocated',
     recorded: 'Recorded',
+    nextItem: 'Next: {{item}}',
+    showAll: 'All equipment',
   },
   scanner: {
     hint: 'Hold one code inside the frame',

@@ -42,6 +42,8 @@ export const commissioning: typeof english = {
     remaining: 'Quedan: {{count}}',
     excess: '{{count}} más de lo asignado',
     recorded: 'Registrados',
+    nextItem: 'Siguiente: {{item}}',
+    showAll: 'Todos los equipos',
   },
   scanner: {
     hint: 'Mantén un solo código dentro del marco',

@@ -44,6 +44,8 @@ export const commissioning: typeof english = {
     remaining: 'Encore {{count}}',
     excess: '{{count}} de plus que prévu',
     recorded: 'Enregistrés',
+    nextItem: 'Suivant : {{item}}',
+    showAll: 'Tout le matériel',
   },
   scanner: {
     hint: 'Placez un seul code dans le cadre',

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import type { Evaluation, TestResult } from '../../../domain/stringTests';
+import { Notice, type IconName } from '../../../shared/components';
+import { RESULT_TONES } from './ResultBadge';
+
+const RESULT_ICONS: Record<TestResult, IconName> = {
+  pass: 'checkmark-circle',
+  warn: 'warning',
+  fail: 'close-circle',
+};
+
+interface ResultNoticeProps {
+  evaluation: Evaluation;
+}
+
+export function ResultNotice({
+  evaluation: { result, findings },
+}: ResultNoticeProps) {
+  const { t } = useTranslation();
+  const reasons =
+    findings.length > 0
+      ? findings.map(finding => t(`commissioning.tests.findings.${finding}`))
+      : [t('commissioning.tests.withinLimits')];
+  return (
+    <Notice
+      tone={RESULT_TONES[result]}
+      icon={RESULT_ICONS[result]}
+      message={[t(`commissioning.tests.results.${result}`), ...reasons].join(
+        ' · ',
+      )}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { evaluateStringTest } from '../../../domain/stringTests';
+import { buildInsert, buildUpdate } from '../../../services/sync';
+import {
+  useAppForm,
+  usePartitionRows,
+  useSaveChanges,
+} from '../../../shared/hooks';
+import { useAppNavigation, type StackParams } from '../../../shared/navigation';
+import { getTaskGroup } from '../utils/getTaskGroup';
+import {
+  buildNextTest,
+  buildTestSchema,
+  readValidInputs,
+  type TestValues,
+} from '../utils/stringTestForm';
+
+export function useStringTestForm({
+  projectId,
+  taskId,
+  stringTestId,
+}: StackParams['StringTestForm']) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const saveChanges = useSaveChanges();
+  const [tests] = useState(usePartitionRows('string_tests', projectId));
+  const test = tests.find(row => row.id === stringTestId);
+  const stringCount = new Set(tests.map(row => row.label)).size;
+  const form = useAppForm(
+    buildTestSchema(t),
+    test ??
+      buildNextTest(
+        t('commissioning.tests.defaultLabel', { number: stringCount + 1 }),
+        tests.at(-1),
+      ),
+  );
+  const inputs = readValidInputs(useWatch({ control: form.control }));
+  const evaluation = evaluateStringTest(inputs);
+  const hasComparedReading =
+    inputs.insulation_megohms !== null ||
+    (inputs.measured_voc !== null && evaluation.expectedVoc !== null) ||
+    (inputs.measured_isc !== null && evaluation.expectedIsc !== null);
+
+  const saveTest = async (values: TestValues) => {
+    const change = test
+      ? buildUpdate('string_tests', test, values)
+      : buildInsert('string_tests', { ...values, project_id: projectId });
+    if (
+      await saveChanges([change], {
+        group: getTaskGroup(taskId),
+        successMessage: t('common.saved'),
+      })
+    ) {
+      navigation.goBack();
+    }
+  };
+  return {
+    form,
+    test,
+    evaluation,
+    isPlainString: inputs.topology === 'string',
+    hasResult: hasComparedReading || evaluation.findings.length > 0,
+    saveTest,
+  };
+}
