@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { useDefaultLanguage } from '../../features/settings';
 import { InitialSyncScreen, useConflictToasts } from '../../features/sync';
 import { LoadingBoundary } from '../../shared/components';
 import {
@@ -47,6 +48,7 @@ export function SignedInApp() {
 }
 
 function CompanyApp() {
+  useDefaultLanguage();
   return (
     <LocaleProvider company={useCompany()} language={useCurrentUser().language}>
       <AppNavigator />

@@ -1,1 +1,2 @@
+export { useDefaultLanguage } from './hooks/useDefaultLanguage';
 export { settingsRoutes } from './routes';

@@ -32,7 +32,10 @@ export const RECORD_ROUTES: {
   quotes: quoteId => [{ name: 'QuoteDetail', params: { quoteId } }],
   tasks: taskId => [{ name: 'TaskDetail', params: { taskId } }],
   tickets: ticketId => [{ name: 'TicketDetail', params: { ticketId } }],
-  users: () => [{ name: 'UserList' }, { name: 'Settings' }],
+  users: userId => [
+    { name: 'UserDetail', params: { userId } },
+    { name: 'Settings' },
+  ],
 };
 
 /** For a table with no screen of its own, the reference to the row whose screen shows it. */

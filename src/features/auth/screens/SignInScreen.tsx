@@ -1,73 +1,85 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { signIn } from '../../../services/api/endpoints/auth.api';
-import { getErrorCode } from '../../../services/api/RequestError';
+import { StyleSheet, View } from 'react-native';
 import {
-  AppText,
-  BrandMark,
   Button,
+  Columns,
+  Notice,
   PasswordField,
-  ScrollBody,
-  TextField,
 } from '../../../shared/components';
-import {
-  useAppForm,
-  useSessionManager,
-  useSessionState,
-} from '../../../shared/hooks';
-import { createStyles, spacing } from '../../../theme';
-import { zSignInRequest } from '../../../types';
+import { spacing } from '../../../theme';
+import { BrandedScreen } from '../components/BrandedScreen';
+import { AccountEmailField } from '../components/CredentialFields';
+import { ServerButton } from '../components/ServerButton';
+import { useAuthServer } from '../hooks/useAuthServer';
+import { useSignInForm } from '../hooks/useSignInForm';
+import type { AuthScreenProps } from '../utils/authParams';
 
-export function SignInScreen() {
+export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const sessionManager = useSessionManager();
-  const session = useSessionState();
-  const serverUrl = session.status === 'signedOut' ? session.serverUrl : '';
-  const form = useAppForm(zSignInRequest, { email: null, password: null });
-  const submitCredentials = form.handleSubmit(async credentials => {
-    try {
-      await sessionManager.startSession(
-        serverUrl,
-        await signIn(sessionManager.createClient(serverUrl), credentials),
-      );
-    } catch (error) {
-      form.setError('password', {
-        message: t(`errors.${getErrorCode(error)}`),
-      });
-    }
-  });
+  const { signOutReason } = useAuthServer();
+  const { form, submission, failureMessage, isRetryable } = useSignInForm();
+  const getEmail = () => form.getValues('email');
   return (
-    <>
-      <View style={styles.hero}>
-        <BrandMark />
-        <AppText variant="display" color="onHeader">
-          {t('auth.appName')}
-        </AppText>
-        <AppText color="headerSecondaryText">{t('auth.tagline')}</AppText>
+    <BrandedScreen
+      title={t('auth.signIn')}
+      action={
+        <ServerButton onPress={() => navigation.navigate('ServerAddress')} />
+      }
+      footer={
+        <Columns>
+          <Button
+            variant="secondary"
+            label={t('auth.setup.action')}
+            onPress={() => navigation.navigate('CompanySetup')}
+          />
+          <Button
+            variant="secondary"
+            label={t('auth.invite.title')}
+            onPress={() =>
+              navigation.navigate('RedeemCode', {
+                purpose: 'invite',
+                email: getEmail(),
+              })
+            }
+          />
+        </Columns>
+      }
+    >
+      {signOutReason && signOutReason !== 'requested' && (
+        <Notice message={t(`auth.sessionEnded.${signOutReason}`)} />
+      )}
+      <AccountEmailField
+        control={form.control}
+        name="email"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        autoComplete="current-password"
+        enterKeyHint="go"
+        label={t('auth.password')}
+        onSubmitEditing={submission.run}
+      />
+      <View style={styles.resetLink}>
+        <Button
+          variant="text"
+          label={t('auth.forgotPassword')}
+          onPress={() =>
+            navigation.navigate('RequestReset', { email: getEmail() })
+          }
+        />
       </View>
-      <ScrollBody>
-        <TextField
-          control={form.control}
-          name="email"
-          kind="email"
-          label={t('auth.email')}
-        />
-        <PasswordField
-          control={form.control}
-          name="password"
-          label={t('auth.password')}
-        />
-        <Button label={t('auth.signIn')} onPress={submitCredentials} />
-      </ScrollBody>
-    </>
+      {failureMessage && <Notice tone="danger" message={failureMessage} />}
+      <Button
+        label={t(isRetryable ? 'common.retry' : 'auth.signIn')}
+        disabled={submission.isRunning}
+        onPress={submission.run}
+      />
+    </BrandedScreen>
   );
 }
 
-const useStyles = createStyles(colors => ({
-  hero: {
-    gap: spacing.sm,
-    padding: spacing.xxl,
-    backgroundColor: colors.header,
-  },
-}));
+const styles = StyleSheet.create({
+  resetLink: { alignSelf: 'flex-end', marginVertical: -spacing.md },
+});

@@ -1,14 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { isLeavePending } from '../../../domain/leave';
 import { Badge, Icon } from '../../../shared/components';
-import { useRows } from '../../../shared/hooks';
 import { spacing } from '../../../theme';
-
-const PENDING_LEAVE = { filter: isLeavePending };
+import { usePendingLeaveCount } from '../../hr';
 
 /** The end of the HR entry: the number of undecided requests, if any, and a chevron. */
 export function PendingLeaveCount() {
-  const pendingCount = useRows('leave_requests', PENDING_LEAVE).length;
+  const pendingCount = usePendingLeaveCount();
   return (
     <View style={styles.row}>
       {pendingCount > 0 && (

@@ -37,7 +37,6 @@ export const settings = {
     hint: 'Only an admin can change your role. To change your password, sign out and choose Forgot password.',
   },
   preferences: 'Preferences',
-  deviceLanguage: 'Same as this phone',
   digestHint: 'What needs your attention, each day at 7:00',
   myLeave: {
     title: 'My leave',
@@ -47,7 +46,6 @@ export const settings = {
   sync: {
     title: 'Sync',
     now: 'Sync now',
-    done: 'Everything is up to date',
   },
   signOut: 'Sign out',
   company: {

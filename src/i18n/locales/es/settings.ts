@@ -39,7 +39,6 @@ export const settings: typeof english = {
     hint: 'Solo un administrador puede cambiar tu rol. Para cambiar la contraseña, cierra sesión y elige ¿Olvidaste la contraseña?',
   },
   preferences: 'Preferencias',
-  deviceLanguage: 'El de este teléfono',
   digestHint: 'Lo que requiere tu atención, cada día a las 7:00',
   myLeave: {
     title: 'Mis permisos',
@@ -49,7 +48,6 @@ export const settings: typeof english = {
   sync: {
     title: 'Sincronización',
     now: 'Sincronizar ahora',
-    done: 'Todo está al día',
   },
   signOut: 'Cerrar sesión',
   company: {

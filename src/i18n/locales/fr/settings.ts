@@ -39,7 +39,6 @@ export const settings: typeof english = {
     hint: 'Seul un administrateur peut changer votre rôle. Pour changer de mot de passe, déconnectez-vous et choisissez Mot de passe oublié.',
   },
   preferences: 'Préférences',
-  deviceLanguage: 'Celle de ce téléphone',
   digestHint: 'Ce qui demande votre attention, chaque jour à 7 h',
   myLeave: {
     title: 'Mes congés',
@@ -49,7 +48,6 @@ export const settings: typeof english = {
   sync: {
     title: 'Synchronisation',
     now: 'Synchroniser',
-    done: 'Tout est à jour',
   },
   signOut: 'Se déconnecter',
   company: {

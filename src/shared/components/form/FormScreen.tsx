@@ -11,7 +11,7 @@ import { Button } from '../ui/Button';
 import { FocusChainContext } from './focusChain';
 import { useConfirmDiscard } from './useConfirmDiscard';
 
-interface FormScreenProps<
+export interface FormScreenProps<
   Values extends FieldValues,
 > extends ScreenLayoutProps {
   form: AppForm<Values>;

@@ -1,4 +1,5 @@
 export type UserParams = {
   UserList: undefined;
-  InviteUser: undefined;
+  UserDetail: { userId: string };
+  InviteUser: { employeeId?: string } | undefined;
 };

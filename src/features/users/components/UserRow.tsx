@@ -1,0 +1,34 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar, ListRow, StatusBadge } from '../../../shared/components';
+import { useCurrentUser } from '../../../shared/hooks';
+import { useAppNavigation } from '../../../shared/navigation';
+import type { User } from '../../../types';
+
+interface UserRowProps {
+  user: User;
+}
+
+export const UserRow = memo(({ user }: UserRowProps) => {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isCurrentUser = useCurrentUser().id === user.id;
+  return (
+    <ListRow
+      leading={
+        <Avatar name={user.name} tone={user.active ? undefined : 'neutral'} />
+      }
+      title={isCurrentUser ? t('users.you', { name: user.name }) : user.name}
+      subtitle={user.email}
+      recordId={user.id}
+      trailing={
+        <StatusBadge
+          enumName="Role"
+          value={user.role}
+          tone={user.active ? 'primary' : 'neutral'}
+        />
+      }
+      onPress={() => navigation.navigate('UserDetail', { userId: user.id })}
+    />
+  );
+});

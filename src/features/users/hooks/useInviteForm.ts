@@ -1,0 +1,38 @@
+import type { z } from 'zod';
+import { useAppForm, useRowLookup, useRows } from '../../../shared/hooks';
+import { useAppNavigation } from '../../../shared/navigation';
+import { zId, zInviteRequest, type Employee } from '../../../types';
+import { useSendInvite } from './useSendInvite';
+
+const inviteSchema = zInviteRequest.extend({ employee_id: zId.nullable() });
+
+export function isLinkableEmployee(employee: Employee): boolean {
+  return !employee.user_id && !employee.archived_at;
+}
+
+export function useInviteForm(employeeId: string | undefined) {
+  const navigation = useAppNavigation();
+  const sendInvite = useSendInvite();
+  const getEmployee = useRowLookup('employees');
+  const hasLinkableEmployees = useRows('employees').some(isLinkableEmployee);
+  const form = useAppForm(inviteSchema, {
+    employee_id: employeeId ?? null,
+    name: getEmployee(employeeId)?.name ?? null,
+    email: null,
+    role: 'technician',
+  });
+  const copyEmployeeName = (pickedId: string | null) => {
+    const employee = getEmployee(pickedId);
+    if (employee) {
+      form.setValue('name', employee.name, { shouldValidate: true });
+    }
+  };
+  const submitInvite = async (values: z.output<typeof inviteSchema>) => {
+    await sendInvite({
+      ...values,
+      employee_id: values.employee_id ?? undefined,
+    });
+    navigation.goBack();
+  };
+  return { form, hasLinkableEmployees, copyEmployeeName, submitInvite };
+}

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { inviteUser } from '../../../services/api/endpoints/users.api';
+import { useSyncClient } from '../../../shared/hooks';
+import { showToast } from '../../../shared/utils';
+import type { InviteRequest } from '../../../types';
+
+/** Returns a function that mails an invite and pulls the invited user's row. It rejects with a RequestError. */
+export function useSendInvite(): (request: InviteRequest) => Promise<void> {
+  const { t } = useTranslation();
+  const client = useSyncClient();
+  return async request => {
+    await inviteUser(client.api, request);
+    showToast('success', t('users.invite.sent', { email: request.email }));
+    client.requestSync();
+  };
+}
