@@ -1,1 +1,2 @@
+export { TicketRow } from './components/TicketRow';
 export { ticketRoutes } from './routes';

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { isQuoteOpen } from '../../../domain/quotes';
 import { isTicketOpen } from '../../../domain/tickets';
 import type { RowQuery } from '../../../services/sync';
 import {
@@ -13,9 +14,7 @@ import { useRows } from '../../../shared/hooks';
 import { useAllowedRoutes, useAppNavigation } from '../../../shared/navigation';
 import { spacing, type Tone } from '../../../theme';
 
-const OPEN_QUOTES: RowQuery<'quotes'> = {
-  filter: quote => quote.status === 'draft' || quote.status === 'sent',
-};
+const OPEN_QUOTES: RowQuery<'quotes'> = { filter: isQuoteOpen };
 const OPEN_TICKETS: RowQuery<'tickets'> = { filter: isTicketOpen };
 
 /** Links to the quote and ticket lists that the role may open, with their open counts. */

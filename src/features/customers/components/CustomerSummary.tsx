@@ -13,6 +13,7 @@ import {
 import { useFormatter } from '../../../shared/hooks';
 import { useAllowedRoutes, useAppNavigation } from '../../../shared/navigation';
 import {
+  joinLabels,
   openDialer,
   openDirections,
   openMailComposer,
@@ -73,13 +74,11 @@ export function CustomerSummary({ customer }: CustomerProps) {
   const { width, fontScale } = useWindowDimensions();
   const actions = useQuickActions(customer);
   const showsIcons = width / fontScale >= actions.length * MIN_WIDTH_WITH_ICON;
-  const subtitle = [
+  const subtitle = joinLabels(
     customer.roof_type,
     customer.monthly_kwh &&
       t('customers.monthlyKwh', { value: formatNumber(customer.monthly_kwh) }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
   return (
     <View style={styles.summary}>
       <View style={styles.identity}>

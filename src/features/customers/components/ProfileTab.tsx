@@ -4,6 +4,7 @@ import {
   DetailRow,
   Icon,
   ListRow,
+  LoadingBoundary,
   Notice,
   RowGroup,
   ScrollBody,
@@ -22,6 +23,7 @@ import {
 } from '../../../shared/utils';
 import { isBilledAtSite } from '../utils/addresses';
 import type { CustomerProps } from '../utils/customerProps';
+import { QuoteSection } from './QuoteSection';
 
 export function ProfileTab({ customer }: CustomerProps) {
   const { t } = useTranslation();
@@ -54,7 +56,7 @@ export function ProfileTab({ customer }: CustomerProps) {
             <ListRow
               icon="call-outline"
               title={phone}
-              subtitle={t('customers.fields.phone')}
+              subtitle={t('fields.phone')}
               onPress={() => openDialer(phone)}
             />
           )}
@@ -62,7 +64,7 @@ export function ProfileTab({ customer }: CustomerProps) {
             <ListRow
               icon="mail-outline"
               title={email}
-              subtitle={t('customers.fields.email')}
+              subtitle={t('fields.email')}
               onPress={() => openMailComposer(email)}
             />
           )}
@@ -84,19 +86,19 @@ export function ProfileTab({ customer }: CustomerProps) {
                 ? t('customers.sameAsSite')
                 : (customer.billing_address ?? t('customers.profile.notSet'))
             }
-            subtitle={t('customers.fields.billing_address')}
+            subtitle={t('fields.billing_address')}
             onPress={canEditBilling ? openForm : undefined}
           />
         </RowGroup>
       </Section>
+      <LoadingBoundary>
+        <QuoteSection customer={customer} />
+      </LoadingBoundary>
       <Section title={t('customers.profile.details')}>
         <RowGroup>
+          <DetailRow label={t('fields.roof_type')} value={customer.roof_type} />
           <DetailRow
-            label={t('customers.fields.roof_type')}
-            value={customer.roof_type}
-          />
-          <DetailRow
-            label={t('customers.fields.monthly_kwh')}
+            label={t('fields.monthly_kwh')}
             value={
               customer.monthly_kwh &&
               formatQuantity(customer.monthly_kwh, 'kWh')

@@ -45,7 +45,7 @@ export function CustomerFormScreen({ route }: ScreenProps<'CustomerForm'>) {
           kind="name"
           multiline
           isOptional
-          label={t('customers.fields.billing_address')}
+          label={t('fields.billing_address')}
         />
       )}
     </>
@@ -68,26 +68,26 @@ export function CustomerFormScreen({ route }: ScreenProps<'CustomerForm'>) {
           control={control}
           name="name"
           kind="name"
-          label={t('customers.fields.name')}
+          label={t('fields.name')}
         />
         <SegmentField
           control={control}
           name="type"
-          label={t('customers.fields.type')}
+          label={t('fields.type')}
           options={typeOptions}
         />
         <TextField
           control={control}
           name="phone"
           kind="phone"
-          label={t('customers.fields.phone')}
+          label={t('fields.phone')}
           hint={t('customers.form.contactHint')}
         />
         <TextField
           control={control}
           name="email"
           kind="email"
-          label={t('customers.fields.email')}
+          label={t('fields.email')}
         />
         {!customer && <DuplicateNotice control={control} />}
       </Card>
@@ -98,13 +98,13 @@ export function CustomerFormScreen({ route }: ScreenProps<'CustomerForm'>) {
           kind="name"
           multiline
           isOptional
-          label={t('customers.fields.site_address')}
+          label={t('fields.site_address')}
         />
         <TextField
           control={control}
           name="roof_type"
           isOptional
-          label={t('customers.fields.roof_type')}
+          label={t('fields.roof_type')}
           placeholder={t('customers.form.roofPlaceholder')}
         />
         <NumberField
@@ -112,7 +112,7 @@ export function CustomerFormScreen({ route }: ScreenProps<'CustomerForm'>) {
           name="monthly_kwh"
           isOptional
           suffix="kWh"
-          label={t('customers.fields.monthly_kwh')}
+          label={t('fields.monthly_kwh')}
         />
       </Card>
       <Card title={t('customers.form.billing')}>{billingFields}</Card>

@@ -9,6 +9,7 @@ import {
   type Action,
 } from '../../../shared/components';
 import type { ScreenProps } from '../../../shared/navigation';
+import { SerialMatchesSection } from '../../commissioning';
 import { CustomerRow } from '../components/CustomerRow';
 import { CustomerShortcuts } from '../components/CustomerShortcuts';
 import { CUSTOMER_FILTERS, useCustomerList } from '../hooks/useCustomerList';
@@ -60,7 +61,13 @@ export function CustomerListScreen({
       <RecordList
         items={list.customers}
         renderItem={customer => <CustomerRow customer={customer} />}
-        header={list.hasCustomers && list.query === '' && <CustomerShortcuts />}
+        header={
+          list.query === '' ? (
+            list.hasCustomers && <CustomerShortcuts />
+          ) : (
+            <SerialMatchesSection query={list.query} />
+          )
+        }
         onClearFilters={list.clearFilters}
         emptyState={{
           icon: 'people-outline',

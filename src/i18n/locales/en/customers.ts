@@ -37,16 +37,6 @@ export const customers = {
       view: 'View',
     },
   },
-  fields: {
-    name: 'Name',
-    type: 'Type',
-    phone: 'Phone',
-    email: 'Email',
-    site_address: 'Site address',
-    billing_address: 'Billing address',
-    roof_type: 'Roof type',
-    monthly_kwh: 'Monthly consumption',
-  },
   actions: {
     call: 'Call',
     email: 'Email',
@@ -86,6 +76,8 @@ export const customers = {
     emptyTitle: 'No invoices yet',
     emptyMessage:
       'This customer’s invoices will show here, with what is still owed.',
+    owed: '{{amount}} still to pay',
+    owedAndOverdue: '{{amount}} still to pay, of which {{overdue}} is overdue',
   },
   history: {
     added: 'Added to your contacts',

@@ -39,16 +39,6 @@ export const customers: typeof english = {
       view: 'Ver',
     },
   },
-  fields: {
-    name: 'Nombre',
-    type: 'Tipo',
-    phone: 'Teléfono',
-    email: 'Correo',
-    site_address: 'Dirección de la obra',
-    billing_address: 'Dirección de facturación',
-    roof_type: 'Tipo de cubierta',
-    monthly_kwh: 'Consumo mensual',
-  },
   actions: {
     call: 'Llamar',
     email: 'Correo',
@@ -87,6 +77,8 @@ export const customers: typeof english = {
     emptyTitle: 'Aún no hay facturas',
     emptyMessage:
       'Aquí verás las facturas de este cliente y lo que queda por cobrar.',
+    owed: '{{amount}} por cobrar',
+    owedAndOverdue: '{{amount}} por cobrar, con {{overdue}} vencidos',
   },
   history: {
     added: 'Añadido a tus contactos',

@@ -39,16 +39,6 @@ export const customers: typeof english = {
       view: 'Voir',
     },
   },
-  fields: {
-    name: 'Nom',
-    type: 'Type',
-    phone: 'Téléphone',
-    email: 'E-mail',
-    site_address: 'Adresse du chantier',
-    billing_address: 'Adresse de facturation',
-    roof_type: 'Type de toiture',
-    monthly_kwh: 'Consommation mensuelle',
-  },
   actions: {
     call: 'Appeler',
     email: 'E-mail',
@@ -88,6 +78,8 @@ export const customers: typeof english = {
     emptyTitle: 'Pas encore de facture',
     emptyMessage:
       'Les factures de ce client et le reste à payer s’afficheront ici.',
+    owed: 'Reste à payer : {{amount}}',
+    owedAndOverdue: 'Reste à payer : {{amount}}, dont {{overdue}} en retard',
   },
   history: {
     added: 'Ajouté à vos contacts',

@@ -1,0 +1,16 @@
+import { useRowsBy } from '../../../shared/hooks';
+import { Card } from '../../../shared/components';
+import type { CustomerProps } from '../utils/customerProps';
+import { CustomerRecordList } from './CustomerRecordList';
+
+export function ProjectsTab({ customer }: CustomerProps) {
+  const projects = useRowsBy('projects', 'customer_id', customer.id);
+  return (
+    <CustomerRecordList
+      customer={customer}
+      table="projects"
+      rows={projects}
+      renderItem={project => <Card title={project.name} />}
+    />
+  );
+}

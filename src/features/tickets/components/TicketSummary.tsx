@@ -1,0 +1,110 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  Avatar,
+  Badge,
+  Card,
+  IconButton,
+  ListRow,
+  PendingMark,
+  RowGroup,
+} from '../../../shared/components';
+import { useFormatter, useRow } from '../../../shared/hooks';
+import { useAppNavigation } from '../../../shared/navigation';
+import { joinLabels, openDialer } from '../../../shared/utils';
+import { spacing } from '../../../theme';
+import type { Ticket } from '../../../types';
+import { StatusSteps } from './StatusSteps';
+
+interface TicketSummaryProps {
+  ticket: Ticket;
+  onPressAssignee?(): void;
+}
+
+export function TicketSummary({ ticket, onPressAssignee }: TicketSummaryProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatDateTime, formatKwp } = useFormatter();
+  const customer = useRow('customers', ticket.customer_id);
+  const project = useRow('projects', ticket.project_id);
+  const assignee = useRow('users', ticket.assignee_id);
+  const phone = customer?.phone;
+  return (
+    <>
+      <Card>
+        <AppText role="heading" variant="title">
+          {ticket.subject}
+        </AppText>
+        <View style={styles.metadata}>
+          <Badge
+            label={t(`tickets.priorities.${ticket.priority}`)}
+            tone={ticket.priority === 'high' ? 'warning' : 'neutral'}
+          />
+          <AppText variant="secondary">
+            {t('tickets.opened', { time: formatDateTime(ticket.created_at) })}
+          </AppText>
+          <PendingMark recordId={ticket.id} />
+        </View>
+        {ticket.description && (
+          <AppText selectable>{ticket.description}</AppText>
+        )}
+        <StatusSteps status={ticket.status} />
+      </Card>
+      <RowGroup>
+        {customer && (
+          <ListRow
+            icon="person-outline"
+            title={customer.name}
+            subtitle={customer.site_address ?? phone ?? customer.email}
+            action={
+              phone && (
+                <IconButton
+                  icon="call-outline"
+                  color="primary"
+                  label={t('customers.actions.call')}
+                  onPress={() => openDialer(phone)}
+                />
+              )
+            }
+            onPress={() =>
+              navigation.navigate('CustomerDetail', { customerId: customer.id })
+            }
+          />
+        )}
+        {project && (
+          <ListRow
+            icon="sunny-outline"
+            tone="warning"
+            title={project.name}
+            subtitle={joinLabels(
+              formatKwp(project.system_kwp),
+              project.inverter_model,
+            )}
+            onPress={() =>
+              navigation.navigate('ProjectDetail', { projectId: project.id })
+            }
+          />
+        )}
+        <ListRow
+          leading={assignee && <Avatar name={assignee.name} />}
+          icon="person-add-outline"
+          tone="neutral"
+          title={assignee?.name ?? t('tickets.unassigned')}
+          subtitle={t('fields.assignee_id')}
+          onPress={onPressAssignee}
+        />
+      </RowGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  metadata: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: -spacing.xs,
+  },
+});

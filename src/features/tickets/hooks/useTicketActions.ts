@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { listNextTicketStatuses } from '../../../domain/tickets';
+import { buildDelete, buildUpdate } from '../../../services/sync';
+import {
+  useConfirmDelete,
+  useCurrentUser,
+  usePermissions,
+  useSaveChanges,
+} from '../../../shared/hooks';
+import { useAppNavigation } from '../../../shared/navigation';
+import type { Ticket, TicketStatus } from '../../../types';
+
+export function useTicketActions(ticket: Ticket) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const permissions = usePermissions();
+  const saveChanges = useSaveChanges();
+  const confirmDelete = useConfirmDelete();
+  const canEdit = permissions.canAll('update', 'tickets');
+  const isAssignee = ticket.assignee_id === useCurrentUser().id;
+
+  const deleteTicket = async () => {
+    if (
+      (await confirmDelete(ticket.subject, t('tickets.deleteMessage'))) &&
+      (await saveChanges([buildDelete('tickets', ticket)], {
+        successMessage: t('common.deleted'),
+      }))
+    ) {
+      navigation.goBack();
+    }
+  };
+
+  return {
+    canEdit,
+    canDelete: permissions.can('delete', 'tickets'),
+    nextStatuses:
+      canEdit || isAssignee ? listNextTicketStatuses(ticket.status) : [],
+    setStatus: (status: TicketStatus) =>
+      saveChanges([buildUpdate('tickets', ticket, { status })]),
+    openForm: () => navigation.navigate('TicketForm', { ticketId: ticket.id }),
+    deleteTicket,
+  };
+}
