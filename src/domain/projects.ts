@@ -1,20 +1,8 @@
 import Big from 'big.js';
-import type { LocalDate, Project, ProjectStatus, User } from '../types';
+import type { LocalDate, Project, User } from '../types';
 import { countDaysBetween, getLocalDate } from './dates';
 
 const MAX_NAME_LENGTH = 200;
-
-/** The statuses that a project can move to from each status. */
-export const PROJECT_TRANSITIONS: Record<
-  ProjectStatus,
-  readonly ProjectStatus[]
-> = {
-  planned: ['active', 'on_hold', 'completed', 'cancelled'],
-  active: ['on_hold', 'completed', 'cancelled'],
-  on_hold: ['active', 'completed', 'cancelled'],
-  completed: ['active'],
-  cancelled: ['active'],
-};
 
 export function isActiveProject(project: Pick<Project, 'status'>): boolean {
   return project.status === 'active';

@@ -1,1 +1,2 @@
+export { ProjectCard } from './components/ProjectCard';
 export { projectRoutes } from './routes';

@@ -1,1 +1,30 @@
-export const templates = {};
+export const templates = {
+  title: 'Templates',
+  add: 'Add template',
+  purpose:
+    'A template gives a new project its tasks, due dates and checklists.',
+  emptyTitle: 'Add your first template',
+  newTitle: 'New template',
+  editTitle: 'Edit template',
+  editHint: 'Changes apply to new projects only.',
+  copy: 'Make a copy',
+  copyName: '{{name}} (copy)',
+  deleteMessage: 'Projects made from it keep their tasks.',
+  tasks_one: '{{count}} task',
+  tasks_other: '{{count}} tasks',
+  days_one: '{{count}} day',
+  days_other: '{{count}} days',
+  steps_one: '{{count}} step',
+  steps_other: '{{count}} steps',
+  day: 'Day {{day}}',
+  addTask: 'Add task',
+  removeTask: 'Remove task',
+  untitledTask: 'New task',
+  fields: {
+    name: 'Template name',
+    title: 'Title',
+    stage: 'Stage',
+    due_offset_days: 'Due',
+  },
+  daysAfterStart: 'days after start',
+};

@@ -5,4 +5,6 @@ export type ProjectParams = {
   };
   ProjectForm:
     { projectId?: string; customerId?: string; quoteId?: string } | undefined;
+  TaskPlanning: { projectId: string };
+  ProjectOverride: { projectId: string };
 };

@@ -1,3 +1,4 @@
 export type TemplateParams = {
   TemplateList: undefined;
+  TemplateForm: { templateId: string; isCopy?: boolean } | undefined;
 };

@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  calculatePercent,
+  getStageCount,
+  STAGES,
+} from '../../../domain/progress';
+import { isOpenProject } from '../../../domain/projects';
+import { AppText, Card, Icon, ProgressBar } from '../../../shared/components';
+import { useFormatter } from '../../../shared/hooks';
+import { spacing } from '../../../theme';
+import type { Project, Stage } from '../../../types';
+
+const MARKERS = {
+  finished: { name: 'checkmark-circle', color: 'success' },
+  current: { name: 'radio-button-on', color: 'primary' },
+  waiting: { name: 'ellipse-outline', color: 'inputOutline' },
+} as const;
+
+function getStageState(project: Project, stage: Stage): keyof typeof MARKERS {
+  const { done, total } = getStageCount(project.stage_counts, stage);
+  if (total > 0 && done === total) {
+    return 'finished';
+  }
+  return isOpenProject(project) && project.stage === stage
+    ? 'current'
+    : 'waiting';
+}
+
+interface StagesCardProps {
+  project: Project;
+}
+
+export function StagesCard({ project }: StagesCardProps) {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatter();
+  return (
+    <Card title={t('projects.stages')} style={styles.card}>
+      {STAGES.map(stage => {
+        const label = t(`enums.Stage.${stage}`);
+        const state = getStageState(project, stage);
+        const percent = calculatePercent(
+          getStageCount(project.stage_counts, stage),
+        );
+        return (
+          <View key={stage} style={styles.row}>
+            <Icon {...MARKERS[state]} />
+            <AppText
+              variant={state === 'current' ? 'amount' : 'body'}
+              style={styles.label}
+            >
+              {label}
+            </AppText>
+            <View style={styles.bar}>
+              <ProgressBar
+                percent={percent}
+                label={label}
+                color={state === 'finished' ? 'success' : 'primary'}
+              />
+              <AppText variant="secondary" align="right" style={styles.percent}>
+                {formatPercent(percent)}
+              </AppText>
+            </View>
+          </View>
+        );
+      })}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 9 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  label: { flexShrink: 1, minWidth: 116 },
+  bar: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+  percent: { minWidth: 46, fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,69 @@
+import { useMemo } from 'react';
+import { cacheByIdentity, groupItems } from '../../../domain/collections';
+import { foldText, searchRows } from '../../../domain/search';
+import type { RowQuery } from '../../../services/sync';
+import { useParamState, useRowLookup, useRows } from '../../../shared/hooks';
+import type { TabParams } from '../../../shared/navigation';
+import type { Project } from '../../../types';
+import {
+  compareProjects,
+  getFilterStage,
+  type StageFilter,
+  type StatusFilter,
+} from '../utils/projectFilters';
+
+const ORDERED_PROJECTS: RowQuery<'projects'> = { compare: compareProjects };
+
+export type ProjectList = ReturnType<typeof useProjectList>;
+
+export function useProjectList(params: TabParams['Projects']) {
+  const allProjects = useRows('projects', ORDERED_PROJECTS);
+  const getCustomer = useRowLookup('customers');
+  const [query, setQuery] = useParamState(params, '');
+  const [stage, setStage] = useParamState<StageFilter>(
+    params,
+    params?.stage ?? 'all',
+  );
+  const [status, setStatus] = useParamState<StatusFilter>(
+    params,
+    params?.status ?? 'all',
+  );
+  const getSearchText = useMemo(
+    () =>
+      cacheByIdentity(({ name, site_address, customer_id }: Project) =>
+        foldText(
+          [name, site_address, getCustomer(customer_id)?.name].join(' '),
+        ),
+      ),
+    [getCustomer],
+  );
+  const matches = useMemo(
+    () =>
+      searchRows(allProjects, query, getSearchText).filter(
+        project => status === 'all' || project.status === status,
+      ),
+    [allProjects, query, getSearchText, status],
+  );
+  const matchesByStage = useMemo(
+    () => groupItems(matches, project => getFilterStage(project, status)),
+    [matches, status],
+  );
+  const listProjects = (stageFilter: StageFilter) =>
+    stageFilter === 'all' ? matches : (matchesByStage.get(stageFilter) ?? []);
+  const clearFilters = () => {
+    setQuery('');
+    setStage('all');
+    setStatus('all');
+  };
+  return {
+    hasProjects: allProjects.length > 0,
+    listProjects,
+    query,
+    setQuery,
+    stage,
+    setStage,
+    status,
+    setStatus,
+    clearFilters,
+  };
+}

@@ -1,0 +1,25 @@
+import { useMemo } from 'react';
+import { compareText } from '../../../domain/ordering';
+import { compareByDueDate, isTaskMember } from '../../../domain/tasks';
+import { useCurrentUser, useRowsBy } from '../../../shared/hooks';
+import type { Task } from '../../../types';
+
+/** Returns the tasks of a project that the user reads, by due date. */
+export function useProjectTasks(projectId: string): readonly Task[] {
+  const tasks = useRowsBy('tasks', 'project_id', projectId);
+  return useMemo(
+    () =>
+      [...tasks].sort(
+        (first, second) =>
+          compareByDueDate(first, second) || compareText(first.id, second.id),
+      ),
+    [tasks],
+  );
+}
+
+export function useHasOwnTask(projectId: string): boolean {
+  const user = useCurrentUser();
+  return useRowsBy('tasks', 'project_id', projectId).some(task =>
+    isTaskMember(task, user.id),
+  );
+}
