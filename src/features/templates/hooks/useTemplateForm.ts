@@ -7,6 +7,7 @@ import {
   useAppForm,
   useRowSnapshot,
   useSaveChanges,
+  type FormDraft,
 } from '../../../shared/hooks';
 import { useAppNavigation, type StackParams } from '../../../shared/navigation';
 import { zProjectTemplate } from '../../../types';
@@ -25,7 +26,7 @@ export function useTemplateForm(params: StackParams['TemplateForm']) {
   const copyName = source && t('templates.copyName', { name: source.name });
   const form = useAppForm(templateSchema, {
     name: template?.name ?? copyName ?? null,
-    tasks: source?.tasks ?? [],
+    tasks: (source?.tasks ?? []) as FormDraft<TemplateFormValues>['tasks'],
   });
   const taskArray = useFieldArray({ control: form.control, name: 'tasks' });
   const [expandedIndex, setExpandedIndex] = useState<number | null>(null);

@@ -1,5 +1,8 @@
+import Big from 'big.js';
+import { roundMoney } from '../../../domain/decimals';
 import { countTask, deriveProgressFields } from '../../../domain/progress';
 import { buildProjectName } from '../../../domain/projects';
+import { isOpenTask } from '../../../domain/tasks';
 import type { TaskStatus } from '../../../types';
 import { defineEffect, type QueueEffect } from './defineEffect';
 
@@ -60,8 +63,43 @@ const completionEffect = defineEffect({
   },
 });
 
+const cancellationEffect = defineEffect({
+  table: 'projects',
+  requiredTables: ['tasks'],
+  apply(context, previous, project) {
+    if (project?.status !== 'cancelled' || previous?.status === 'cancelled') {
+      return;
+    }
+    let counts = project.stage_counts;
+    for (const task of context.listRows('tasks')) {
+      if (task.project_id === project.id && isOpenTask(task)) {
+        counts = countTask(counts, task, -1);
+        context.putRow('tasks', { id: task.id, status: 'cancelled' });
+      }
+    }
+    context.putRow('projects', { id: project.id, ...deriveProgressFields(counts) });
+  },
+});
+
+const labourCostEffect = defineEffect({
+  table: 'time_entries',
+  requiredTables: ['projects'],
+  apply(context, previous, current) {
+    const projectId = (current ?? previous)?.project_id;
+    const project = projectId ? context.getRow('projects', projectId) : undefined;
+    if (project?.labour_cost !== undefined) {
+      const cost = Big(project.labour_cost)
+        .minus(previous?.labour_cost ?? 0)
+        .plus(current?.labour_cost ?? 0);
+      context.putRow('projects', { id: project.id, labour_cost: roundMoney(cost) });
+    }
+  },
+});
+
 export const projectEffects: QueueEffect[] = [
   progressEffect,
   defaultsEffect,
   completionEffect,
+  cancellationEffect,
+  labourCostEffect,
 ];
