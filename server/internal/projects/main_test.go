@@ -27,11 +27,6 @@ func (f *fixture) buildUpdate(values testkit.Row) testkit.Change {
 	return testkit.NewUpdate("projects", f.projectID, values)
 }
 
-func (f *fixture) completeTask(taskID string) {
-	f.Admin.Update("tasks", taskID, testkit.Row{"status": "in_progress"})
-	f.Admin.Update("tasks", taskID, testkit.Row{"status": "done"})
-}
-
 // storeRow inserts row without the rules of its table.
 func (f *fixture) storeRow(row model.Row) {
 	f.Write(func(tx *database.Tx) error { return tx.Insert(row) })

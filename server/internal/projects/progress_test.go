@@ -30,14 +30,14 @@ func TestTechnicianReceivesProgressOverAllTasks(t *testing.T) {
 	technician := f.AddUser(api.RoleTechnician)
 	f.AddTask(f.projectID, testkit.Row{"assignee_id": technician.ID})
 	for range 3 {
-		f.completeTask(f.AddTask(f.projectID))
+		f.Admin.CompleteTask(f.AddTask(f.projectID))
 	}
 	require.EqualValues(t, 75, technician.GetRow("projects", f.projectID)["progress_pct"])
 }
 
 func TestDeletedTaskLeavesTheProgress(t *testing.T) {
 	f := newFixture(t)
-	f.completeTask(f.AddTask(f.projectID))
+	f.Admin.CompleteTask(f.AddTask(f.projectID))
 	f.Admin.Delete("tasks", f.AddTask(f.projectID))
 	require.EqualValues(t, 100, f.getProject()["progress_pct"])
 }

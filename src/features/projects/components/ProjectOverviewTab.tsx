@@ -2,6 +2,7 @@ import { isOpenTask } from '../../../domain/tasks';
 import { RowGroup, ScrollBody } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
 import { ProjectBudgetCard } from '../../accounting';
+import { ProjectEquipmentRows } from '../../commissioning';
 import { useProjectTasks } from '../hooks/useProjectTasks';
 import type { ProjectTabProps } from '../utils/projectTabs';
 import { CompletionNotice } from './CompletionNotice';
@@ -24,7 +25,7 @@ export function ProjectOverviewTab({ project }: ProjectTabProps) {
       <RowGroup>
         <ProjectCustomerRow project={project} />
         {nextTask && <NextTaskRow project={project} task={nextTask} />}
-      </RowGroup>
+      <ProjectEquipmentRows project={project} /></RowGroup>
       <ProjectFactsSection project={project} />
     </ScrollBody>
   );

@@ -6,6 +6,7 @@ import {
   type Action,
 } from '../../../shared/components';
 import { useAllowedRoutes, type ScreenProps } from '../../../shared/navigation';
+import { SerialMatchesSection } from '../../commissioning';
 import { ProjectCard } from '../components/ProjectCard';
 import { ProjectFilterBar } from '../components/ProjectFilterBar';
 import { ProjectListActions } from '../components/ProjectListActions';
@@ -33,7 +34,8 @@ export function ProjectListScreen({
         layout="cards"
         items={list.listProjects(list.stage)}
         renderItem={project => <ProjectCard project={project} />}
-        onClearFilters={list.hasProjects ? list.clearFilters : undefined}
+        header={list.query !== '' && <SerialMatchesSection query={list.query} />}
+onClearFilters={list.hasProjects ? list.clearFilters : undefined}
         emptyState={{
           icon: 'sunny-outline',
           title: t(canAdd ? 'projects.empty.title' : 'projects.none.title'),
