@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { buildRow, type FixtureOptions } from '../support';
-import { navigateTo, pressButton, renderApp, runAndFlush } from '../support/renderApp';
+import {
+  navigateTo,
+  pressButton,
+  renderApp,
+  runAndFlush,
+} from '../support/renderApp';
 
 const project = buildRow('projects');
 const photo = buildRow('photos', {
@@ -10,7 +15,11 @@ const photo = buildRow('photos', {
   object_key: 'roof',
   uploaded: true,
 });
-const viewerParams = { partitionId: project.id, photoIds: [photo.id], initialIndex: 0 };
+const viewerParams = {
+  partitionId: project.id,
+  photoIds: [photo.id],
+  initialIndex: 0,
+};
 
 function renderProject({ role, rows }: FixtureOptions = {}) {
   return renderApp({ role, rows: { projects: [project], ...rows } });
@@ -40,7 +49,9 @@ test('a photo from the library is uploaded', async () => {
   const { server } = await renderProject();
   await openCamera();
   await pressButton('Choose from library');
-  expect(server.database.listRows('photos')).toMatchObject([{ owner_id: project.id, uploaded: true }]);
+  expect(server.database.listRows('photos')).toMatchObject([
+    { owner_id: project.id, uploaded: true },
+  ]);
 });
 
 test('a shot is resized to 1600 px', async () => {
@@ -48,7 +59,11 @@ test('a shot is resized to 1600 px', async () => {
   const savePendingPhoto = jest.spyOn(device.photoFiles, 'savePendingPhoto');
   await openCamera();
   await pressButton('Take photo');
-  expect(savePendingPhoto).toHaveBeenCalledWith('file:///cache/capture.jpg', expect.any(String), 1600);
+  expect(savePendingPhoto).toHaveBeenCalledWith(
+    'file:///cache/capture.jpg',
+    expect.any(String),
+    1600,
+  );
 });
 
 test('a denied camera offers Settings', async () => {
@@ -83,11 +98,16 @@ test('a thumbnail that failed offline is cached after reconnecting', async () =>
   await runAndFlush(() => device.setOnline(false));
   await openGallery();
   await runAndFlush(() => device.setOnline(true));
-  expect([...device.photoFiles.cachedFileNames]).toEqual([`${photo.id}.thumbnail.jpg`]);
+  expect([...device.photoFiles.cachedFileNames]).toEqual([
+    `${photo.id}.thumbnail.jpg`,
+  ]);
 });
 
 test('a manager deletes a photo in the viewer', async () => {
-  const { server } = await renderProject({ role: 'project_manager', rows: { photos: [photo] } });
+  const { server } = await renderProject({
+    role: 'project_manager',
+    rows: { photos: [photo] },
+  });
   await navigateTo('PhotoViewer', viewerParams);
   await pressButton('Delete photo');
   await pressButton('Delete');

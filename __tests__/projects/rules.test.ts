@@ -7,7 +7,10 @@ import progressVectors from '../../testdata/vectors/project_progress.json';
 import { buildRow } from '../support';
 
 test.each(progressVectors)('progress: $name', ({ tasks, expected }) => {
-  const counts = (tasks as Task[]).reduce((sum, task) => countTask(sum, task, 1), {});
+  const counts = (tasks as Task[]).reduce(
+    (sum, task) => countTask(sum, task, 1),
+    {},
+  );
   expect(deriveProgressFields(counts)).toEqual(expected);
 });
 
@@ -16,7 +19,10 @@ test.each(nameVectors)('$name', ({ customer_name, system_kwp, expected }) => {
 });
 
 describe('countDaysLate', () => {
-  const project = buildRow('projects', { status: 'active', target_date: '2027-03-06' });
+  const project = buildRow('projects', {
+    status: 'active',
+    target_date: '2027-03-06',
+  });
 
   test('is 0 on the target date', () => {
     expect(countDaysLate(project, '2027-03-06', 'UTC')).toBe(0);
@@ -27,17 +33,26 @@ describe('countDaysLate', () => {
   });
 
   test("stops at the day of completion in the company's time zone", () => {
-    const completedProject = { ...project, completed_at: '2027-03-08T02:00:00.000000Z' };
-    expect(countDaysLate(completedProject, '2027-03-10', 'America/Denver')).toBe(1);
+    const completedProject = {
+      ...project,
+      completed_at: '2027-03-08T02:00:00.000000Z',
+    };
+    expect(
+      countDaysLate(completedProject, '2027-03-10', 'America/Denver'),
+    ).toBe(1);
   });
 
   test('is 0 for a cancelled project', () => {
-    expect(countDaysLate({ ...project, status: 'cancelled' }, '2027-03-10', 'UTC')).toBe(0);
+    expect(
+      countDaysLate({ ...project, status: 'cancelled' }, '2027-03-10', 'UTC'),
+    ).toBe(0);
   });
 });
 
 describe('calculateDueDates', () => {
-  const tasks = ['2027-03-12', '2027-03-10', null].map(due_date => buildRow('tasks', { due_date }));
+  const tasks = ['2027-03-12', '2027-03-10', null].map(due_date =>
+    buildRow('tasks', { due_date }),
+  );
 
   test('keeps the gaps between dated tasks', () => {
     const expected = ['2027-04-02', '2027-03-31', '2027-03-31'];

@@ -2,7 +2,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { listWeekDates } from '../../src/domain/dates';
 import type { Task } from '../../src/types';
 import { buildRow, type FixtureOptions } from '../support';
-import { navigateTo, pressButton, renderApp, runAndFlush } from '../support/renderApp';
+import {
+  navigateTo,
+  pressButton,
+  renderApp,
+  runAndFlush,
+} from '../support/renderApp';
 
 const TODAY = '2027-03-10';
 const [diego, amara] = ['Diego Ramos', 'Amara King'].map(name =>
@@ -40,17 +45,27 @@ test('a task is listed under its assignee and each crew member', async () => {
 });
 
 test('a task in progress is listed today whatever its due date', async () => {
-  await openSchedule({ tasks: [buildTask({ status: 'in_progress', due_date: '2027-04-01' })] });
+  await openSchedule({
+    tasks: [buildTask({ status: 'in_progress', due_date: '2027-04-01' })],
+  });
   expect(screen.getByText('Mount panels')).toBeOnTheScreen();
 });
 
 test('the open tasks of a project on hold leave their assignee free', async () => {
-  await openSchedule({ projects: [{ ...project, status: 'on_hold' }], tasks: [buildTask()] });
+  await openSchedule({
+    projects: [{ ...project, status: 'on_hold' }],
+    tasks: [buildTask()],
+  });
   expect(screen.getAllByText('Nothing scheduled')).toHaveLength(2);
 });
 
 test('the next week shows its own tasks', async () => {
-  await openSchedule({ tasks: [buildTask(), buildTask({ title: 'Wire inverter', due_date: '2027-03-17' })] });
+  await openSchedule({
+    tasks: [
+      buildTask(),
+      buildTask({ title: 'Wire inverter', due_date: '2027-03-17' }),
+    ],
+  });
   await pressButton('Next week');
   expect(screen.getByText('Wire inverter')).toBeOnTheScreen();
   expect(screen.queryByText('Mount panels')).toBeNull();
@@ -59,15 +74,26 @@ test('the next week shows its own tasks', async () => {
 test("the latest check-in is shown in the company's time zone", async () => {
   const task = buildTask({ site: '418 Juniper Lane, Boulder' });
   const checkIns = ['05:10', '06:52'].map(time =>
-    buildRow('check_ins', { task_id: task.id, user_id: diego.id, at: `${TODAY}T${time}:00.000000Z` }),
+    buildRow('check_ins', {
+      task_id: task.id,
+      user_id: diego.id,
+      at: `${TODAY}T${time}:00.000000Z`,
+    }),
   );
   await openSchedule({ tasks: [task], check_ins: checkIns });
-  expect(screen.getByText(/^Checked in 7:52\sAM · 418 Juniper Lane$/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/^Checked in 7:52\sAM · 418 Juniper Lane$/),
+  ).toBeOnTheScreen();
 });
 
 test('approved leave shows the day of return', async () => {
   const employee = buildRow('employees', { user_id: amara.id });
-  const leave = buildRow('leave_requests', { employee_id: employee.id, from: TODAY, to: '2027-03-11', status: 'approved' });
+  const leave = buildRow('leave_requests', {
+    employee_id: employee.id,
+    from: TODAY,
+    to: '2027-03-11',
+    status: 'approved',
+  });
   await openSchedule({ employees: [employee], leave_requests: [leave] });
   expect(screen.getByText('Back Fri, Mar 12')).toBeOnTheScreen();
 });
@@ -76,6 +102,8 @@ test('an unassigned task is assigned from the schedule', async () => {
   const task = buildTask({ assignee_id: null });
   const server = await openSchedule({ tasks: [task] });
   await pressButton('Assign Mount panels');
-  await runAndFlush(() => fireEvent.press(screen.getByRole('radio', { name: /Amara King/ })));
+  await runAndFlush(() =>
+    fireEvent.press(screen.getByRole('radio', { name: /Amara King/ })),
+  );
   expect(server.database.getRow('tasks', task.id)?.assignee_id).toBe(amara.id);
 });

@@ -1,24 +1,57 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildTemplateChanges, suggestTemplate } from '../../src/features/templates/utils/templatePlans';
+import {
+  buildTemplateChanges,
+  suggestTemplate,
+} from '../../src/features/templates/utils/templatePlans';
 import { createId } from '../../src/services/sync';
 import { buildRow } from '../support';
-import { navigateTo, pressButton, renderApp, runAndFlush } from '../support/renderApp';
+import {
+  navigateTo,
+  pressButton,
+  renderApp,
+  runAndFlush,
+} from '../support/renderApp';
 
-const torque = { label: 'Torque', kind: 'number', required: true, unit: 'Nm' } as const;
+const torque = {
+  label: 'Torque',
+  kind: 'number',
+  required: true,
+  unit: 'Nm',
+} as const;
 const residential = buildRow('project_templates', {
   name: 'Residential',
   tasks: [
-    { title: 'Site survey', stage: 'survey', due_offset_days: 5, checklist: [] },
-    { title: 'Mounting', stage: 'installation', due_offset_days: 38, checklist: [torque] },
+    {
+      title: 'Site survey',
+      stage: 'survey',
+      due_offset_days: 5,
+      checklist: [],
+    },
+    {
+      title: 'Mounting',
+      stage: 'installation',
+      due_offset_days: 38,
+      checklist: [torque],
+    },
   ],
 });
 const commercial = buildRow('project_templates', {
   name: 'Commercial',
-  tasks: [{ title: 'Mounting', stage: 'installation', due_offset_days: 127, checklist: [] }],
+  tasks: [
+    {
+      title: 'Mounting',
+      stage: 'installation',
+      due_offset_days: 127,
+      checklist: [],
+    },
+  ],
 });
 
 async function openTemplateList() {
-  const { server } = await renderApp({ role: 'project_manager', rows: { project_templates: [residential] } });
+  const { server } = await renderApp({
+    role: 'project_manager',
+    rows: { project_templates: [residential] },
+  });
   await navigateTo('TemplateList');
   return () => server.database.listRows('project_templates');
 }
@@ -31,7 +64,11 @@ test("a task's due date is the start date plus its offset", () => {
 });
 
 test('a checklist item belongs to its new task', () => {
-  const [, mounting, item] = buildTemplateChanges(residential, createId(), '2027-03-01');
+  const [, mounting, item] = buildTemplateChanges(
+    residential,
+    createId(),
+    '2027-03-01',
+  );
   expect(item.row).toMatchObject({ ...torque, task_id: mounting.row.id });
 });
 

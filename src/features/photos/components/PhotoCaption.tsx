@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { getBucketKey } from '../../../services/store/buckets';
 import { AppText } from '../../../shared/components';
 import { useFormatter, usePartitionRows, useRow } from '../../../shared/hooks';
+import { joinLabels } from '../../../shared/utils';
 import type { Photo } from '../../../types';
 
 interface PhotoCaptionProps {
@@ -27,9 +28,7 @@ export function PhotoCaption({ photo }: PhotoCaptionProps) {
           t(`enums.PhotoOwnerType.${photo.owner_type}`)}
       </AppText>
       <AppText variant="secondary" align="center">
-        {[author?.name, formatDateTime(photo.taken_at)]
-          .filter(Boolean)
-          .join(' · ')}
+        {joinLabels(author?.name, formatDateTime(photo.taken_at))}
       </AppText>
       {!photo.uploaded && (
         <AppText variant="secondary" color="warning" align="center">

@@ -3,6 +3,7 @@ import { isOverdueTask } from '../../../domain/tasks';
 import { ListRow } from '../../../shared/components';
 import { useFormatter, useRow } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
+import { joinLabels } from '../../../shared/utils';
 import type { LocalDate, Project, Task } from '../../../types';
 
 interface NextTaskRowProps {
@@ -27,11 +28,10 @@ export function NextTaskRow({ project, task }: NextTaskRowProps) {
       icon="construct-outline"
       tone="warning"
       title={t('projects.next.title', { title: task.title })}
-      subtitle={
-        task.due_date
-          ? `${assigneeName} · ${describeDueDate(task.due_date)}`
-          : assigneeName
-      }
+      subtitle={joinLabels(
+        assigneeName,
+        task.due_date && describeDueDate(task.due_date),
+      )}
       subtitleColor={isOverdueTask(task, project, today) ? 'danger' : undefined}
       onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
     />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { countDaysLate, isOpenProject } from '../../../domain/projects';
 import { AppText, Badge, StatusBadge } from '../../../shared/components';
 import { useFormatter } from '../../../shared/hooks';
+import { joinLabels } from '../../../shared/utils';
 import { spacing } from '../../../theme';
 import type { Project } from '../../../types';
 import { useSystemSummary } from '../hooks/useSystemSummary';
@@ -33,7 +34,7 @@ export function ProjectHeading({ project }: ProjectHeadingProps) {
           {project.name}
         </AppText>
         <AppText variant="secondary" color="headerSecondaryText">
-          {target ? `${systemSummary} · ${target}` : systemSummary}
+          {joinLabels(systemSummary, target)}
         </AppText>
         <View style={styles.badges}>
           <StatusBadge enumName="ProjectStatus" value={project.status} />

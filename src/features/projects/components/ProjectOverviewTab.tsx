@@ -25,7 +25,8 @@ export function ProjectOverviewTab({ project }: ProjectTabProps) {
       <RowGroup>
         <ProjectCustomerRow project={project} />
         {nextTask && <NextTaskRow project={project} task={nextTask} />}
-      <ProjectEquipmentRows project={project} /></RowGroup>
+        <ProjectEquipmentRows project={project} />
+      </RowGroup>
       <ProjectFactsSection project={project} />
     </ScrollBody>
   );

@@ -13,7 +13,11 @@ interface RescheduleSheetProps {
   onClose(): void;
 }
 
-export function RescheduleSheet({ tasks, onReschedule, onClose }: RescheduleSheetProps) {
+export function RescheduleSheet({
+  tasks,
+  onReschedule,
+  onClose,
+}: RescheduleSheetProps) {
   const { t } = useTranslation();
   const { today } = useFormatter();
   const form = useAppForm(rescheduleSchema, {
@@ -31,7 +35,11 @@ export function RescheduleSheet({ tasks, onReschedule, onClose }: RescheduleShee
       }}
       onClose={onClose}
     >
-      <DateField control={form.control} name="date" label={t('projects.planning.newDate')} />
+      <DateField
+        control={form.control}
+        name="date"
+        label={t('projects.planning.newDate')}
+      />
       {hasGaps && (
         <SwitchField
           control={form.control}

@@ -34,8 +34,10 @@ export function ProjectListScreen({
         layout="cards"
         items={list.listProjects(list.stage)}
         renderItem={project => <ProjectCard project={project} />}
-        header={list.query !== '' && <SerialMatchesSection query={list.query} />}
-onClearFilters={list.hasProjects ? list.clearFilters : undefined}
+        header={
+          list.query !== '' && <SerialMatchesSection query={list.query} />
+        }
+        onClearFilters={list.hasProjects ? list.clearFilters : undefined}
         emptyState={{
           icon: 'sunny-outline',
           title: t(canAdd ? 'projects.empty.title' : 'projects.none.title'),

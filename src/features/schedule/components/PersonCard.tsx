@@ -7,6 +7,7 @@ import {
   StatusBadge,
 } from '../../../shared/components';
 import { useFormatter, usePermissions, useRow } from '../../../shared/hooks';
+import { joinLabels } from '../../../shared/utils';
 import type { LocalDate } from '../../../types';
 import { TaskRow } from '../../tasks';
 import type { PersonSchedule } from '../utils/daySchedule';
@@ -26,7 +27,7 @@ function useDaySummary({ person, date }: PersonCardProps): string {
     const arrival = t('schedule.checkedIn', {
       time: formatTime(latestCheckIn.at),
     });
-    return site ? `${arrival} · ${site.split(/[,\n]/)[0]}` : arrival;
+    return joinLabels(arrival, site?.split(/[,\n]/)[0]);
   }
   if (leave) {
     return t('schedule.backOn', {

@@ -8,6 +8,7 @@ import {
   useSaveChanges,
 } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
+import { joinLabels } from '../../../shared/utils';
 import type { LocalDate, Task } from '../../../types';
 import { AssigneeSheet } from '../../tasks';
 
@@ -51,7 +52,7 @@ export function UnassignedCard({ tasks, date }: UnassignedCardProps) {
         title={t('projects.tasks.unassignedCount', { count: tasks.length })}
         subtitle={
           onlyTask &&
-          `${onlyTask.title} · ${getProject(onlyTask.project_id)?.name}`
+          joinLabels(onlyTask.title, getProject(onlyTask.project_id)?.name)
         }
         {...(onlyTask && getControls(onlyTask))}
       />

@@ -10,6 +10,7 @@ import {
   TextField,
 } from '../../../shared/components';
 import { useEnumOptions, type AppForm } from '../../../shared/hooks';
+import { joinLabels } from '../../../shared/utils';
 import { spacing } from '../../../theme';
 import type { TemplateChecklistItem } from '../../../types';
 import { ChecklistEditor } from '../../tasks';
@@ -38,21 +39,17 @@ export function TemplateTaskEditor({
   const task = useWatch({ control, name });
   const { errors } = useFormState({ control, name });
   const hasError = errors.tasks?.[fieldsProps.index] !== undefined;
-  const summary = [
+  const summary = joinLabels(
     task.stage && t(`enums.Stage.${task.stage}`),
     t('templates.day', { day: task.due_offset_days }),
     task.checklist.length > 0 &&
       t('templates.steps', { count: task.checklist.length }),
-  ];
+  );
   return (
     <>
       <ListRow
         title={task.title ?? t('templates.untitledTask')}
-        subtitle={
-          hasError
-            ? t('validation.summary')
-            : summary.filter(Boolean).join(' · ')
-        }
+        subtitle={hasError ? t('validation.summary') : summary}
         subtitleColor={hasError ? 'danger' : undefined}
         trailing={
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />

@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { joinLabels } from '../../../shared/utils';
 import type { ProjectTemplate } from '../../../types';
 import { countTemplateDays } from './templatePlans';
 
@@ -7,8 +8,8 @@ export function describeTemplate(
   template: ProjectTemplate,
   t: TFunction,
 ): string {
-  return [
+  return joinLabels(
     t('templates.tasks', { count: template.tasks.length }),
     t('templates.days', { count: countTemplateDays(template) }),
-  ].join(' · ');
+  );
 }

@@ -77,7 +77,10 @@ const cancellationEffect = defineEffect({
         context.putRow('tasks', { id: task.id, status: 'cancelled' });
       }
     }
-    context.putRow('projects', { id: project.id, ...deriveProgressFields(counts) });
+    context.putRow('projects', {
+      id: project.id,
+      ...deriveProgressFields(counts),
+    });
   },
 });
 
@@ -86,12 +89,17 @@ const labourCostEffect = defineEffect({
   requiredTables: ['projects'],
   apply(context, previous, current) {
     const projectId = (current ?? previous)?.project_id;
-    const project = projectId ? context.getRow('projects', projectId) : undefined;
+    const project = projectId
+      ? context.getRow('projects', projectId)
+      : undefined;
     if (project?.labour_cost !== undefined) {
       const cost = Big(project.labour_cost)
         .minus(previous?.labour_cost ?? 0)
         .plus(current?.labour_cost ?? 0);
-      context.putRow('projects', { id: project.id, labour_cost: roundMoney(cost) });
+      context.putRow('projects', {
+        id: project.id,
+        labour_cost: roundMoney(cost),
+      });
     }
   },
 });
