@@ -1,11 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildRow, type FixtureOptions } from '../support';
-import {
-  navigateTo,
-  pressButton,
-  renderApp,
-  runAndFlush,
-} from '../support/renderApp';
+import { pressButton } from '../support/controls';
+import { navigateTo, renderApp, runAndFlush } from '../support/renderApp';
 
 const customer = buildRow('customers', { name: 'Nora Whitfield' });
 const project = buildRow('projects', {

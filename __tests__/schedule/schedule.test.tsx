@@ -2,12 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { listWeekDates } from '../../src/domain/dates';
 import type { Task } from '../../src/types';
 import { buildRow, type FixtureOptions } from '../support';
-import {
-  navigateTo,
-  pressButton,
-  renderApp,
-  runAndFlush,
-} from '../support/renderApp';
+import { pressButton } from '../support/controls';
+import { navigateTo, renderApp, runAndFlush } from '../support/renderApp';
 
 const TODAY = '2027-03-10';
 const [diego, amara] = ['Diego Ramos', 'Amara King'].map(name =>

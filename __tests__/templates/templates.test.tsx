@@ -5,12 +5,8 @@ import {
 } from '../../src/features/templates/utils/templatePlans';
 import { createId } from '../../src/services/sync';
 import { buildRow } from '../support';
-import {
-  navigateTo,
-  pressButton,
-  renderApp,
-  runAndFlush,
-} from '../support/renderApp';
+import { pressButton } from '../support/controls';
+import { navigateTo, renderApp, runAndFlush } from '../support/renderApp';
 
 const torque = {
   label: 'Torque',

@@ -16,7 +16,7 @@ export function NextTaskRow({ project, task }: NextTaskRowProps) {
   const navigation = useAppNavigation();
   const { formatDate, today } = useFormatter();
   const assignee = useRow('users', task.assignee_id);
-  const assigneeName = assignee?.name ?? t('projects.tasks.unassigned');
+  const assigneeName = assignee?.name ?? t('tasks.unassigned');
   const describeDueDate = (date: LocalDate) =>
     date === today
       ? t('projects.next.dueToday')

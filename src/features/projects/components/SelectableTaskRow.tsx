@@ -37,7 +37,7 @@ export function SelectableTaskRow({
           {task.title}
         </AppText>
         <AppText variant="secondary" color={assignee ? undefined : 'warning'}>
-          {assignee?.name ?? t('projects.tasks.unassigned')}
+          {assignee?.name ?? t('tasks.unassigned')}
         </AppText>
       </View>
       {task.due_date && (

@@ -80,7 +80,7 @@ export function useTaskPlanning(projectId: string) {
       setSelectedIds([]);
     }
   };
-  const assignTasks = (userId: string | null) =>
+  const assignTasks = (userId: string) =>
     savePatches(
       selectedTasks.map(() => ({ assignee_id: userId })),
       t('projects.planning.assigned', { count: selectedTasks.length }),

@@ -26,7 +26,7 @@ export function UnassignedCard({ tasks, date }: UnassignedCardProps) {
   const canAssign = usePermissions().canAll('update', 'tasks');
   const [chosenTask, setChosenTask] = useState<Task | null>(null);
 
-  const assignTask = (task: Task, userId: string | null) => {
+  const assignTask = (task: Task, userId: string) => {
     setChosenTask(null);
     saveChanges([buildUpdate('tasks', task, { assignee_id: userId })], {
       successMessage: t('schedule.assigned'),

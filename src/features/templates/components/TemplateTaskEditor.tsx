@@ -1,4 +1,4 @@
-import { useController, useFormState, useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -12,8 +12,7 @@ import {
 import { useEnumOptions, type AppForm } from '../../../shared/hooks';
 import { joinLabels } from '../../../shared/utils';
 import { spacing } from '../../../theme';
-import type { TemplateChecklistItem } from '../../../types';
-import { ChecklistEditor } from '../../tasks';
+import { ChecklistField } from '../../tasks';
 import type { TemplateFormValues } from '../hooks/useTemplateForm';
 
 interface TaskFieldsProps {
@@ -63,10 +62,6 @@ export function TemplateTaskEditor({
 
 function TaskFields({ form: { control }, index, onRemove }: TaskFieldsProps) {
   const { t } = useTranslation();
-  const checklist = useController({
-    control,
-    name: `tasks.${index}.checklist`,
-  }).field;
   return (
     <View style={styles.fields}>
       <TextField
@@ -87,10 +82,7 @@ function TaskFields({ form: { control }, index, onRemove }: TaskFieldsProps) {
         label={t('templates.fields.due_offset_days')}
         suffix={t('templates.daysAfterStart')}
       />
-      <ChecklistEditor
-        value={checklist.value as TemplateChecklistItem[]}
-        onChange={checklist.onChange}
-      />
+      <ChecklistField control={control} name={`tasks.${index}.checklist`} />
       <Button
         variant="dangerSecondary"
         icon="trash-outline"

@@ -41,7 +41,6 @@ export const projects = {
   tasks: {
     add: 'Add task',
     plan: 'Assign or reschedule',
-    unassigned: 'Unassigned',
     unassignedCount_one: '{{count}} task has no one assigned',
     unassignedCount_other: '{{count}} tasks have no one assigned',
     planHint: 'Change several tasks at once',

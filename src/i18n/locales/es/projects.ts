@@ -44,7 +44,6 @@ export const projects: typeof english = {
   tasks: {
     add: 'Añadir tarea',
     plan: 'Asignar o reprogramar',
-    unassigned: 'Sin asignar',
     unassignedCount_one: '{{count}} tarea sin asignar',
     unassignedCount_other: '{{count}} tareas sin asignar',
     planHint: 'Cambia varias tareas a la vez',

@@ -43,7 +43,6 @@ export const projects: typeof english = {
   tasks: {
     add: 'Ajouter une tâche',
     plan: 'Attribuer ou replanifier',
-    unassigned: 'Non attribuée',
     unassignedCount_one: '{{count}} tâche non attribuée',
     unassignedCount_other: '{{count}} tâches non attribuées',
     planHint: 'Modifiez plusieurs tâches à la fois',
