@@ -99,7 +99,7 @@ test('an offline issue of stock that someone else took is edited and retried', a
   await expect(app.getText('Not enough stock')).toBeVisible();
   await app.pressButton('Edit and retry');
   await app.fillField('Quantity', '2');
-  await app.pressButton(/retry/i);
+  await app.pressButton('Retry');
   await expect
     .poll(() => company.admin.listRows('items'))
     .toMatchObject([{ on_hand: '0' }]);

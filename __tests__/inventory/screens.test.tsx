@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildNaturalId } from '../../src/services/sync';
 import type { Role } from '../../src/types';
 import { buildRow } from '../support';
+import { fillField, pressButton } from '../support/controls';
 import { navigateTo, renderApp, runAndFlush } from '../support/renderApp';
 
 const panel = buildRow('items', {
@@ -49,13 +50,6 @@ function renderAs(role: Role) {
     },
   });
 }
-
-const fillField = (label: string, text: string) =>
-  runAndFlush(() => fireEvent.changeText(screen.getByLabelText(label), text));
-const pressButton = (name: string | RegExp) =>
-  runAndFlush(() =>
-    fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!),
-  );
 
 test('the low-stock filter lists only low items', async () => {
   await renderAs('store');
@@ -166,6 +160,47 @@ test('usages on one task wait as one change', async () => {
   }
 
   expect(screen.getByText('Offline – 1 change waiting')).toBeOnTheScreen();
+});
+
+test('a usage beyond the stock is shown at its item', async () => {
+  await renderAs('technician');
+  await navigateTo('MaterialUsageForm', { taskId: task.id });
+  await fillField('Mono panel', '11');
+
+  await pressButton('Save');
+
+  expect(screen.getByText('Not enough stock')).toBeOnTheScreen();
+});
+
+test('a technician fills in what was issued and is not used yet', async () => {
+  const { server } = await renderAs('technician');
+  await runAndFlush(() =>
+    server.database.putRow('project_materials', {
+      ...material,
+      issued_qty: '16',
+      used_qty: '4',
+    }),
+  );
+  await navigateTo('MaterialUsageForm', { taskId: task.id });
+
+  await pressButton('Fill in what was issued');
+
+  expect(screen.getByDisplayValue('12')).toBeOnTheScreen();
+});
+
+test('a project manager removes an allocation', async () => {
+  const { server } = await renderAs('project_manager');
+  await navigateTo('AllocationForm', {
+    projectId: project.id,
+    itemId: panel.id,
+  });
+
+  await pressButton('Remove allocation');
+  await pressButton('Remove');
+
+  expect(server.appliedChanges).toMatchObject([
+    { op: 'delete', row: { id: material.id } },
+  ]);
 });
 
 test('a usage needs at least one quantity', async () => {

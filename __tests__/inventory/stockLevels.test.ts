@@ -9,7 +9,10 @@ import {
   isLowStock,
   isOverstocked,
 } from '../../src/domain/stockLevels';
-import { getSignedQuantity } from '../../src/domain/stockMovements';
+import {
+  getSignedQuantity,
+  roundUnitCost,
+} from '../../src/domain/stockMovements';
 import { buildRow } from '../support';
 
 const buildItem = (values = {}) =>
@@ -155,3 +158,11 @@ test.each([
     ).toBe(expected);
   },
 );
+
+test.each([
+  ['117.664596', '117.66'],
+  ['1.237512', '1.2375'],
+  ['0.000125', '0.000125'],
+])('an average cost of %s is shown as %s', (unitCost, expected) => {
+  expect(roundUnitCost(unitCost)).toBe(expected);
+});

@@ -10,6 +10,7 @@ import {
   type CommitmentLookup,
   type StockCommitments,
 } from './stockLevels';
+import { roundUnitCost } from './stockMovements';
 
 export interface ReorderSuggestion extends StockCommitments {
   item: Item;
@@ -62,7 +63,7 @@ export function buildOrderLine(item: Item, qty: string): OrderLine {
   return {
     item_id: item.id,
     qty,
-    unit_cost: item.unit_cost ?? '0',
+    unit_cost: roundUnitCost(item.unit_cost ?? '0'),
     received_qty: '0',
   };
 }

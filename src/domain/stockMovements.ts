@@ -155,3 +155,9 @@ export function compareLatestMovementFirst(
     movement.sequence_number || Number.MAX_SAFE_INTEGER;
   return getRank(second) - getRank(first) || compareNewestFirst(first, second);
 }
+
+/** Shortens an average cost for display and for new order lines: to cents from 10 up, otherwise to five significant digits. */
+export function roundUnitCost(unitCost: string): string {
+  const cost = Big(unitCost);
+  return (cost.gte(10) ? cost.round(2) : cost.prec(5)).toFixed();
+}

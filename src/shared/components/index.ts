@@ -20,6 +20,7 @@ export * from './form/TextField';
 export * from './form/focusChain';
 export * from './form/salesForm';
 export * from './form/useConfirmDiscard';
+export * from './form/useDiscardGuard';
 export * from './form/useTypedValue';
 export * from './layout/Columns';
 export * from './layout/FailureState';

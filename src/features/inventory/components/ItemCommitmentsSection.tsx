@@ -7,9 +7,9 @@ import {
 import { ListRow, RowGroup, Section } from '../../../shared/components';
 import { useFormatter, useRowLookup } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
+import { joinLabels } from '../../../shared/utils';
 import type { Item } from '../../../types';
 import { useStockCommitments } from '../hooks/useStockCommitments';
-import { joinDetails } from '../utils/joinDetails';
 import { PurchaseOrderRow } from './PurchaseOrderRow';
 
 interface ItemCommitmentsSectionProps {
@@ -57,7 +57,7 @@ export function ItemCommitmentsSection({ item }: ItemCommitmentsSectionProps) {
                 key={material.id}
                 icon="sunny-outline"
                 title={project.name}
-                subtitle={joinDetails(
+                subtitle={joinLabels(
                   t(`enums.ProjectStatus.${project.status}`),
                   project.start_date && formatDate(project.start_date),
                 )}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { roundUnitCost } from '../../../domain/stockMovements';
 import { calculateLineAmount } from '../../../domain/totals';
 import {
   DetailRow,
@@ -60,7 +61,9 @@ export function ItemOverview({ item }: ItemOverviewProps) {
           )}
           <DetailRow
             label={t('fields.unit_cost')}
-            value={item.unit_cost && formatUnitPrice(item.unit_cost)}
+            value={
+              item.unit_cost && formatUnitPrice(roundUnitCost(item.unit_cost))
+            }
           />
           <DetailRow
             label={t('fields.sale_price')}

@@ -4,8 +4,8 @@ import { isLowStock } from '../../../domain/stockLevels';
 import { Badge, ListRow } from '../../../shared/components';
 import { useFormatter } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
+import { joinLabels } from '../../../shared/utils';
 import type { Item } from '../../../types';
-import { joinDetails } from '../utils/joinDetails';
 import { ItemTile } from './ItemTile';
 
 interface ItemRowProps {
@@ -20,7 +20,7 @@ export const ItemRow = memo(({ item }: ItemRowProps) => {
     <ListRow
       leading={<ItemTile item={item} />}
       title={item.name}
-      subtitle={joinDetails(
+      subtitle={joinLabels(
         item.sku,
         item.is_stocked
           ? t('inventory.list.reorderAt', {

@@ -8,9 +8,9 @@ import {
   PendingMark,
 } from '../../../shared/components';
 import { useFormatter } from '../../../shared/hooks';
+import { joinLabels } from '../../../shared/utils';
 import { useMaterialActions } from '../hooks/useMaterialActions';
 import type { MaterialEntry } from '../hooks/useProjectMaterials';
-import { joinDetails } from '../utils/joinDetails';
 import { ItemHeading } from './ItemHeading';
 import { MaterialFigures } from './MaterialFigures';
 
@@ -24,7 +24,7 @@ export function MaterialCard({ entry }: MaterialCardProps) {
   const { material, item, shortage, onOrder } = entry;
   const actions = useMaterialActions(material);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const subtitle = joinDetails(
+  const subtitle = joinLabels(
     t('inventory.onHand', {
       quantity: formatQuantity(item.on_hand, item.unit),
     }),

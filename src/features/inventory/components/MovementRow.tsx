@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { ListRow, type IconName } from '../../../shared/components';
+import { joinLabels } from '../../../shared/utils';
 import type { Tone } from '../../../theme';
 import type { MovementType, StockMovement } from '../../../types';
 import { useMovementSummary } from '../hooks/useMovementSummary';
-import { joinDetails } from '../utils/joinDetails';
 
 const APPEARANCES: Record<MovementType, { icon: IconName; tone: Tone }> = {
   receive: { icon: 'arrow-down-outline', tone: 'success' },
@@ -28,7 +28,7 @@ export const MovementRow = memo(
       <ListRow
         {...APPEARANCES[movement.type]}
         title={showsItem ? summary.itemName : summary.title}
-        subtitle={joinDetails(
+        subtitle={joinLabels(
           summary.date,
           showsItem
             ? summary.title

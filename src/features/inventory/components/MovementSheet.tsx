@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { roundUnitCost } from '../../../domain/stockMovements';
 import { Button, DetailRow, Sheet } from '../../../shared/components';
 import { useFormatter, useRow, useRowsBy } from '../../../shared/hooks';
 import { useAllowedRoutes, useAppNavigation } from '../../../shared/navigation';
+import { joinLabels } from '../../../shared/utils';
 import type { StockMovement } from '../../../types';
 import { useMovementSummary } from '../hooks/useMovementSummary';
-import { joinDetails } from '../utils/joinDetails';
 
 interface MovementSheetProps {
   movement: StockMovement;
@@ -33,7 +34,7 @@ export function MovementSheet({ movement, onClose }: MovementSheetProps) {
       value:
         movement.type === 'correction'
           ? null
-          : formatUnitPrice(movement.unit_cost ?? 0),
+          : formatUnitPrice(roundUnitCost(movement.unit_cost ?? '0')),
     },
     { label: t('inventory.history.value'), value: summary.value },
     {
@@ -55,7 +56,7 @@ export function MovementSheet({ movement, onClose }: MovementSheetProps) {
   };
   return (
     <Sheet
-      title={joinDetails(summary.title, summary.itemName)}
+      title={joinLabels(summary.title, summary.itemName)}
       onClose={onClose}
     >
       <ScrollView>

@@ -8,8 +8,8 @@ import {
 import { ListRow, StatusBadge } from '../../../shared/components';
 import { useFormatter } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
+import { joinLabels } from '../../../shared/utils';
 import type { PurchaseOrder } from '../../../types';
-import { joinDetails } from '../utils/joinDetails';
 
 interface PurchaseOrderRowProps {
   order: PurchaseOrder;
@@ -34,7 +34,7 @@ export const PurchaseOrderRow = memo(
         icon="cart-outline"
         tone={isOrderOpen(order) ? 'primary' : 'neutral'}
         title={order.supplier}
-        subtitle={joinDetails(
+        subtitle={joinLabels(
           order.number ?? t('inventory.orders.numberPending'),
           detail,
         )}

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, Card, DetailRow, TextBox } from '../../../shared/components';
 import { useFormatter } from '../../../shared/hooks';
+import { joinLabels } from '../../../shared/utils';
 import type { ReorderEntry } from '../hooks/useReorderList';
-import { joinDetails } from '../utils/joinDetails';
 import { CommitmentFigures } from './CommitmentFigures';
 import { ItemHeading } from './ItemHeading';
 
@@ -14,16 +14,22 @@ interface ReorderCardProps {
 
 export function ReorderCard({ entry, onChangeQuantity }: ReorderCardProps) {
   const { t } = useTranslation();
-  const { formatNumber, formatQuantity } = useFormatter();
+  const { formatNumber, formatQuantity, decimalSeparator } = useFormatter();
   const { item } = entry;
   const reorderAt = t('inventory.list.reorderAt', {
     level: formatNumber(item.reorder_level),
   });
+  const showParsedQuantity = () => {
+    const parsedText = entry.qty?.replace('.', decimalSeparator);
+    if (parsedText && parsedText !== entry.text) {
+      onChangeQuantity?.(item.id, parsedText);
+    }
+  };
   return (
     <Card>
       <ItemHeading
         item={item}
-        subtitle={joinDetails(
+        subtitle={joinLabels(
           item.supplier ?? t('inventory.reorder.noSupplier'),
           reorderAt,
         )}
@@ -49,6 +55,7 @@ export function ReorderCard({ entry, onChangeQuantity }: ReorderCardProps) {
           }
           value={entry.text}
           error={entry.error}
+          onBlur={showParsedQuantity}
           onChangeText={text => onChangeQuantity(item.id, text)}
         />
       ) : (

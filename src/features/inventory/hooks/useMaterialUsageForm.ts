@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { compareByName } from '../../../domain/ordering';
-import { exceedsStock, predictUsage } from '../../../domain/stockMovements';
+import {
+  exceedsStock,
+  getReturnableQuantity,
+  predictUsage,
+} from '../../../domain/stockMovements';
 import { buildInsert } from '../../../services/sync';
 import {
   useAppForm,
@@ -51,6 +55,18 @@ export function useMaterialUsageForm(task: Task) {
       })
     );
   };
+  const getUnusedQuantity = (itemId: string | null) =>
+    getReturnableQuantity(getMaterial(project_id, itemId));
+  const fillIssuedQuantities = () =>
+    form.getValues('lines').forEach(({ item_id, qty }, index) => {
+      const unusedQty = getUnusedQuantity(item_id);
+      if (qty === null && unusedQty.gt(0)) {
+        form.setValue(`lines.${index}.qty`, unusedQty.toFixed(), {
+          shouldDirty: true,
+        });
+        form.clearErrors('lines');
+      }
+    });
   const saveUsages = async (values: QuantityLines) => {
     const changes = listEnteredLines(values).map(line =>
       buildInsert('material_usages', { ...line, task_id: task.id, project_id }),
@@ -64,5 +80,13 @@ export function useMaterialUsageForm(task: Task) {
       navigation.goBack();
     }
   };
-  return { form, getHint, saveUsages };
+  return {
+    form,
+    getHint,
+    hasUnusedIssues: projectItems.some(item =>
+      getUnusedQuantity(item.id).gt(0),
+    ),
+    fillIssuedQuantities,
+    saveUsages,
+  };
 }

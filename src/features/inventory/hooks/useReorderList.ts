@@ -8,6 +8,7 @@ import {
 } from '../../../domain/reorder';
 import { parseTypedNumber } from '../../../domain/typedNumbers';
 import { buildInsert } from '../../../services/sync';
+import { useDiscardGuard } from '../../../shared/components';
 import {
   useFormatter,
   usePermissions,
@@ -47,6 +48,9 @@ export function useReorderList() {
   >({});
   const [fallbackSupplier, setFallbackSupplier] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const runSave = useDiscardGuard(
+    Object.keys(typedQuantities).length > 0 || fallbackSupplier !== '',
+  );
 
   const validate = (
     schema: typeof zQuantity | typeof zName,
@@ -120,6 +124,6 @@ export function useReorderList() {
       tax_rate: null,
     }).subtotal,
     canOrder: usePermissions().can('insert', 'purchase_orders'),
-    createOrders,
+    createOrders: () => runSave(createOrders),
   };
 }

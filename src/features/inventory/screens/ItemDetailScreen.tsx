@@ -13,13 +13,13 @@ import {
 } from '../../../shared/components';
 import { usePermissions, useRow } from '../../../shared/hooks';
 import { useAppNavigation, type ScreenProps } from '../../../shared/navigation';
+import { joinLabels } from '../../../shared/utils';
 import { spacing } from '../../../theme';
 import type { Item } from '../../../types';
 import { ItemHeading } from '../components/ItemHeading';
 import { ItemHistory } from '../components/ItemHistory';
 import { ItemOverview } from '../components/ItemOverview';
 import { useItemActions } from '../hooks/useItemActions';
-import { joinDetails } from '../utils/joinDetails';
 
 export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>) {
   const { t } = useTranslation();
@@ -59,7 +59,7 @@ function ItemDetail({ item }: ItemDetailProps) {
             <ItemHeading
               item={item}
               titleVariant="title"
-              subtitle={joinDetails(
+              subtitle={joinLabels(
                 item.sku,
                 t(`enums.ItemCategory.${item.category}`),
               )}

@@ -1,5 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { FormScreen, UnavailableScreen } from '../../../shared/components';
+import {
+  Button,
+  FormScreen,
+  UnavailableScreen,
+} from '../../../shared/components';
 import { useRowSnapshot } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation';
 import type { Task } from '../../../types';
@@ -25,13 +29,22 @@ interface MaterialUsageFormProps {
 
 function MaterialUsageForm({ task }: MaterialUsageFormProps) {
   const { t } = useTranslation();
-  const { form, getHint, saveUsages } = useMaterialUsageForm(task);
+  const { form, getHint, hasUnusedIssues, fillIssuedQuantities, saveUsages } =
+    useMaterialUsageForm(task);
   return (
     <FormScreen
       title={t('inventory.usage.title')}
       form={form}
       onSubmit={saveUsages}
     >
+      {hasUnusedIssues && (
+        <Button
+          variant="secondary"
+          icon="checkmark-done-outline"
+          label={t('inventory.usage.fillIssued')}
+          onPress={fillIssuedQuantities}
+        />
+      )}
       <QuantityLinesCard
         canAddItems
         form={form}

@@ -8,10 +8,10 @@ import {
 } from '../../../shared/components';
 import { useFormatter, useRow } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation';
+import { joinLabels } from '../../../shared/utils';
 import type { Item, PurchaseOrder } from '../../../types';
 import { QuantityLinesCard } from '../components/QuantityLinesCard';
 import { useOrderReceiptForm } from '../hooks/useOrderReceiptForm';
-import { joinDetails } from '../utils/joinDetails';
 
 export function OrderReceiptFormScreen({
   route,
@@ -34,7 +34,7 @@ function OrderReceiptForm({ order }: OrderReceiptFormProps) {
   const { formatQuantity } = useFormatter();
   const { form, saveReceipt } = useOrderReceiptForm(order);
   const getHint = (item: Item) =>
-    joinDetails(
+    joinLabels(
       item.sku,
       t('inventory.onOrder', {
         quantity: formatQuantity(

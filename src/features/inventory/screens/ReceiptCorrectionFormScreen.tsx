@@ -10,11 +10,11 @@ import {
 } from '../../../shared/components';
 import { useRow } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation';
+import { joinLabels } from '../../../shared/utils';
 import type { Item, StockMovement } from '../../../types';
 import { ItemSummaryCard } from '../components/ItemSummaryCard';
 import { useMovementSummary } from '../hooks/useMovementSummary';
 import { useReceiptCorrectionForm } from '../hooks/useReceiptCorrectionForm';
-import { joinDetails } from '../utils/joinDetails';
 
 export function ReceiptCorrectionFormScreen({
   route,
@@ -53,7 +53,7 @@ function ReceiptCorrectionForm({ movement, item }: ReceiptCorrectionFormProps) {
         <Card>
           <SalesLineSummary
             line={{
-              desc: joinDetails(title, date, orderName),
+              desc: joinLabels(title, date, orderName),
               qty: receipt.qty,
               price: receipt.unit_cost ?? '0',
             }}

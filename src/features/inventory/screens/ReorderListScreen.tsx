@@ -63,8 +63,7 @@ export function ReorderListScreen() {
           list.needsSupplier && (
             <Card>
               <TextBox
-                label={t('fields.supplier')}
-                hint={t('inventory.reorder.supplierHint')}
+                label={t('inventory.reorder.fallbackSupplier')}
                 autoCapitalize="words"
                 value={list.fallbackSupplier}
                 error={list.supplierError}

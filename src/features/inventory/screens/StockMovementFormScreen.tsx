@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { isStockTracked } from '../../../domain/stockLevels';
-import { needsProject } from '../../../domain/stockMovements';
+import { needsProject, roundUnitCost } from '../../../domain/stockMovements';
 import {
   Card,
   DateField,
@@ -84,7 +84,7 @@ export function StockMovementFormScreen({
             hint={
               item?.unit_cost &&
               t('inventory.movement.costHint', {
-                cost: formatUnitPrice(item.unit_cost),
+                cost: formatUnitPrice(roundUnitCost(item.unit_cost)),
               })
             }
           />

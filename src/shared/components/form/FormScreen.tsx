@@ -1,5 +1,4 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { AppForm } from '../../hooks/useAppForm';
@@ -9,7 +8,7 @@ import { ScrollBody } from '../layout/ScrollBody';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { FocusChainContext } from './focusChain';
-import { useConfirmDiscard } from './useConfirmDiscard';
+import { useDiscardGuard } from './useDiscardGuard';
 
 export interface FormScreenProps<
   Values extends FieldValues,
@@ -31,25 +30,14 @@ export function FormScreen<Values extends FieldValues>({
 }: FormScreenProps<Values>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const confirmDiscard = useConfirmDiscard();
   const { isDirty, errors, submitCount } = useFormState({
     control: form.control,
   });
   const [inputRefs] = useState(() => new Set<never>());
-  const isSubmittingRef = useRef(false);
-
-  usePreventRemove(isDirty, async ({ data }) => {
-    if (isSubmittingRef.current || (await confirmDiscard())) {
-      navigation.dispatch(data.action);
-    }
-  });
-
-  const submitForm = form.handleSubmit(async values => {
-    isSubmittingRef.current = true;
-    await onSubmit(values).finally(() => {
-      isSubmittingRef.current = false;
-    });
-  });
+  const runSave = useDiscardGuard(isDirty);
+  const submitForm = form.handleSubmit(values =>
+    runSave(() => onSubmit(values)),
+  );
 
   return (
     <Screen

@@ -1,6 +1,0 @@
-/** Joins the parts of a subtitle that are present. */
-export function joinDetails(
-  ...parts: (string | false | null | undefined)[]
-): string {
-  return parts.filter(Boolean).join(' · ');
-}
