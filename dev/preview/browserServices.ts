@@ -1,5 +1,6 @@
 import { delMany, getMany, keys, setMany } from 'idb-keyval';
 import type { DeviceServices } from '../../src/services/device';
+import { webSockets } from '../../src/services/device/webSockets';
 import { BrowserCameraView } from './BrowserCameraView';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import {
@@ -42,15 +43,7 @@ export const browserServices: DeviceServices = {
       return () => controller.abort();
     },
   },
-  sockets: {
-    openSocket(url, { onOpen, onMessage, onClose }) {
-      return Object.assign(new WebSocket(url), {
-        onopen: onOpen,
-        onmessage: onMessage,
-        onclose: onClose,
-      });
-    },
-  },
+  sockets: webSockets,
   permissions: {
     // The preview's camera is drawn, so only a permission that the browser has denied refuses it.
     async requestCamera() {

@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#8DB8FF</color>
+</resources>

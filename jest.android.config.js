@@ -1,0 +1,4 @@
+module.exports = {
+  ...require('./jest.config'),
+  haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
+};
