@@ -38,6 +38,7 @@ function ToastCard({ type, text1, isVisible, props, hide }: ToastCardProps) {
   );
   return props.onPress ? (
     <Touchable
+      aria-label={text1}
       onPress={() => {
         hide();
         props.onPress?.();
