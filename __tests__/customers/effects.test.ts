@@ -1,4 +1,4 @@
-import { buildInsert, buildUpdate } from '../../src/services/sync';
+import { buildDelete, buildInsert, buildUpdate } from '../../src/services/sync';
 import { buildRow, readRows, saveChanges, startClient } from '../support';
 
 const lead = buildRow('customers', { type: 'lead' });
@@ -64,3 +64,14 @@ test('a site visit that is booked offline links its ticket to the project', asyn
     { project_id: project.id },
   ]);
 });
+
+test.each(['tickets', 'quotes'] as const)(
+  'deleting a customer offline removes their %s',
+  async table => {
+    const client = await startOfflineClient();
+
+    await saveChanges(client, buildDelete('customers', lead));
+
+    expect(await readRows(client, table)).toEqual([]);
+  },
+);

@@ -69,3 +69,18 @@ test('leaving with an unposted comment asks first', async () => {
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+test('a sales user reassigns a ticket from its detail', async () => {
+  const { server } = await renderApp({
+    role: 'sales',
+    rows: { users: [manager], customers: [customer], tickets },
+  });
+  await navigateTo('TicketDetail', { ticketId: tickets[0].id });
+
+  await pressButton(/Unassigned/);
+  await pressControl('radio', new RegExp(manager.name));
+
+  expect(server.database.getRow('tickets', tickets[0].id)?.assignee_id).toBe(
+    manager.id,
+  );
+});

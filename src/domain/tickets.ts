@@ -20,6 +20,6 @@ export function isTicketOpen(ticket: Pick<Ticket, 'status'>): boolean {
   return ticket.status === 'open' || ticket.status === 'in_progress';
 }
 
-export function canBeTicketAssignee(user: Pick<User, 'role'>): boolean {
-  return ASSIGNEE_ROLES.includes(user.role);
+export function canBeTicketAssignee(user: User): boolean {
+  return user.active && ASSIGNEE_ROLES.includes(user.role);
 }

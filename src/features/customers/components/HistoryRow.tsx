@@ -140,7 +140,7 @@ export function HistoryRow({ entry }: HistoryRowProps) {
   return (
     <ListRow
       {...rowProps}
-      subtitle={joinLabels(formatDate(entry.date), detail)}
+      subtitle={joinLabels(formatDate(entry.date, 'short'), detail)}
       recordId={row.id}
       onPress={
         table === 'customers'

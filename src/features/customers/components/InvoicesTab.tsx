@@ -12,6 +12,7 @@ export function InvoicesTab({ customer }: CustomerProps) {
   const invoices = useRowsBy('invoices', 'customer_id', customer.id);
   const { total, overdue } = calculateReceivables(invoices, today);
   const isOverdue = overdue.gt(0);
+  const overdueKey = overdue.lt(total) ? 'owedAndOverdue' : 'overdue';
   return (
     <CustomerRecordList
       customer={customer}
@@ -24,9 +25,7 @@ export function InvoicesTab({ customer }: CustomerProps) {
             icon="wallet-outline"
             tone={isOverdue ? 'warning' : 'primary'}
             message={t(
-              isOverdue
-                ? 'customers.invoices.owedAndOverdue'
-                : 'customers.invoices.owed',
+              `customers.invoices.${isOverdue ? overdueKey : 'owed'}`,
               { amount: formatMoney(total), overdue: formatMoney(overdue) },
             )}
           />

@@ -21,7 +21,7 @@ import {
   openDirections,
   openMailComposer,
 } from '../../../shared/utils';
-import { isBilledAtSite } from '../utils/addresses';
+import { isBilledAtSite, joinAddressLines } from '../utils/addresses';
 import type { CustomerProps } from '../utils/customerProps';
 import { QuoteSection } from './QuoteSection';
 
@@ -72,7 +72,7 @@ export function ProfileTab({ customer }: CustomerProps) {
             <ListRow
               icon="location-outline"
               tone="warning"
-              title={siteAddress}
+              title={joinAddressLines(siteAddress)}
               subtitle={t('customers.profile.siteDirections')}
               trailing={<Icon name="navigate-outline" color="primary" />}
               onPress={() => openDirections(siteAddress)}
@@ -84,7 +84,9 @@ export function ProfileTab({ customer }: CustomerProps) {
             title={
               isBilledAtSite(customer)
                 ? t('customers.sameAsSite')
-                : (customer.billing_address ?? t('customers.profile.notSet'))
+                : joinAddressLines(
+                    customer.billing_address ?? t('customers.profile.notSet'),
+                  )
             }
             subtitle={t('fields.billing_address')}
             onPress={canEditBilling ? openForm : undefined}

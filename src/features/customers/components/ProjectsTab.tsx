@@ -1,5 +1,5 @@
 import { useRowsBy } from '../../../shared/hooks';
-import { Card } from '../../../shared/components';
+import { ProjectCard } from '../../projects';
 import type { CustomerProps } from '../utils/customerProps';
 import { CustomerRecordList } from './CustomerRecordList';
 
@@ -10,7 +10,7 @@ export function ProjectsTab({ customer }: CustomerProps) {
       customer={customer}
       table="projects"
       rows={projects}
-      renderItem={project => <Card title={project.name} />}
+      renderItem={project => <ProjectCard project={project} />}
     />
   );
 }

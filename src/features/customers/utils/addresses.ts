@@ -6,3 +6,7 @@ export function isBilledAtSite(customer: Customer): boolean {
     customer.billing_address === customer.site_address
   );
 }
+
+export function joinAddressLines(address: string): string {
+  return address.replace(/,?\s*\n\s*/g, ', ');
+}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '../../../shared/components';
 import { useArchiving, useRowsBy } from '../../../shared/hooks';
-import { useAppNavigation } from '../../../shared/navigation';
+import { useAllowedRoutes, useAppNavigation } from '../../../shared/navigation';
 import type { Employee } from '../../../types';
 
 interface EmployeeMenuProps {
@@ -17,6 +17,10 @@ export function EmployeeMenu({ employee }: EmployeeMenuProps) {
   );
   const attendance = useRowsBy('attendance', 'employee_id', employee.id);
   const requests = useRowsBy('leave_requests', 'employee_id', employee.id);
+  const canInvite =
+    useAllowedRoutes().has('InviteUser') &&
+    !employee.user_id &&
+    !employee.archived_at;
   const isInUse = attendance.length > 0 || requests.length > 0;
   return (
     <ActionMenu
@@ -27,6 +31,12 @@ export function EmployeeMenu({ employee }: EmployeeMenuProps) {
           icon: 'create-outline',
           onPress: () =>
             navigation.navigate('EmployeeForm', { employeeId: employee.id }),
+        },
+        canInvite && {
+          label: t('hr.employees.invite'),
+          icon: 'mail-outline',
+          onPress: () =>
+            navigation.navigate('InviteUser', { employeeId: employee.id }),
         },
         toggleAction,
         {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { isLeavePending, overlapsRange } from '../../../domain/leave';
+import { isAdmin } from '../../../domain/users';
 import { buildDelete, buildUpdate } from '../../../services/sync';
 import {
   useConfirm,
@@ -28,7 +29,7 @@ export function useLeaveActions(request: LeaveRequest) {
   const isOwnRequest = useOwnEmployee()?.id === request.employee_id;
   const canDecide =
     permissions.canAll('update', 'leave_requests') &&
-    (!isOwnRequest || permissions.role === 'admin');
+    (!isOwnRequest || isAdmin(permissions));
 
   const confirmAction = (action: 'cancel' | 'withdraw' | 'delete') =>
     confirm({

@@ -5,7 +5,9 @@ export function formatLeaveRange(
   { from, to }: LeaveRange,
   { formatDate }: Formatter,
 ): string {
-  return from === to
-    ? formatDate(from)
-    : `${formatDate(from)} – ${formatDate(to)}`;
+  if (from === to) {
+    return formatDate(from);
+  }
+  const isWithinOneYear = from.slice(0, 4) === to.slice(0, 4);
+  return `${formatDate(from, isWithinOneYear ? 'short' : 'full')} – ${formatDate(to)}`;
 }

@@ -2,6 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { isAdmin } from '../../../domain/users';
 import { buildDelete, buildInsert } from '../../../services/sync';
 import {
   AppText,
@@ -103,7 +104,7 @@ function CommentRow({ comment }: CommentRowProps) {
   const authorName = useRow('users', comment.author_id)?.name ?? '';
   const canDelete =
     usePermissions().can('delete', 'ticket_comments') &&
-    (user.id === comment.author_id || user.role === 'admin');
+    (user.id === comment.author_id || isAdmin(user));
   const deleteComment = async () => {
     const isConfirmed = await confirm({
       title: t('tickets.comments.deleteTitle'),

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getLocalDate } from '../../../domain/dates';
-import { ListRow, StatusBadge } from '../../../shared/components';
+import { AppText, ListRow, StatusBadge } from '../../../shared/components';
 import { useFormatter, useRow } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
 import { joinLabels } from '../../../shared/utils';
@@ -26,12 +26,20 @@ export const TicketRow = memo(({ ticket, hidesCustomer }: TicketRowProps) => {
       tone={isHighPriority ? 'warning' : 'violet'}
       title={ticket.subject}
       subtitle={joinLabels(
-        isHighPriority && t('tickets.priorities.high'),
         (hidesCustomer ? assignee : customer)?.name,
         formatDate(getLocalDate(ticket.created_at, timeZone)),
       )}
       recordId={ticket.id}
-      trailing={<StatusBadge enumName="TicketStatus" value={ticket.status} />}
+      trailing={
+        <>
+          <StatusBadge enumName="TicketStatus" value={ticket.status} />
+          {isHighPriority && (
+            <AppText variant="caption" color="warning">
+              {t('tickets.priorities.high')}
+            </AppText>
+          )}
+        </>
+      }
       onPress={() =>
         navigation.navigate('TicketDetail', { ticketId: ticket.id })
       }

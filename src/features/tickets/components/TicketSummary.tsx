@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   AppText,
-  Avatar,
   Badge,
   Card,
   IconButton,
@@ -15,20 +14,20 @@ import { useAppNavigation } from '../../../shared/navigation';
 import { joinLabels, openDialer } from '../../../shared/utils';
 import { spacing } from '../../../theme';
 import type { Ticket } from '../../../types';
+import { AssigneeRow } from './AssigneeRow';
 import { StatusSteps } from './StatusSteps';
 
 interface TicketSummaryProps {
   ticket: Ticket;
-  onPressAssignee?(): void;
+  onAssign?(userId: string): unknown;
 }
 
-export function TicketSummary({ ticket, onPressAssignee }: TicketSummaryProps) {
+export function TicketSummary({ ticket, onAssign }: TicketSummaryProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDateTime, formatKwp } = useFormatter();
   const customer = useRow('customers', ticket.customer_id);
   const project = useRow('projects', ticket.project_id);
-  const assignee = useRow('users', ticket.assignee_id);
   const phone = customer?.phone;
   return (
     <>
@@ -86,14 +85,7 @@ export function TicketSummary({ ticket, onPressAssignee }: TicketSummaryProps) {
             }
           />
         )}
-        <ListRow
-          leading={assignee && <Avatar name={assignee.name} />}
-          icon="person-add-outline"
-          tone="neutral"
-          title={assignee?.name ?? t('tickets.unassigned')}
-          subtitle={t('fields.assignee_id')}
-          onPress={onPressAssignee}
-        />
+        <AssigneeRow assigneeId={ticket.assignee_id} onAssign={onAssign} />
       </RowGroup>
     </>
   );

@@ -37,6 +37,8 @@ export function useTicketActions(ticket: Ticket) {
       canEdit || isAssignee ? listNextTicketStatuses(ticket.status) : [],
     setStatus: (status: TicketStatus) =>
       saveChanges([buildUpdate('tickets', ticket, { status })]),
+    setAssignee: (userId: string) =>
+      saveChanges([buildUpdate('tickets', ticket, { assignee_id: userId })]),
     openForm: () => navigation.navigate('TicketForm', { ticketId: ticket.id }),
     deleteTicket,
   };

@@ -32,7 +32,7 @@ export function ExistingSystemFormScreen({
         <NumberField
           control={control}
           name="system_kwp"
-          suffix="kWp"
+          suffix={t('projects.kwpUnit')}
           label={t('fields.system_kwp')}
         />
         <NumberField

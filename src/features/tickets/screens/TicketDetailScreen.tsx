@@ -41,6 +41,7 @@ function TicketDetail({ ticket }: TicketDetailProps) {
     canDelete,
     nextStatuses,
     setStatus,
+    setAssignee,
     openForm,
     deleteTicket,
   } = useTicketActions(ticket);
@@ -83,7 +84,7 @@ function TicketDetail({ ticket }: TicketDetailProps) {
       <ScrollBody isRefreshable>
         <TicketSummary
           ticket={ticket}
-          onPressAssignee={canEdit ? openForm : undefined}
+          onAssign={canEdit ? setAssignee : undefined}
         />
         <LoadingBoundary>
           <PhotoSection

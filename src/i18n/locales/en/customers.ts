@@ -30,7 +30,7 @@ export const customers = {
     contactHint: 'A phone or an email is enough.',
     contactRequired: 'Enter a phone or an email',
     roofPlaceholder: 'Tile, shingle, metal, flat…',
-    sameAsSiteHint: 'Invoices show the site address.',
+    sameAsSiteHint: 'Use the site address on invoices',
     duplicate: {
       phone: '{{name}} has this phone number',
       email: '{{name}} has this email',
@@ -78,6 +78,7 @@ export const customers = {
       'This customer’s invoices will show here, with what is still owed.',
     owed: '{{amount}} still to pay',
     owedAndOverdue: '{{amount}} still to pay, of which {{overdue}} is overdue',
+    overdue: '{{overdue}} is overdue',
   },
   history: {
     added: 'Added to your contacts',

@@ -15,6 +15,7 @@ export const hr = {
     accountHint:
       'With an account, they request their own leave and check-ins mark them present.',
     inUse: 'This employee has attendance or leave.',
+    invite: 'Invite to the app',
   },
   attendance: {
     title: 'Attendance',
@@ -34,8 +35,8 @@ export const hr = {
     request: 'Request leave',
     editTitle: 'Edit leave',
     send: 'Send request',
-    days_one: '{{count}} day',
-    days_other: '{{count}} days',
+    days_one: '{{count}}\u00a0day',
+    days_other: '{{count}}\u00a0days',
     calendarDays_one: '{{count}} calendar day',
     calendarDays_other: '{{count}} calendar days',
     reasonHint: 'Shared only with HR and admins.',

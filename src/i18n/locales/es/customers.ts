@@ -32,7 +32,7 @@ export const customers: typeof english = {
     contactHint: 'Basta con un teléfono o un correo.',
     contactRequired: 'Escribe un teléfono o un correo',
     roofPlaceholder: 'Teja, pizarra, chapa, plana…',
-    sameAsSiteHint: 'Las facturas llevan la dirección de la obra.',
+    sameAsSiteHint: 'Usar la dirección de la obra en las facturas',
     duplicate: {
       phone: '{{name}} tiene este teléfono',
       email: '{{name}} tiene este correo',
@@ -79,6 +79,7 @@ export const customers: typeof english = {
       'Aquí verás las facturas de este cliente y lo que queda por cobrar.',
     owed: '{{amount}} por cobrar',
     owedAndOverdue: '{{amount}} por cobrar, con {{overdue}} vencidos',
+    overdue: '{{overdue}} vencidos',
   },
   history: {
     added: 'Añadido a tus contactos',

@@ -17,6 +17,7 @@ export const hr: typeof english = {
     accountHint:
       'Con una cuenta, pide sus propios permisos y al fichar consta como presente.',
     inUse: 'Este empleado tiene asistencia o permisos.',
+    invite: 'Invitar a la aplicación',
   },
   attendance: {
     title: 'Asistencia',
@@ -36,8 +37,8 @@ export const hr: typeof english = {
     request: 'Pedir permiso',
     editTitle: 'Editar permiso',
     send: 'Enviar solicitud',
-    days_one: '{{count}} día',
-    days_other: '{{count}} días',
+    days_one: '{{count}}\u00a0día',
+    days_other: '{{count}}\u00a0días',
     calendarDays_one: '{{count}} día natural',
     calendarDays_other: '{{count}} días naturales',
     reasonHint: 'Solo lo ven RR. HH. y los administradores.',

@@ -32,7 +32,7 @@ export const customers: typeof english = {
     contactHint: 'Un téléphone ou un e-mail suffit.',
     contactRequired: 'Saisissez un téléphone ou un e-mail',
     roofPlaceholder: 'Tuiles, ardoise, bac acier…',
-    sameAsSiteHint: 'Les factures portent l’adresse du chantier.',
+    sameAsSiteHint: 'Facturer à l’adresse du chantier',
     duplicate: {
       phone: '{{name}} a déjà ce numéro',
       email: '{{name}} a déjà cet e-mail',
@@ -80,6 +80,7 @@ export const customers: typeof english = {
       'Les factures de ce client et le reste à payer s’afficheront ici.',
     owed: 'Reste à payer : {{amount}}',
     owedAndOverdue: 'Reste à payer : {{amount}}, dont {{overdue}} en retard',
+    overdue: '{{overdue}} en retard',
   },
   history: {
     added: 'Ajouté à vos contacts',

@@ -18,6 +18,7 @@ export const hr: typeof english = {
     accountHint:
       'Avec un compte, la personne demande ses congés et ses pointages la marquent présente.',
     inUse: 'Ce salarié a des présences ou des congés.',
+    invite: 'Inviter dans l’application',
   },
   attendance: {
     title: 'Présences',
@@ -37,8 +38,8 @@ export const hr: typeof english = {
     request: 'Demander un congé',
     editTitle: 'Modifier le congé',
     send: 'Envoyer la demande',
-    days_one: '{{count}} jour',
-    days_other: '{{count}} jours',
+    days_one: '{{count}}\u00a0jour',
+    days_other: '{{count}}\u00a0jours',
     calendarDays_one: '{{count}} jour calendaire',
     calendarDays_other: '{{count}} jours calendaires',
     reasonHint: 'Visible uniquement par les RH et les administrateurs.',

@@ -47,8 +47,27 @@ const siteVisitEffect = defineEffect({
   },
 });
 
+const CASCADING_TABLES = ['tickets', 'quotes'] as const;
+
+const deletionEffect = defineEffect({
+  table: 'customers',
+  requiredTables: [...CASCADING_TABLES],
+  apply(context, previous, customer) {
+    if (customer) {
+      return;
+    }
+    for (const table of CASCADING_TABLES) {
+      context
+        .listRows(table)
+        .filter(row => row.customer_id === previous?.id)
+        .forEach(row => context.deleteRow(table, row.id));
+    }
+  },
+});
+
 export const customerEffects: QueueEffect[] = [
   wonQuoteEffect,
   newProjectEffect,
   siteVisitEffect,
+  deletionEffect,
 ];
