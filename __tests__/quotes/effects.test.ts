@@ -1,24 +1,17 @@
-import {
-  buildInsert,
-  buildUpdate,
-  type ChangeDraft,
-} from '../../src/services/sync';
+import { buildUpdate } from '../../src/services/sync';
 import type { Quote } from '../../src/types';
 import { readRows, saveChanges, startClient } from '../support';
 import { buildQuote, customer, project } from './rows';
 
-async function saveOffline(quote: Quote, change: ChangeDraft) {
+async function updateOffline(quote: Quote, values: Partial<Quote>) {
   const { client, device } = await startClient({
     role: 'admin',
     rows: { customers: [customer], projects: [project], quotes: [quote] },
   });
   device.setOnline(false);
-  await saveChanges(client, change);
+  await saveChanges(client, buildUpdate('quotes', quote, values));
   return client;
 }
-
-const updateOffline = (quote: Quote, values: Partial<Quote>) =>
-  saveOffline(quote, buildUpdate('quotes', quote, values));
 
 test('an offline edit recalculates the total', async () => {
   const client = await updateOffline(buildQuote(), { tax_rate: '20' });
@@ -57,20 +50,3 @@ test.each([
     ]);
   },
 );
-
-test("a project created offline shows its quote's subtotal as the contract", async () => {
-  const quote = buildQuote({ status: 'won' });
-
-  const client = await saveOffline(
-    quote,
-    buildInsert('projects', {
-      customer_id: customer.id,
-      quote_id: quote.id,
-      system_kwp: '1',
-    }),
-  );
-
-  expect(await readRows(client, 'projects')).toContainEqual(
-    expect.objectContaining({ quote_id: quote.id, contract_value: '1000.00' }),
-  );
-});

@@ -51,26 +51,8 @@ const variationEffect = defineEffect({
   },
 });
 
-const conversionEffect = defineEffect({
-  table: 'projects',
-  requiredTables: ['quotes'],
-  apply(context, previous, project) {
-    const quote =
-      !previous &&
-      project?.quote_id &&
-      context.getRow('quotes', project.quote_id);
-    if (quote) {
-      context.putRow('projects', {
-        id: project.id,
-        contract_value: quote.subtotal,
-      });
-    }
-  },
-});
-
 export const quoteEffects: QueueEffect[] = [
   totalsEffect,
   decisionEffect,
   variationEffect,
-  conversionEffect,
 ];
