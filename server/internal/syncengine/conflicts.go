@@ -12,6 +12,8 @@ import (
 type rowVersions[T model.Row] struct {
 	base, stored, proposed T
 	baseValues             map[string]any
+	// invalidBaseFields have a base value that no stored row can hold.
+	invalidBaseFields []string
 }
 
 func buildVersions[T model.Row](stored T, patch patch, grant policy.Grant, change change) (versions rowVersions[T], err error) {
@@ -25,6 +27,7 @@ func buildVersions[T model.Row](stored T, patch patch, grant policy.Grant, chang
 		if err != nil {
 			// The base is the value of an earlier queued change that was rejected. It must not reject this one too.
 			delete(versions.baseValues, field)
+			versions.invalidBaseFields = append(versions.invalidBaseFields, field)
 		}
 	}
 	if versions.base, err = applyValues(stored, versions.baseValues); err != nil {

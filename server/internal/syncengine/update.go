@@ -85,7 +85,7 @@ func (r Rules[T]) checkUpdate(tx *database.Tx, grant policy.Grant, patch patch, 
 		}
 	}
 	for field, refusal := range r.Preconditions {
-		if !model.HasEqualField(versions.stored, versions.base, field) {
+		if !model.HasEqualField(versions.stored, versions.base, field) || slices.Contains(versions.invalidBaseFields, field) {
 			return refusal
 		}
 	}
