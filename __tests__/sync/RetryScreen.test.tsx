@@ -9,7 +9,7 @@ import {
   project,
   task,
 } from './helpers';
-import { pressButton, typeText } from './screenHelpers';
+import { pressButton, fillField } from '../support/controls';
 
 const inverter = buildRow('items', {
   name: '8 kW hybrid inverter',
@@ -85,7 +85,7 @@ describe('an issue beyond the stock', () => {
     const issue = buildIssue(inverter);
     const { server } = await openEditor(NO_STOCK, issue);
 
-    await typeText('Quantity', '1,5');
+    await fillField('Quantity', '1,5');
     await pressButton('Retry');
 
     expect(listAppliedRows(server)).toEqual([{ ...issue.row, qty: '1.5' }]);
@@ -95,7 +95,7 @@ describe('an issue beyond the stock', () => {
   test('is not retried with an invalid quantity', async () => {
     const { client } = await openEditor(NO_STOCK, buildIssue(inverter));
 
-    await typeText('Quantity', 'two');
+    await fillField('Quantity', 'two');
     await pressButton('Retry');
 
     expect(screen.getByText('Enter a number')).toBeOnTheScreen();
@@ -126,20 +126,18 @@ describe('an array of lines', () => {
     await openEditor(BAD_PRICE, buildLinesUpdate());
 
     expect(
-      within(screen.getByLabelText('Lines · 1')).queryByText(
-        'Check this value',
-      ),
+      within(screen.getByLabelText('Line 1')).queryByText('Check this value'),
     ).not.toBeOnTheScreen();
     expect(
-      within(screen.getByLabelText('Lines · 2')).getByText('Check this value'),
+      within(screen.getByLabelText('Line 2')).getByText('Check this value'),
     ).toBeOnTheScreen();
   });
 
   test('is retried with a line removed and another edited', async () => {
     const { server } = await openEditor(BAD_PRICE, buildLinesUpdate());
 
-    await pressButton('Remove Lines · 1');
-    await typeText('Price', '90');
+    await pressButton('Remove Line 1');
+    await fillField('Price', '90');
     await pressButton('Retry');
 
     expect(listAppliedRows(server)).toEqual([
@@ -265,7 +263,7 @@ test('a retry that cannot be stored keeps the form and what was typed', async ()
     { code: 'internal_error' },
     buildCustomerInsert('Ada'),
   );
-  await typeText('Name', 'Ada Okafor');
+  await fillField('Name', 'Ada Okafor');
   device.storage.remainingWriteCount = 0;
 
   await pressButton('Retry');

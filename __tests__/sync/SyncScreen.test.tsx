@@ -14,7 +14,7 @@ import {
   saveTaskWork,
   task,
 } from './helpers';
-import { pressButton } from './screenHelpers';
+import { pressButton } from '../support/controls';
 
 async function openSyncScreen(rows = {}) {
   const app = await renderApp({

@@ -2,7 +2,7 @@ import { buildInsert, createId } from '../../src/services/sync';
 import { getObjectFields, getTableFields, zTableName } from '../../src/types';
 import { saveChanges } from '../support';
 import { navigateTo, renderApp, runAndFlush } from '../support/renderApp';
-import { pressButton } from './screenHelpers';
+import { pressButton } from '../support/controls';
 
 const SAMPLE_VALUES = {
   Answer: 'pass',

@@ -6,7 +6,7 @@ import {
   startClient,
 } from '../support';
 import { launchApp, runAndFlush } from '../support/renderApp';
-import { pressButton } from './screenHelpers';
+import { pressButton } from '../support/controls';
 
 async function startFirstSync({ server, user, device }) {
   const sessionManager = await launchApp(device);

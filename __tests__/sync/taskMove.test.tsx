@@ -10,7 +10,7 @@ import {
   saveTaskWork,
   task,
 } from './helpers';
-import { pressButton } from './screenHelpers';
+import { pressButton } from '../support/controls';
 
 const user = buildRow('users', { role: 'technician', active: true });
 const otherProject = buildRow('projects');

@@ -5,7 +5,7 @@ import { buildUpdate } from '../../../services/sync';
 import { isEmptyUpdate } from '../../../services/sync/changeBuilders';
 import { Button, Columns, DetailRow } from '../../../shared/components';
 import { useRecordDescriber, useSaveChanges } from '../../../shared/hooks';
-import { getFieldLabel } from '../../../shared/utils';
+import { getFieldLabel, joinLabels } from '../../../shared/utils';
 import { getTableFields, type Row } from '../../../types';
 import { useChangedRow } from '../hooks/useChangedRow';
 import { useQueueActions } from '../hooks/useQueueActions';
@@ -49,7 +49,10 @@ export const LostEditCard = memo(
         icon="git-compare-outline"
         tone="warning"
         title={t('sync.lost.title')}
-        subtitle={`${qualifyDescription(change, description)} · ${getFieldLabel(field, t)}`}
+        subtitle={joinLabels(
+          qualifyDescription(change, description),
+          getFieldLabel(field, t),
+        )}
       >
         <DetailRow
           variant="plain"

@@ -11,7 +11,7 @@ import { getFieldLabel } from '../../../shared/utils';
 import { getTableFields } from '../../../types';
 import { useChangedRow } from '../hooks/useChangedRow';
 import { useStockMessage } from '../hooks/useStockMessage';
-import { summarizeRowChanges } from '../utils/changeSummary';
+import { summarizeChange } from '../utils/changeSummary';
 import { getErrorMessage } from '../utils/errorMessage';
 import type { RetryEntry } from '../utils/retryPlan';
 import { needsNewSignature } from '../utils/retrySchema';
@@ -42,16 +42,14 @@ export function RetryEntryCard({
   const { t } = useTranslation();
   const { change } = fieldsProps.entry;
   const { description } = useChangedRow(change);
-  const summary = [
-    t(`enums.TableName.${change.table}`),
-    ...summarizeRowChanges([change], t),
-  ].join(' · ');
   return (
     <IconCard
       icon={TABLE_ICONS[change.table]}
       tone={isOmitted ? 'neutral' : 'primary'}
       title={description}
-      subtitle={isOmitted ? t('sync.retry.leftOut') : summary}
+      subtitle={
+        isOmitted ? t('sync.retry.leftOut') : summarizeChange(change, t)
+      }
       action={
         onToggle && (
           <IconButton

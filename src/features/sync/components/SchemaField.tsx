@@ -53,12 +53,15 @@ function ObjectListField({ control, name, label, schema }: SchemaFieldProps) {
   const fieldNames = Object.keys(schemas).filter(
     field => !INTERNAL_FIELDS.has(field),
   );
+  const itemLabel = t(`sync.retry.itemNames.${schema.typeName}`, {
+    defaultValue: label,
+  });
   const { error } = control.getFieldState(name, formState);
   const message = error?.message ?? error?.root?.message;
   return (
     <>
       {items.map((item, index) => {
-        const title = t('sync.retry.entry', { label, number: index + 1 });
+        const title = `${itemLabel} ${index + 1}`;
         return (
           <View
             key={item.id}
@@ -94,7 +97,8 @@ function ObjectListField({ control, name, label, schema }: SchemaFieldProps) {
       <Button
         variant="secondary"
         icon="add"
-        label={t('sync.retry.addEntry', { label })}
+        label={itemLabel}
+        accessibilityLabel={t('sync.retry.addEntry', { label })}
         onPress={() => append(buildBlankItem(schemas))}
       />
     </>

@@ -9,13 +9,14 @@ import {
 } from '../../../shared/components';
 import { useFormatter, useRecordDescription } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
+import { joinLabels } from '../../../shared/utils';
 import { useChangedRow } from '../hooks/useChangedRow';
 import { useQueueActions } from '../hooks/useQueueActions';
 import { useStockMessage } from '../hooks/useStockMessage';
 import {
   qualifyDescription,
+  summarizeChange,
   summarizeGroup,
-  summarizeRowChanges,
 } from '../utils/changeSummary';
 import { getErrorMessage } from '../utils/errorMessage';
 import { IconCard } from './IconCard';
@@ -42,15 +43,13 @@ function RejectedChangesCard({ error }: SyncErrorCardProps) {
   const { description } = useChangedRow(firstChange);
   const stockMessage = useStockMessage(error.rejectedChanges[0]);
   const name = firstChange.groupName ?? description;
-  const subtitleParts =
-    changes.length > 1 && !stockMessage
-      ? [name, summarizeGroup(error.group, changes, [], t)]
-      : [
-          qualifyDescription(firstChange, description),
-          ...(firstChange.op === 'insert'
-            ? []
-            : summarizeRowChanges([firstChange], t)),
-        ];
+  const isAboutOneRow = changes.length === 1 || stockMessage !== undefined;
+  const subtitle = isAboutOneRow
+    ? joinLabels(
+        qualifyDescription(firstChange, description),
+        !stockMessage && summarizeChange(firstChange, t),
+      )
+    : joinLabels(name, summarizeGroup(error.group, changes, [], t));
   const message = t('sync.error.notApplied', {
     time: formatDateTime(firstChange.queued_at),
   });
@@ -58,7 +57,7 @@ function RejectedChangesCard({ error }: SyncErrorCardProps) {
     <ErrorCardLayout
       error={error}
       name={name}
-      subtitle={subtitleParts.join(' · ')}
+      subtitle={subtitle}
       message={stockMessage ? `${stockMessage} ${message}` : message}
       retryAction={{
         label: t('sync.error.editAndRetry'),

@@ -4,14 +4,11 @@ import type {
   PendingUpload,
   QueuedChange,
 } from '../../../services/store/queueSlice';
-import { getFieldLabel } from '../../../shared/utils';
+import { getFieldLabel, joinLabels } from '../../../shared/utils';
 import { getTableFields, type RecordKey } from '../../../types';
 
 /** Says what changes, which all concern one row, did to it: "Added", "Done" or "Changed: Phone, Email". */
-export function summarizeRowChanges(
-  changes: QueuedChange[],
-  t: TFunction,
-): string[] {
+function summarizeRowChanges(changes: QueuedChange[], t: TFunction): string[] {
   const operation = changes.filter(change => change.op !== 'update').at(-1)?.op;
   if (operation) {
     return [
@@ -62,14 +59,24 @@ export function summarizeGroup(
   const childPhrases = [
     ...groupItems(labelsByRowId.values(), label => label),
   ].map(([label, { length }]) => (length > 1 ? `${label} × ${length}` : label));
-  return [
+  return joinLabels(
     t(`enums.TableName.${group.table}`),
     ...summarizeRowChanges(
       changes.filter(change => change.row.id === group.id),
       t,
     ),
     ...childPhrases,
-  ].join(' · ');
+  );
+}
+
+/** Says what change does to its own row: "Invoice · Issued". */
+export function summarizeChange(change: QueuedChange, t: TFunction): string {
+  return summarizeGroup(
+    { table: change.table, id: change.row.id },
+    [change],
+    [],
+    t,
+  );
 }
 
 /** Puts the name of change's group before rowDescription, unless the row is the group itself. */
@@ -77,7 +84,5 @@ export function qualifyDescription(
   { row, group, groupName }: QueuedChange,
   rowDescription: string,
 ): string {
-  return groupName && row.id !== group.id
-    ? `${groupName} · ${rowDescription}`
-    : rowDescription;
+  return joinLabels(row.id !== group.id && groupName, rowDescription);
 }

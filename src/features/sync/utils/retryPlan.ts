@@ -23,7 +23,7 @@ export const INTERNAL_FIELDS = new Set([
 /** A rejected change with the fields that the editor shows for it. */
 export interface RetryEntry extends RejectedChange {
   editableFields: string[];
-  /** Fields that say which action this is. Editing them would make it another. */
+  /** Shown read-only: a natural key, from which the row's ID derives, and a checklist answer. */
   fixedFields: string[];
 }
 
@@ -59,12 +59,13 @@ function buildEntry(rejection: RejectedChange): RetryEntry {
       !schemas[field].isReadOnly &&
       !INTERNAL_FIELDS.has(field) &&
       !isParentReference(change, field) &&
+      !isActionField(change, field) &&
       (field === refusedField || isTypedField(change, field)),
   );
   const isFixed = (field: string) =>
     field === 'answer'
       ? code !== 'validation_failed'
-      : isActionField(change, field);
+      : getNaturalKeyFields(change.table).includes(field);
   return {
     ...rejection,
     editableFields: fields.filter(field => !isFixed(field)),
@@ -91,11 +92,11 @@ function isTypedField(
   return isSet && !device_time_fields?.includes(field);
 }
 
+/** Such a field says which action this is, and the card's heading shows it. */
 function isActionField({ table, op }: QueuedChange, field: string): boolean {
   return (
     (op === 'update' && field === 'status') ||
-    (table === 'stock_movements' && field === 'type') ||
-    getNaturalKeyFields(table).includes(field)
+    (table === 'stock_movements' && field === 'type')
   );
 }
 

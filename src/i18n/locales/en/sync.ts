@@ -20,7 +20,8 @@ export const sync = {
   waiting_other: '{{count, number}} changes waiting',
   empty: {
     title: 'Nothing waiting',
-    message: 'All your changes have reached the office.',
+    message:
+      'Changes that you make without a signal wait here until they are sent.',
   },
   change: {
     insert: 'Added',
@@ -65,7 +66,13 @@ export const sync = {
     leftOut: 'Left out, and discarded when you retry',
     related_one: '{{count}} related change is sent with it.',
     related_other: '{{count}} related changes are sent with it.',
-    entry: '{{label}} · {{number}}',
+    itemNames: {
+      SalesLine: 'Line',
+      OrderLine: 'Line',
+      Instalment: 'Instalment',
+      TemplateTask: 'Task',
+      TemplateChecklistItem: 'Step',
+    },
     addEntry: 'Add to {{label}}',
     removeEntry: 'Remove {{name}}',
     timeOf: '{{label}}, time',

@@ -22,7 +22,8 @@ export const sync: typeof english = {
   waiting_other: '{{count, number}} cambios en espera',
   empty: {
     title: 'Nada en espera',
-    message: 'Todos tus cambios han llegado a la oficina.',
+    message:
+      'Los cambios que hagas sin cobertura esperan aquí hasta que se envían.',
   },
   change: {
     insert: 'Alta',
@@ -67,7 +68,13 @@ export const sync: typeof english = {
     leftOut: 'Excluido; se descartará al reenviar',
     related_one: 'Se enviará también {{count}} cambio relacionado.',
     related_other: 'Se enviarán también {{count}} cambios relacionados.',
-    entry: '{{label}} · {{number}}',
+    itemNames: {
+      SalesLine: 'Línea',
+      OrderLine: 'Línea',
+      Instalment: 'Plazo',
+      TemplateTask: 'Tarea',
+      TemplateChecklistItem: 'Paso',
+    },
     addEntry: 'Añadir a {{label}}',
     removeEntry: 'Quitar {{name}}',
     timeOf: '{{label}}, hora',

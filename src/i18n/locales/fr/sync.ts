@@ -22,7 +22,8 @@ export const sync: typeof english = {
   waiting_other: '{{count, number}} modifications en attente',
   empty: {
     title: 'Rien en attente',
-    message: 'Toutes vos modifications sont arrivées au bureau.',
+    message:
+      'Les modifications faites sans réseau attendent ici jusqu’à leur envoi.',
   },
   change: {
     insert: 'Ajout',
@@ -67,7 +68,13 @@ export const sync: typeof english = {
     leftOut: 'Exclu, et abandonné lors du renvoi',
     related_one: '{{count}} modification liée sera envoyée aussi.',
     related_other: '{{count}} modifications liées seront envoyées aussi.',
-    entry: '{{label}} · {{number}}',
+    itemNames: {
+      SalesLine: 'Ligne',
+      OrderLine: 'Ligne',
+      Instalment: 'Échéance',
+      TemplateTask: 'Tâche',
+      TemplateChecklistItem: 'Point',
+    },
     addEntry: 'Ajouter à {{label}}',
     removeEntry: 'Retirer {{name}}',
     timeOf: '{{label}}, heure',
