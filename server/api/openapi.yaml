@@ -1060,19 +1060,7 @@ components:
       type: object
       additionalProperties: false
       required:
-        - id
-        - created_at
-        - updated_at
-        - type
-        - name
-        - phone
-        - email
-        - site_address
-        - billing_address
-        - roof_type
-        - monthly_kwh
-        - created_by
-        - archived_at
+        [id, created_at, updated_at, name, phone, site_address, roof_type]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         created_at: { $ref: '#/components/schemas/Timestamp', readOnly: true }

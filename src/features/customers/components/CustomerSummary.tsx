@@ -97,7 +97,9 @@ export function CustomerSummary({ customer }: CustomerProps) {
         {customer.archived_at ? (
           <Badge label={t('common.archived')} />
         ) : (
-          <StatusBadge enumName="CustomerType" value={customer.type} />
+          customer.type && (
+            <StatusBadge enumName="CustomerType" value={customer.type} />
+          )
         )}
       </View>
       <Columns gap={spacing.sm}>
