@@ -11,6 +11,10 @@ const ABSENT_FRAME_LIMIT = 8;
 const FAILED_FRAME_LIMIT = 5;
 const VIBRATION_MS = 60;
 
+function waitForTimeout(durationMs: number): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, durationMs));
+}
+
 /** Decodes frames from cameraRef while it is ready, and calls onScan once for each label that comes into view. */
 export function useBarcodeScanner(onScan: (text: string) => unknown) {
   const { images } = useDeviceServices();
@@ -33,7 +37,9 @@ export function useBarcodeScanner(onScan: (text: string) => unknown) {
         const frame =
           uri && (await images.consumeAsGrayscale(uri, FRAME_DIMENSION));
         setFailedFrameCount(0);
-        return frame && isActive ? decodeBarcode(frame) : null;
+        return frame && isActive
+          ? decodeBarcode(frame, () => waitForTimeout(0))
+          : null;
       } catch {
         setFailedFrameCount(count => count + 1);
         return null;
@@ -44,16 +50,14 @@ export function useBarcodeScanner(onScan: (text: string) => unknown) {
       while (isActive) {
         const text = await readFrame();
         absentFrameCount = text ? 0 : absentFrameCount + 1;
-        if (text && text !== textInView) {
+        if (isActive && text && text !== textInView) {
           textInView = text;
           Vibration.vibrate(VIBRATION_MS);
           await onScanRef.current(text);
         } else if (absentFrameCount >= ABSENT_FRAME_LIMIT) {
           textInView = null;
         }
-        await new Promise<void>(resolve =>
-          setTimeout(resolve, FRAME_INTERVAL_MS),
-        );
+        await waitForTimeout(FRAME_INTERVAL_MS);
       }
     };
 

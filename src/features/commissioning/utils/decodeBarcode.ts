@@ -10,7 +10,13 @@ import {
   type Reader,
 } from '@zxing/library';
 import type { GrayscaleImage } from '../../../services/device';
-import { sampleCenter, sampleLine, type ScanLine } from './sampleImage';
+import {
+  sampleLine,
+  sampleSquare,
+  binarizeLine,
+  type GridStep,
+  type ScanLine,
+} from './sampleImage';
 
 /** The longer side of a frame, in pixels. The sizes below are chosen for it. */
 export const FRAME_DIMENSION = 1280;
@@ -30,15 +36,33 @@ const SCAN_LINES: readonly ScanLine[] = [
 const CONFIRMATION_DISTANCE = 3;
 
 const SQUARE_SIZE = 360;
-/** A stride of 2 covers a code that fills the target, and 1 resolves a small one. */
-const SQUARE_STRIDES = [2, 1];
+/** For a code that fills the target, a small one, and one that stands on its corner. */
+const GRID_STEPS: readonly GridStep[] = [
+  { stepX: 2, stepY: 0 },
+  { stepX: 1, stepY: 0 },
+  { stepX: 1, stepY: 1 },
+];
 
 /**
  * Returns the text of the Code 128, Code 39, QR or Data Matrix code at frame's centre, or null.
- * Hermes has no JIT, so it reads a fixed number of pixels and never the whole frame.
+ * Hermes has no JIT, so it reads a fixed number of pixels, and awaits yieldThread between passes.
  */
-export function decodeBarcode(frame: GrayscaleImage): string | null {
-  return decodeLinearCode(frame) ?? decodeMatrixCode(frame);
+export async function decodeBarcode(
+  frame: GrayscaleImage,
+  yieldThread?: () => Promise<void>,
+): Promise<string | null> {
+  let text = decodeLinearCode(frame);
+  for (const step of GRID_STEPS) {
+    if (text) {
+      break;
+    }
+    await yieldThread?.();
+    text = readText(sampleSquare(frame, SQUARE_SIZE, step), [
+      new QRCodeReader(),
+      new DataMatrixReader(),
+    ]);
+  }
+  return text;
 }
 
 function decodeLinearCode(frame: GrayscaleImage): string | null {
@@ -46,7 +70,9 @@ function decodeLinearCode(frame: GrayscaleImage): string | null {
   for (const { angleDegrees, offset } of SCAN_LINES) {
     const readLine = (shift: number) =>
       readText(
-        sampleLine(frame, { angleDegrees, offset: offset + shift }),
+        binarizeLine(
+          sampleLine(frame, { angleDegrees, offset: offset + shift }),
+        ),
         readers,
       );
     const text = readLine(0);
@@ -56,17 +82,6 @@ function decodeLinearCode(frame: GrayscaleImage): string | null {
       (text === readLine(CONFIRMATION_DISTANCE) ||
         text === readLine(-CONFIRMATION_DISTANCE))
     ) {
-      return text;
-    }
-  }
-  return null;
-}
-
-function decodeMatrixCode(frame: GrayscaleImage): string | null {
-  const readers = [new QRCodeReader(), new DataMatrixReader()];
-  for (const stride of SQUARE_STRIDES) {
-    const text = readText(sampleCenter(frame, SQUARE_SIZE, stride), readers);
-    if (text) {
       return text;
     }
   }
