@@ -89,7 +89,7 @@ describe('Company details', () => {
 
     expect(server.appliedChanges[0].row).toEqual({
       id: server.company.id,
-      labour_rate: '42.50',
+      labour_rate: '42.5',
     });
   });
 

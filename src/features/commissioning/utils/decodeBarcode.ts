@@ -35,12 +35,14 @@ const SCAN_LINES: readonly ScanLine[] = [
 ];
 const CONFIRMATION_DISTANCE = 3;
 
-const SQUARE_SIZE = 360;
-/** For a code that fills the target, a small one, and one that stands on its corner. */
+const SQUARE_SIZE = 300;
+/** A coarse grid and a fine one, then turned ones: ZXing finds a Data Matrix on a small label only when it is nearly level. */
 const GRID_STEPS: readonly GridStep[] = [
   { stepX: 2, stepY: 0 },
   { stepX: 1, stepY: 0 },
+  { stepX: 2, stepY: 1 },
   { stepX: 1, stepY: 1 },
+  { stepX: 1, stepY: 2 },
 ];
 
 /**
