@@ -48,11 +48,16 @@ func drawChanges(t *rapid.T, f fixture) []testkit.Change {
 	return changes
 }
 
+// expectedRejections includes not_found, which answers the delete of a usage whose insert was rejected.
+var expectedRejections = []api.ErrorCode{api.ErrorCodeInsufficientStock, api.ErrorCodeReturnExceedsIssued, api.ErrorCodeNotFound}
+
 func TestMovementsAddUpToStock(t *testing.T) {
 	rapid.Check(t, func(t *rapid.T) {
 		f := newFixture(t)
 		for _, result := range f.Admin.PushAll(drawChanges(t, f)...) {
-			require.Contains(t, []*api.ErrorCode{nil, new(api.ErrorCodeInsufficientStock), new(api.ErrorCodeReturnExceedsIssued)}, result.Code)
+			if result.Code != nil {
+				require.Contains(t, expectedRejections, *result.Code, *result.Reason)
+			}
 		}
 
 		movementsBySequenceNumber := map[float64]row{}

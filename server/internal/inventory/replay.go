@@ -57,6 +57,7 @@ func replayHistory(history []*model.StockMovement, correctionsByReceiptID map[st
 			totals.addMovement(movement)
 		}
 		previous = queue[index]
+		// Remove queue[index] by shifting the elements before it, so that index 0 takes constant time.
 		copy(queue[1:], queue[:index])
 		queue = queue[1:]
 	}
