@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildRow, type FixtureOptions } from '../support';
 import { pressButton } from '../support/controls';
 import { navigateTo, renderApp, runAndFlush } from '../support/renderApp';
@@ -97,6 +97,21 @@ test('a thumbnail that failed offline is cached after reconnecting', async () =>
   expect([...device.photoFiles.cachedFileNames]).toEqual([
     `${photo.id}.thumbnail.jpg`,
   ]);
+});
+
+test('the viewer downloads a photo again when its cached file is gone', async () => {
+  const { device } = await renderProject({ rows: { photos: [photo] } });
+  await navigateTo('PhotoViewer', viewerParams);
+  await runAndFlush(() =>
+    fireEvent(screen.getByTestId('photo-pager'), 'layout', {
+      nativeEvent: { layout: { width: 390, height: 600 } },
+    }),
+  );
+  await device.photoFiles.clearCache();
+  await runAndFlush(() =>
+    fireEvent(screen.getByLabelText(/^Photo, /), 'error'),
+  );
+  expect([...device.photoFiles.cachedFileNames]).toEqual([`${photo.id}.jpg`]);
 });
 
 test('a manager deletes a photo in the viewer', async () => {

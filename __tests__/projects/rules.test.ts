@@ -1,6 +1,9 @@
 import { countTask, deriveProgressFields } from '../../src/domain/progress';
 import { buildProjectName, countDaysLate } from '../../src/domain/projects';
-import { calculateDueDates } from '../../src/features/projects/utils/taskPlanning';
+import {
+  calculateDueDates,
+  sortByStage,
+} from '../../src/features/projects/utils/taskPlanning';
 import type { Task } from '../../src/types';
 import nameVectors from '../../testdata/vectors/project_names.json';
 import progressVectors from '../../testdata/vectors/project_progress.json';
@@ -16,6 +19,16 @@ test.each(progressVectors)('progress: $name', ({ tasks, expected }) => {
 
 test.each(nameVectors)('$name', ({ customer_name, system_kwp, expected }) => {
   expect(buildProjectName(customer_name, system_kwp)).toBe(expected);
+});
+
+test('finished stages are listed after the open ones', () => {
+  const tasks = [
+    buildRow('tasks', { stage: 'survey', status: 'done' }),
+    buildRow('tasks', { stage: 'inspection' }),
+    buildRow('tasks', { stage: 'permit' }),
+  ];
+  const actual = sortByStage(tasks).map(task => task.stage);
+  expect(actual).toEqual(['permit', 'inspection', 'survey']);
 });
 
 describe('countDaysLate', () => {

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildRow, type FixtureOptions } from '../support';
-import { pressButton } from '../support/controls';
+import { advanceTime, buildRow, type FixtureOptions } from '../support';
+import { fillField, pressButton, pressControl } from '../support/controls';
 import { navigateTo, renderApp, runAndFlush } from '../support/renderApp';
 
 const customer = buildRow('customers', { name: 'Nora Whitfield' });
@@ -51,11 +51,24 @@ test('a stage chip counts open projects only', async () => {
 test("searching for a customer's name keeps only their project", async () => {
   await renderProjects();
   await navigateTo('Projects');
-  await runAndFlush(() =>
-    fireEvent.changeText(screen.getByLabelText('Search projects'), 'whitf'),
-  );
+  await fillField('Search projects', 'whitf');
   expect(screen.getByText('Juniper Lane')).toBeOnTheScreen();
   expect(screen.queryByText('Harbor Cold Storage')).toBeNull();
+});
+
+test('searching for a serial number finds its project and warranty end', async () => {
+  const unit = buildRow('equipment', {
+    project_id: project.id,
+    serial_number: 'HX8-204417',
+    warranty_end: '2037-01-09',
+  });
+  await renderProjects({ rows: { equipment: [unit] } });
+  await navigateTo('Projects');
+  await fillField('Search projects', '204417');
+  await runAndFlush(() => advanceTime(1000));
+  expect(screen.getByRole('button', { name: /HX8-204417/ })).toHaveTextContent(
+    /Juniper Lane.*Jan 9, 2037/,
+  );
 });
 
 test.each([
@@ -78,9 +91,7 @@ test('an admin overrides open tasks with a reason', async () => {
   const { server } = await renderProjects({ role: 'admin' });
   await runMenuAction('Mark completed');
   await pressButton('Override');
-  await runAndFlush(() =>
-    fireEvent.changeText(screen.getByLabelText('Reason'), 'Visit waived'),
-  );
+  await fillField('Reason', 'Visit waived');
   await pressButton('Mark completed');
   expect(server.database.getRow('projects', project.id)).toMatchObject({
     status: 'completed',
@@ -156,10 +167,8 @@ test('assigning tasks to someone on leave asks first', async () => {
     rows: { users: [user], employees: [employee], leave_requests: [leave] },
   });
   await navigateTo('TaskPlanning', { projectId: project.id });
-  await runAndFlush(() =>
-    fireEvent.press(screen.getByRole('checkbox', { name: 'All' })),
-  );
+  await pressControl('checkbox', 'All');
   await pressButton('Assign');
-  await runAndFlush(() => fireEvent.press(screen.getByText('Theo Brandt')));
+  await pressControl('radio', /Theo Brandt/);
   expect(screen.getByText('Theo Brandt is on leave')).toBeOnTheScreen();
 });

@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { listWeekDates } from '../../src/domain/dates';
 import type { Task } from '../../src/types';
 import { buildRow, type FixtureOptions } from '../support';
-import { pressButton } from '../support/controls';
-import { navigateTo, renderApp, runAndFlush } from '../support/renderApp';
+import { pressButton, pressControl } from '../support/controls';
+import { navigateTo, renderApp } from '../support/renderApp';
 
 const TODAY = '2027-03-10';
 const [diego, amara] = ['Diego Ramos', 'Amara King'].map(name =>
@@ -98,8 +98,6 @@ test('an unassigned task is assigned from the schedule', async () => {
   const task = buildTask({ assignee_id: null });
   const server = await openSchedule({ tasks: [task] });
   await pressButton('Assign Mount panels');
-  await runAndFlush(() =>
-    fireEvent.press(screen.getByRole('radio', { name: /Amara King/ })),
-  );
+  await pressControl('radio', /Amara King/);
   expect(server.database.getRow('tasks', task.id)?.assignee_id).toBe(amara.id);
 });

@@ -1,12 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import {
   buildTemplateChanges,
   suggestTemplate,
 } from '../../src/features/templates/utils/templatePlans';
 import { createId } from '../../src/services/sync';
 import { buildRow } from '../support';
-import { pressButton } from '../support/controls';
-import { navigateTo, renderApp, runAndFlush } from '../support/renderApp';
+import { fillField, pressButton } from '../support/controls';
+import { navigateTo, renderApp } from '../support/renderApp';
 
 const torque = {
   label: 'Torque',
@@ -92,10 +91,8 @@ test('an added task is saved in order of stage and day', async () => {
   const listTemplates = await openTemplateList();
   await pressButton(/^Residential/);
   await pressButton('Add task');
-  await runAndFlush(() => {
-    fireEvent.changeText(screen.getByLabelText('Title'), 'Scaffolding');
-    fireEvent.changeText(screen.getByLabelText('Due'), '36');
-  });
+  await fillField('Title', 'Scaffolding');
+  await fillField('Due', '36');
   await pressButton('Save');
   const actual = listTemplates()[0].tasks.map(task => task.title);
   expect(actual).toEqual(['Site survey', 'Scaffolding', 'Mounting']);

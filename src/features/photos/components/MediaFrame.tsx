@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingHorizontal: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingRight: spacing.md },
 });

@@ -71,7 +71,7 @@ export function PhotoCamera({ title, onAdd, onClose }: PhotoCameraProps) {
         onClose={onClose}
       >
         <View style={styles.controls}>
-          <View style={styles.side}>
+          <View style={styles.start}>
             <IconButton
               icon="images-outline"
               size={28}
@@ -87,7 +87,7 @@ export function PhotoCamera({ title, onAdd, onClose }: PhotoCameraProps) {
           >
             <View style={styles.shutterDisc} />
           </Touchable>
-          <View style={styles.side}>
+          <View style={styles.end}>
             <Button
               variant={addedUris.length > 0 ? 'primary' : 'text'}
               label={t('common.done')}
@@ -110,7 +110,8 @@ const useStyles = createStyles(colors => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
-  side: { flex: 1 },
+  start: { flex: 1, alignItems: 'flex-start' },
+  end: { flex: 1, alignItems: 'flex-end' },
   shutter: {
     width: 76,
     height: 76,

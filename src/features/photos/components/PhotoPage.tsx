@@ -1,3 +1,4 @@
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ActivityIndicator,
@@ -30,11 +31,13 @@ export function PhotoPage({ photo, size, isZoomed }: PhotoPageProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const { formatDateTime } = useFormatter();
-  const { source, retryLoad } = usePhotoSource(photo);
-  const thumbnail = usePhotoSource(photo, 'thumbnail').source;
-  const uri = [source, thumbnail].find(image => image.status === 'ready')?.uri;
+  const fullImage = usePhotoSource(photo);
+  const thumbnail = usePhotoSource(photo, 'thumbnail');
+  const { source, retryLoad, handleImageError } =
+    [fullImage, thumbnail].find(image => image.source.status === 'ready') ??
+    fullImage;
 
-  if (!uri) {
+  if (source.status !== 'ready') {
     return (
       <View style={[size, styles.placeholder]}>
         {source.status === 'loading' && (
@@ -71,27 +74,46 @@ export function PhotoPage({ photo, size, isZoomed }: PhotoPageProps) {
     <Image
       accessible
       aria-label={t('photos.label', { time: formatDateTime(photo.taken_at) })}
-      source={{ uri }}
+      source={{ uri: source.uri }}
+      onError={handleImageError}
       resizeMode="contain"
       style={{ width, height }}
     />
   );
-  return isZoomed ? (
+  return isZoomed ? <PanArea size={size}>{image}</PanArea> : image;
+}
+
+interface PanAreaProps {
+  size: PageSize;
+  children: ReactNode;
+}
+
+/** Scrolls a zoomed image in both directions, starting at its centre. */
+function PanArea({ size, children }: PanAreaProps) {
+  const verticalRef = useRef<ScrollView>(null);
+  const horizontalRef = useRef<ScrollView>(null);
+  const x = (size.width * (ZOOM_SCALE - 1)) / 2;
+  const y = (size.height * (ZOOM_SCALE - 1)) / 2;
+  return (
     <ScrollView
+      ref={verticalRef}
       nestedScrollEnabled
-      contentOffset={{ x: 0, y: (height - size.height) / 2 }}
+      onContentSizeChange={() =>
+        verticalRef.current?.scrollTo({ y, animated: false })
+      }
       style={size}
     >
       <ScrollView
+        ref={horizontalRef}
         horizontal
         nestedScrollEnabled
-        contentOffset={{ x: (width - size.width) / 2, y: 0 }}
+        onContentSizeChange={() =>
+          horizontalRef.current?.scrollTo({ x, animated: false })
+        }
       >
-        {image}
+        {children}
       </ScrollView>
     </ScrollView>
-  ) : (
-    image
   );
 }
 

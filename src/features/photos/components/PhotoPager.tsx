@@ -22,6 +22,7 @@ export function PhotoPager({
   const [size, setSize] = useState<PageSize | null>(null);
   return (
     <View
+      testID="photo-pager"
       style={styles.pager}
       onLayout={({ nativeEvent: { layout } }) =>
         setSize({ width: layout.width, height: layout.height })

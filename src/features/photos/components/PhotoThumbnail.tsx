@@ -32,7 +32,7 @@ export function PhotoThumbnail({
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { formatDateTime } = useFormatter();
-  const { source } = usePhotoSource(photo, 'thumbnail');
+  const { source, handleImageError } = usePhotoSource(photo, 'thumbnail');
   const openViewer = () => {
     const photoIds = gallery.map(({ id }) => id);
     navigation.navigate('PhotoViewer', {
@@ -54,6 +54,7 @@ export function PhotoThumbnail({
           aria-hidden
           source={{ uri: source.uri }}
           resizeMethod="resize"
+          onError={handleImageError}
           style={StyleSheet.absoluteFill}
         />
       ) : (

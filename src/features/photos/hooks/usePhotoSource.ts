@@ -44,5 +44,10 @@ export function usePhotoSource({ id, object_key }: Photo, size?: PhotoSize) {
     setResult(undefined);
     setAttemptCount(attemptCount + 1);
   };
-  return { source, retryLoad };
+  // A file moves when it has uploaded and can leave the cache, so the first unreadable URI is looked up again.
+  const handleImageError = () =>
+    attemptCount === 0
+      ? retryLoad()
+      : setResult({ id, source: { status: 'failed' } });
+  return { source, retryLoad, handleImageError };
 }

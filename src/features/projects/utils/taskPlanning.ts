@@ -1,12 +1,21 @@
+import { groupItems } from '../../../domain/collections';
 import { addDays, countDaysBetween } from '../../../domain/dates';
 import { STAGES } from '../../../domain/progress';
+import { isOpenTask } from '../../../domain/tasks';
 import type { LocalDate, Task } from '../../../types';
 
-/** Returns tasks by stage with service tasks last, keeping their order within each. */
+/** Returns tasks by stage, then service tasks, with the finished sections last. Each section keeps its order. */
 export function sortByStage(tasks: readonly Task[]): Task[] {
-  const getIndex = (task: Task) =>
-    task.ticket_id ? STAGES.length : STAGES.indexOf(task.stage);
-  return [...tasks].sort((first, second) => getIndex(first) - getIndex(second));
+  const tasksByStage = groupItems(tasks, task =>
+    task.ticket_id ? null : task.stage,
+  );
+  const sections = [...STAGES, null].map(
+    stage => tasksByStage.get(stage) ?? [],
+  );
+  return [
+    ...sections.filter(section => section.some(isOpenTask)),
+    ...sections.filter(section => !section.some(isOpenTask)),
+  ].flat();
 }
 
 export function findEarliestDueDate(tasks: readonly Task[]): LocalDate | null {

@@ -37,7 +37,8 @@ function useDaySummary({ person, date }: PersonCardProps): string {
   if (tasks.length === 0) {
     return t('schedule.noTasks');
   }
-  if (date > today || !canReadCheckIns) {
+  const expectsCheckIn = person.user.role === 'technician' && date <= today;
+  if (!expectsCheckIn || !canReadCheckIns) {
     return t('schedule.tasks', { count: tasks.length });
   }
   return t(date === today ? 'schedule.notCheckedIn' : 'schedule.noCheckIn');
