@@ -157,3 +157,28 @@ test('an accountant who locks last month sends only the lock date', async () => 
     { id: server.company.id, books_locked_through: '2027-02-28' },
   ]);
 });
+
+test('an expense is saved with a suggested category', async () => {
+  const { server } = await renderApp({ role: 'accountant' });
+  await navigateTo('ExpenseForm');
+  await runAndFlush(() => fireEvent.press(screen.getByLabelText('Permits')));
+  await fillField('Amount before tax', '420,50');
+  await pressButton('Save');
+  expect(server.database.listRows('expenses')).toMatchObject([
+    { category: 'Permits', amount: '420.5', date: '2027-03-10' },
+  ]);
+});
+
+test('sales see the billing of a project, but neither costs nor margin', async () => {
+  const project = buildRow('projects', {
+    customer_id: customer.id,
+    contract_value: '9000.00',
+  });
+  await renderApp({
+    role: 'sales',
+    rows: { customers: [customer], projects: [project] },
+  });
+  await navigateTo('ProjectDetail', { projectId: project.id, tab: 'costs' });
+  expect(screen.getByLabelText('Not yet billed: $9,000.00')).toBeOnTheScreen();
+  expect(screen.queryByText(/Total cost|Margin|Expenses/)).toBeNull();
+});

@@ -5,8 +5,8 @@ import {
   RowGroup,
   Section,
 } from '../../../shared/components';
+import { joinLabels } from '../../../shared/utils';
 import type { ActivityEntry } from '../hooks/useInvoiceActivity';
-import { joinLabels } from '../utils/invoiceLabels';
 
 interface ActivitySectionProps {
   title: string;

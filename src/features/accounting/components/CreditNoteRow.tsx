@@ -3,13 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Badge, ListRow } from '../../../shared/components';
 import { useFormatter, useRow } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
+import { joinLabels } from '../../../shared/utils';
 import type { CreditNote } from '../../../types';
 import type { AmountKind } from '../utils/invoiceFilters';
-import {
-  getBillToName,
-  getCreditNoteTitle,
-  joinLabels,
-} from '../utils/invoiceLabels';
+import { getBillToName, getCreditNoteTitle } from '../utils/invoiceLabels';
 
 interface CreditNoteRowProps {
   note: CreditNote;

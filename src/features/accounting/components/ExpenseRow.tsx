@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { ListRow } from '../../../shared/components';
 import { useFormatter, useRow } from '../../../shared/hooks';
 import { useAllowedRoutes, useAppNavigation } from '../../../shared/navigation';
+import { joinLabels } from '../../../shared/utils';
 import type { Expense } from '../../../types';
-import { joinLabels } from '../utils/invoiceLabels';
 
 interface ExpenseRowProps {
   expense: Expense;

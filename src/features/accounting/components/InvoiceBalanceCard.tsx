@@ -48,7 +48,10 @@ export function InvoiceBalanceCard({ invoice }: InvoiceBalanceCardProps) {
   const isPosted = isInvoicePosted(invoice);
   const netPaid = calculateNetPaid(invoice);
   const netTotal = calculateNetTotal(invoice);
-  const progressLabel = t('accounting.invoice.paidOfTotal', {
+  const progressKey = netTotal.eq(invoice.total)
+    ? 'paidOfTotal'
+    : 'paidOfCreditedTotal';
+  const progressLabel = t(`accounting.invoice.${progressKey}`, {
     paid: formatMoney(netPaid),
     total: formatMoney(netTotal),
   });

@@ -25,11 +25,11 @@ export function InvoiceDetailsSection({ invoice }: InvoiceDetailsSectionProps) {
     <Section title={t('accounting.invoice.details')}>
       <RowGroup>
         <DetailRow
-          label={t('accounting.fields.issueDate')}
+          label={t('fields.issue_date')}
           value={issueDate && formatDate(issueDate, 'full')}
         />
         <DetailRow
-          label={t('accounting.fields.dueDate')}
+          label={t('fields.due_date')}
           value={dueDate && formatDate(dueDate, 'full')}
         />
         {project && (

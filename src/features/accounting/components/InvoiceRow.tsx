@@ -4,13 +4,10 @@ import { calculateBalance, isInvoiceUnpaid } from '../../../domain/invoices';
 import { ListRow } from '../../../shared/components';
 import { useFormatter, useRow } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
+import { joinLabels } from '../../../shared/utils';
 import type { Invoice } from '../../../types';
 import type { AmountKind } from '../utils/invoiceFilters';
-import {
-  getBillToName,
-  getInvoiceTitle,
-  joinLabels,
-} from '../utils/invoiceLabels';
+import { getBillToName, getInvoiceTitle } from '../utils/invoiceLabels';
 import { InvoiceStatusBadge } from './InvoiceStatusBadge';
 
 interface InvoiceRowProps {

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../shared/components';
 import { useFormatter } from '../../../shared/hooks';
+import { joinLabels } from '../../../shared/utils';
 import type { CreditNote, Invoice } from '../../../types';
 import type { AccountingTabProps } from '../hooks/useAccountingFilters';
 import { useInvoiceList } from '../hooks/useInvoiceList';
 import { getAmountKind } from '../utils/invoiceFilters';
-import { joinLabels } from '../utils/invoiceLabels';
 import { getIssuedDate } from '../utils/ordering';
 import { AccountingList } from './AccountingList';
 import { CreditNoteRow } from './CreditNoteRow';

@@ -27,10 +27,7 @@ export function LockedExpenseView({ expense }: LockedExpenseViewProps) {
           message={t('accounting.expense.locked')}
         />
         <RowGroup>
-          <DetailRow
-            label={t('accounting.fields.category')}
-            value={expense.category}
-          />
+          <DetailRow label={t('fields.category')} value={expense.category} />
           <DetailRow
             label={t('accounting.fields.netAmount')}
             value={formatMoney(expense.amount)}
@@ -40,14 +37,14 @@ export function LockedExpenseView({ expense }: LockedExpenseViewProps) {
             value={expense.tax_amount && formatMoney(expense.tax_amount)}
           />
           <DetailRow
-            label={t('accounting.fields.date')}
+            label={t('fields.date')}
             value={formatDate(expense.date, 'full')}
           />
           <DetailRow
             label={t('enums.TableName.projects')}
             value={project?.name}
           />
-          <DetailRow label={t('accounting.fields.note')} value={expense.note} />
+          <DetailRow label={t('fields.note')} value={expense.note} />
         </RowGroup>
       </ScrollBody>
     </Screen>

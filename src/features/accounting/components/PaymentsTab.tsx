@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../shared/hooks';
+import { joinLabels } from '../../../shared/utils';
 import type { AccountingTabProps } from '../hooks/useAccountingFilters';
 import { usePaymentList } from '../hooks/usePaymentList';
-import { joinLabels } from '../utils/invoiceLabels';
 import { AccountingList } from './AccountingList';
 import { ListTotalCard } from './ListTotalCard';
 import { TransactionRow } from './TransactionRow';

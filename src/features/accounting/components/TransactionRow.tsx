@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../shared/components';
 import { useFormatter, useRow } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
-import { getBillToName, joinLabels } from '../utils/invoiceLabels';
+import { joinLabels } from '../../../shared/utils';
+import { getBillToName } from '../utils/invoiceLabels';
 import {
   describeTransaction,
   getSignedAmount,
@@ -27,9 +28,9 @@ export const TransactionRow = memo(({ transaction }: TransactionRowProps) => {
       tone={tone}
       title={getBillToName(invoice)}
       subtitle={joinLabels(
+        formatDate(transaction.date, 'short'),
         invoice?.number,
         label,
-        formatDate(transaction.date, 'short'),
       )}
       value={formatMoney(getSignedAmount(transaction))}
       recordId={transaction.id}

@@ -3,28 +3,21 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { getPreviousMonthRange } from '../../../domain/periods';
-import { buildUpdate, type RowQuery } from '../../../services/sync';
+import { buildUpdate } from '../../../services/sync';
 import {
   useAppForm,
   useCompany,
   useConfirm,
   useFormatter,
   usePermissions,
-  useRows,
 } from '../../../shared/hooks';
 import { zCompany, zLocalDate } from '../../../types';
-import { compareInvoices } from '../utils/ordering';
 import { useSaveAndClose } from './useSaveAndClose';
 
 const booksSchema = zCompany.pick({
   books_locked_through: true,
   next_invoice_number: true,
 });
-
-const OPENING_INVOICES: RowQuery<'invoices'> = {
-  filter: invoice => invoice.opening_number !== null,
-  compare: compareInvoices,
-};
 
 export function useBooksForm() {
   const { t } = useTranslation();
@@ -98,7 +91,6 @@ export function useBooksForm() {
     canEditNumber:
       usePermissions().getFieldAccess('companies', 'next_invoice_number') ===
       'all',
-    openingInvoices: useRows('invoices', OPENING_INVOICES),
     saveBooks,
   };
 }

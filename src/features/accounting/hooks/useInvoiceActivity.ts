@@ -14,9 +14,10 @@ import {
   useSharePdf,
 } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
+import { joinLabels } from '../../../shared/utils';
 import type { Tone } from '../../../theme';
 import type { CreditNote, Invoice } from '../../../types';
-import { getCreditNoteTitle, joinLabels } from '../utils/invoiceLabels';
+import { getCreditNoteTitle } from '../utils/invoiceLabels';
 import { compareLatestDateFirst } from '../utils/ordering';
 import {
   describeTransaction,

@@ -79,6 +79,7 @@ export function usePaymentForm(initialInvoiceId: string | undefined) {
   const invoice = getInvoice(
     useWatch({ control: form.control, name: 'invoice_id' }),
   );
+  const { isSubmitting, isSubmitSuccessful } = form.formState;
 
   const fillBalance = (invoiceId: string | null) => {
     form.setValue('amount', getDefaultAmount(getInvoice(invoiceId)));
@@ -98,6 +99,9 @@ export function usePaymentForm(initialInvoiceId: string | undefined) {
   return {
     form,
     invoice,
+    // The payment being saved may itself settle the invoice while the screen closes.
+    isAlreadyPaid:
+      invoice?.status === 'paid' && !isSubmitting && !isSubmitSuccessful,
     invoiceOptions: useInvoiceOptions(),
     fillBalance,
     savePayment,

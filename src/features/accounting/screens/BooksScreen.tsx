@@ -8,15 +8,13 @@ import {
   FormScreen,
   Notice,
   NumberField,
-  RowGroup,
   Section,
 } from '../../../shared/components';
 import { useCompany, useFormatter } from '../../../shared/hooks';
-import type { ScreenProps } from '../../../shared/navigation';
-import { InvoiceRow } from '../components/InvoiceRow';
+import { OpeningInvoicesSection } from '../components/OpeningInvoicesSection';
 import { useBooksForm } from '../hooks/useBooksForm';
 
-export function BooksScreen({ navigation }: ScreenProps<'Books'>) {
+export function BooksScreen() {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const nextNumber = useCompany().next_invoice_number;
@@ -26,7 +24,6 @@ export function BooksScreen({ navigation }: ScreenProps<'Books'>) {
     suggestedLockDate,
     selectSuggestedLockDate,
     canEditNumber,
-    openingInvoices,
     saveBooks,
   } = useBooksForm();
   const { control } = form;
@@ -74,14 +71,14 @@ export function BooksScreen({ navigation }: ScreenProps<'Books'>) {
               control={control}
               name="next_invoice_number"
               kind="integer"
-              label={t('accounting.books.nextNumber')}
+              label={t('fields.next_invoice_number')}
               hint={t('accounting.books.nextNumberHint')}
             />
           ) : (
             <>
               <DetailRow
                 variant="plain"
-                label={t('accounting.books.nextNumber')}
+                label={t('fields.next_invoice_number')}
                 value={String(nextNumber)}
               />
               <AppText variant="secondary">
@@ -91,26 +88,7 @@ export function BooksScreen({ navigation }: ScreenProps<'Books'>) {
           )}
         </Card>
       </Section>
-      <Section title={t('accounting.opening.listTitle')}>
-        <Card>
-          <AppText color="secondaryText">
-            {t('accounting.opening.explanation')}
-          </AppText>
-          <Button
-            variant="secondary"
-            icon="add"
-            label={t('accounting.opening.add')}
-            onPress={() => navigation.navigate('OpeningInvoiceForm')}
-          />
-        </Card>
-        {openingInvoices.length > 0 && (
-          <RowGroup>
-            {openingInvoices.map(invoice => (
-              <InvoiceRow key={invoice.id} invoice={invoice} showsCustomer />
-            ))}
-          </RowGroup>
-        )}
-      </Section>
+      <OpeningInvoicesSection />
     </FormScreen>
   );
 }

@@ -69,17 +69,13 @@ function CreditNoteForm({ invoice }: CreditNoteFormProps) {
         <SalesTotals totals={totals} taxRate={invoice.tax_rate} />
       </Card>
       <Card>
-        <DateField
-          control={control}
-          name="date"
-          label={t('accounting.fields.date')}
-        />
+        <DateField control={control} name="date" label={t('fields.date')} />
         <TextField
           control={control}
           name="reason"
           isOptional
           multiline
-          label={t('accounting.fields.reason')}
+          label={t('fields.reason')}
         />
       </Card>
     </FormScreen>

@@ -65,7 +65,7 @@ export function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>) {
         <TextField
           control={control}
           name="category"
-          label={t('accounting.fields.category')}
+          label={t('fields.category')}
           placeholder={t('accounting.expense.categoryPlaceholder')}
         />
         <ChipBar
@@ -89,11 +89,7 @@ export function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>) {
           label={t('accounting.fields.taxAmount')}
           hint={t('accounting.expense.taxHint')}
         />
-        <DateField
-          control={control}
-          name="date"
-          label={t('accounting.fields.date')}
-        />
+        <DateField control={control} name="date" label={t('fields.date')} />
       </Card>
       <Card>
         <NamedRecordField
@@ -108,7 +104,7 @@ export function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>) {
           name="note"
           isOptional
           multiline
-          label={t('accounting.fields.note')}
+          label={t('fields.note')}
         />
       </Card>
     </FormScreen>

@@ -1,5 +1,7 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
+  calculateDraftTotals,
   Card,
   DateField,
   FormScreen,
@@ -8,6 +10,7 @@ import {
   Section,
 } from '../../../shared/components';
 import type { ScreenProps } from '../../../shared/navigation';
+import { AmountRow } from '../components/AmountRow';
 import { useInvoiceForm } from '../hooks/useInvoiceForm';
 
 export function InvoiceFormScreen({ route }: ScreenProps<'InvoiceForm'>) {
@@ -31,6 +34,7 @@ export function InvoiceFormScreen({ route }: ScreenProps<'InvoiceForm'>) {
       form={form}
       submitLabel={t('accounting.form.saveDraft')}
       onSubmit={saveDraft}
+      footer={<LiveTotalRow control={control} />}
     >
       <Card>
         <NamedRecordField
@@ -57,14 +61,14 @@ export function InvoiceFormScreen({ route }: ScreenProps<'InvoiceForm'>) {
             control={control}
             name="issue_date"
             isOptional
-            label={t('accounting.fields.issueDate')}
+            label={t('fields.issue_date')}
             placeholder={t('accounting.form.defaultIssueDate')}
           />
           <DateField
             control={control}
             name="due_date"
             isOptional
-            label={t('accounting.fields.dueDate')}
+            label={t('fields.due_date')}
             placeholder={
               paymentTermsDays === 0
                 ? t('accounting.form.defaultIssueDate')
@@ -76,5 +80,23 @@ export function InvoiceFormScreen({ route }: ScreenProps<'InvoiceForm'>) {
         </Card>
       </Section>
     </FormScreen>
+  );
+}
+
+interface LiveTotalRowProps {
+  control: ReturnType<typeof useInvoiceForm>['form']['control'];
+}
+
+/** Keeps the total in view above the keyboard. */
+function LiveTotalRow({ control }: LiveTotalRowProps) {
+  const { t } = useTranslation();
+  const [lines, taxRate] = useWatch({ control, name: ['lines', 'tax_rate'] });
+  const { totals } = calculateDraftTotals(lines, taxRate);
+  return (
+    <AmountRow
+      isTotal
+      label={t('accounting.invoice.total')}
+      amount={totals.total}
+    />
   );
 }

@@ -36,7 +36,7 @@ export function OpeningInvoiceFormScreen() {
           control={control}
           name="opening_number"
           kind="code"
-          label={t('accounting.opening.number')}
+          label={t('fields.opening_number')}
         />
         <NumberField
           control={control}
@@ -48,13 +48,13 @@ export function OpeningInvoiceFormScreen() {
         <DateField
           control={control}
           name="issue_date"
-          label={t('accounting.fields.issueDate')}
+          label={t('fields.issue_date')}
         />
         <DateField
           control={control}
           name="due_date"
           isOptional
-          label={t('accounting.fields.dueDate')}
+          label={t('fields.due_date')}
         />
       </Card>
     </FormScreen>

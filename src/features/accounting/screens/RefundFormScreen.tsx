@@ -4,14 +4,13 @@ import {
   DateField,
   FormScreen,
   Notice,
-  NumberField,
-  SegmentField,
   UnavailableScreen,
 } from '../../../shared/components';
-import { useEnumOptions, useFormatter, useRow } from '../../../shared/hooks';
+import { useFormatter, useRow } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation';
 import type { Invoice, Payment } from '../../../types';
 import { InvoiceAmountRows } from '../components/InvoiceAmountRows';
+import { TransactionFields } from '../components/TransactionFields';
 import { useRefundForm } from '../hooks/useRefundForm';
 import { describeInvoice } from '../utils/invoiceLabels';
 
@@ -34,7 +33,6 @@ interface RefundFormProps {
 function RefundForm({ invoice, bouncedPayment }: RefundFormProps) {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormatter();
-  const methodOptions = useEnumOptions('PaymentMethod');
   const { form, saveRefund } = useRefundForm(invoice, bouncedPayment);
   const { control } = form;
   return (
@@ -71,23 +69,7 @@ function RefundForm({ invoice, bouncedPayment }: RefundFormProps) {
         </>
       ) : (
         <Card>
-          <NumberField
-            control={control}
-            name="amount"
-            kind="money"
-            label={t('accounting.fields.amount')}
-          />
-          <DateField
-            control={control}
-            name="date"
-            label={t('accounting.fields.date')}
-          />
-          <SegmentField
-            control={control}
-            name="method"
-            label={t('accounting.fields.method')}
-            options={methodOptions}
-          />
+          <TransactionFields form={form} />
         </Card>
       )}
     </FormScreen>

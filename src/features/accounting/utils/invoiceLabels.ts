@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { joinLabels } from '../../../shared/utils';
 import type { CreditNote, Customer, Invoice } from '../../../types';
 
 export function getInvoiceTitle(invoice: Invoice, t: TFunction): string {
@@ -22,12 +23,6 @@ export function getBillToName(
   customer?: Customer,
 ): string {
   return invoice?.bill_to_name ?? customer?.name ?? '';
-}
-
-export function joinLabels(
-  ...labels: (string | null | undefined | false)[]
-): string {
-  return labels.filter(Boolean).join(' · ');
 }
 
 /** Names an issued invoice by its number and recipient. */

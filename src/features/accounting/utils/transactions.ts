@@ -32,7 +32,7 @@ export function describeTransaction(
         tone: 'danger',
       }
     : {
-        label: t('enums.TableName.refunds'),
+        label: t('accounting.refund.label'),
         icon: 'arrow-undo-outline',
         tone: 'warning',
       };

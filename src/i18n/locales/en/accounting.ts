@@ -94,17 +94,8 @@ export const accounting = {
     title: 'Purchase Orders',
   },
   fields: {
-    amount: 'Amount',
     netAmount: 'Amount before tax',
     taxAmount: 'Tax paid',
-    date: 'Date',
-    issueDate: 'Issue date',
-    dueDate: 'Due date',
-    method: 'Method',
-    reference: 'Reference',
-    reason: 'Reason',
-    category: 'Category',
-    note: 'Note',
   },
   invoice: {
     draftTitle: 'Draft invoice',
@@ -132,6 +123,7 @@ export const accounting = {
     details: 'Details',
     duplicate: 'Copy to a new draft',
     deleteDraft: 'Delete draft',
+    paidOfCreditedTotal: '{{paid}} paid on a total of {{total}} after credits',
   },
   issue: {
     action: 'Issue invoice',
@@ -194,6 +186,7 @@ export const accounting = {
     reversalDate: 'Date it bounced',
     reverse: 'Reverse payment',
     reversalSuccess: 'Payment reversed',
+    label: 'Refund',
   },
   expense: {
     editTitle: 'Edit expense',
@@ -226,7 +219,6 @@ export const accounting = {
       'Figures you have already reported could change. This is recorded in the audit log.',
     unlock: 'Reopen',
     numbering: 'Numbering',
-    nextNumber: 'Next invoice number',
     nextNumberHint:
       'Raise it to carry on from your old system. It can’t go back down.',
     adminOnly: 'An admin can raise it.',
@@ -238,11 +230,11 @@ export const accounting = {
     explanation:
       'Moving in? Bring over what customers still owe from your old system.',
     notice: 'An opening invoice counts toward receivables, not revenue or tax.',
-    number: 'Original number',
     amount: 'Amount still owed',
     amountHint: 'Including tax',
     line: 'Balance brought forward',
     success: 'Opening invoice added',
+    total: 'Brought forward',
   },
   costs: {
     title: 'Costs against budget',

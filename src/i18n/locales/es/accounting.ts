@@ -6,7 +6,7 @@ export const accounting: typeof english = {
     description: 'Descripción',
     quantity: 'Cantidad',
     price: 'Precio unitario',
-    addLine: 'Añadir línea',
+    addLine: 'Línea',
     pickItem: 'Catálogo',
     catalogTitle: 'Elige un artículo',
     remove: 'Quitar la línea {{number}}',
@@ -96,17 +96,8 @@ export const accounting: typeof english = {
     title: 'Pedidos',
   },
   fields: {
-    amount: 'Importe',
     netAmount: 'Importe sin impuestos',
     taxAmount: 'Impuesto pagado',
-    date: 'Fecha',
-    issueDate: 'Fecha de emisión',
-    dueDate: 'Vencimiento',
-    method: 'Forma de pago',
-    reference: 'Referencia',
-    reason: 'Motivo',
-    category: 'Categoría',
-    note: 'Nota',
   },
   invoice: {
     draftTitle: 'Borrador de factura',
@@ -134,6 +125,8 @@ export const accounting: typeof english = {
     details: 'Detalles',
     duplicate: 'Copiar a un borrador nuevo',
     deleteDraft: 'Eliminar borrador',
+    paidOfCreditedTotal:
+      '{{paid}} pagado sobre un total de {{total}} tras los abonos',
   },
   issue: {
     action: 'Emitir factura',
@@ -195,6 +188,7 @@ export const accounting: typeof english = {
     reversalDate: 'Fecha de la devolución',
     reverse: 'Revertir pago',
     reversalSuccess: 'Pago revertido',
+    label: 'Reembolso',
   },
   expense: {
     editTitle: 'Editar gasto',
@@ -227,7 +221,6 @@ export const accounting: typeof english = {
       'Las cifras ya declaradas podrían cambiar. Queda anotado en el registro de auditoría.',
     unlock: 'Reabrir',
     numbering: 'Numeración',
-    nextNumber: 'Siguiente número de factura',
     nextNumberHint:
       'Súbelo para continuar la serie de tu sistema anterior. No se puede bajar.',
     adminOnly: 'Un administrador puede subirlo.',
@@ -239,11 +232,11 @@ export const accounting: typeof english = {
     explanation: '¿Vienes de otro sistema? Trae lo que tus clientes aún deben.',
     notice:
       'Una factura de apertura cuenta como importe por cobrar, no como ingreso ni impuesto.',
-    number: 'Número original',
     amount: 'Importe pendiente',
     amountHint: 'Impuestos incluidos',
     line: 'Saldo anterior',
     success: 'Factura de apertura añadida',
+    total: 'Total traspasado',
   },
   costs: {
     title: 'Costes y presupuesto',

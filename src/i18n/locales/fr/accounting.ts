@@ -6,7 +6,7 @@ export const accounting: typeof english = {
     description: 'Désignation',
     quantity: 'Quantité',
     price: 'Prix unitaire',
-    addLine: 'Nouvelle ligne',
+    addLine: 'Ligne',
     pickItem: 'Catalogue',
     catalogTitle: 'Choisir un article',
     remove: 'Retirer la ligne {{number}}',
@@ -92,20 +92,11 @@ export const accounting: typeof english = {
     count_other: '{{count}} dépenses',
   },
   orders: {
-    title: 'Commandes',
+    title: 'Achats',
   },
   fields: {
-    amount: 'Montant',
     netAmount: 'Montant hors taxes',
     taxAmount: 'Taxe payée',
-    date: 'Date',
-    issueDate: 'Date d’émission',
-    dueDate: 'Échéance',
-    method: 'Moyen de paiement',
-    reference: 'Référence',
-    reason: 'Motif',
-    category: 'Catégorie',
-    note: 'Note',
   },
   invoice: {
     draftTitle: 'Brouillon de facture',
@@ -134,6 +125,7 @@ export const accounting: typeof english = {
     details: 'Détails',
     duplicate: 'Copier dans un brouillon',
     deleteDraft: 'Supprimer le brouillon',
+    paidOfCreditedTotal: '{{paid}} payés sur {{total}}, avoirs déduits',
   },
   issue: {
     action: 'Émettre',
@@ -195,6 +187,7 @@ export const accounting: typeof english = {
     reversalDate: 'Date du rejet',
     reverse: 'Contre-passer le paiement',
     reversalSuccess: 'Paiement contre-passé',
+    label: 'Remboursé',
   },
   expense: {
     editTitle: 'Modifier la dépense',
@@ -228,7 +221,6 @@ export const accounting: typeof english = {
       'Des chiffres déjà déclarés pourraient changer. L’action figure au journal d’audit.',
     unlock: 'Rouvrir',
     numbering: 'Numérotation',
-    nextNumber: 'Prochain numéro de facture',
     nextNumberHint:
       'Augmentez-le pour reprendre la série de votre ancien logiciel. Il ne peut pas redescendre.',
     adminOnly: 'Un administrateur peut l’augmenter.',
@@ -241,11 +233,11 @@ export const accounting: typeof english = {
       'Vous changez de logiciel ? Reprenez ce que vos clients doivent encore.',
     notice:
       'Une facture d’ouverture compte dans les créances, pas dans le chiffre d’affaires ni les taxes.',
-    number: 'Numéro d’origine',
     amount: 'Montant restant dû',
     amountHint: 'Taxes comprises',
     line: 'Solde reporté',
     success: 'Facture d’ouverture ajoutée',
+    total: 'Total reporté',
   },
   costs: {
     title: 'Coûts et budget',

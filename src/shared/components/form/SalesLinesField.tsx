@@ -2,9 +2,8 @@ import { Suspense, useState } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { calculateTotals } from '../../../domain/totals';
 import { spacing } from '../../../theme';
-import { zPercent, type Item } from '../../../types';
+import type { Item } from '../../../types';
 import type { AppForm } from '../../hooks/useAppForm';
 import { Columns } from '../layout/Columns';
 import { Button } from '../ui/Button';
@@ -17,7 +16,7 @@ import { FieldError } from './FieldFrame';
 import { NumberField } from './NumberField';
 import {
   BLANK_LINE,
-  listPricedLines,
+  calculateDraftTotals,
   type LineDraft,
   type SalesControl,
   type SalesValues,
@@ -45,8 +44,7 @@ export function SalesLinesField<Values extends SalesValues>({
   const [openSheet, setOpenSheet] = useState<'catalog' | 'discount' | null>(
     null,
   );
-  const taxRate = zPercent.safeParse(typedTaxRate).data ?? '0';
-  const totals = calculateTotals(listPricedLines(lines), taxRate);
+  const { taxRate, totals } = calculateDraftTotals(lines, typedTaxRate);
   const error = (errors.lines?.root ?? errors.lines)?.message;
 
   const closeSheet = () => setOpenSheet(null);

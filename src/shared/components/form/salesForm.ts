@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ZodType } from 'zod';
-import { hasNegativeTotal } from '../../../domain/totals';
-import { zSalesLine, type SalesLine } from '../../../types';
+import { calculateTotals, hasNegativeTotal } from '../../../domain/totals';
+import { zPercent, zSalesLine, type SalesLine } from '../../../types';
 import type { AppForm, FormDraft } from '../../hooks/useAppForm';
 
 /** The values that an invoice form and a quote form share. */
@@ -27,6 +27,15 @@ export function listPricedLines(
   lines: readonly Pick<LineDraft, 'qty' | 'price'>[],
 ) {
   return lines.flatMap(line => pricedLineSchema.safeParse(line).data ?? []);
+}
+
+/** Returns the totals of a form's valid lines. An invalid typedTaxRate counts as 0. */
+export function calculateDraftTotals(
+  lines: readonly LineDraft[],
+  typedTaxRate: string | null,
+) {
+  const taxRate = zPercent.safeParse(typedTaxRate).data ?? '0';
+  return { taxRate, totals: calculateTotals(listPricedLines(lines), taxRate) };
 }
 
 /** Adds to schema the check that the lines' total is zero or more. */

@@ -36,13 +36,16 @@ interface SalesLineSummaryProps {
 export function SalesLineSummary({ line }: SalesLineSummaryProps) {
   const styles = useStyles();
   const { formatMoney, formatNumber, formatUnitPrice } = useFormatter();
+  const isDiscount = line.qty === '1' && line.price.startsWith('-');
   return (
     <View style={styles.line}>
       <View style={styles.description}>
         <AppText variant="strong">{line.desc}</AppText>
-        <AppText variant="secondary">
-          {formatNumber(line.qty)} × {formatUnitPrice(line.price)}
-        </AppText>
+        {!isDiscount && (
+          <AppText variant="secondary">
+            {formatNumber(line.qty)} × {formatUnitPrice(line.price)}
+          </AppText>
+        )}
       </View>
       <AppText variant="amount">
         {formatMoney(calculateLineAmount(line))}
