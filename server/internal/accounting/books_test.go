@@ -9,16 +9,16 @@ import (
 	"sunwright/server/internal/testkit"
 )
 
-func (f fixture) lockBooks(date string) {
+func (f fixture) lockJuly() {
 	f.t.Helper()
-	f.Update("companies", f.Company.ID, row{"books_locked_through": date})
+	f.Update("companies", f.Company.ID, row{"books_locked_through": julyEnd})
 }
 
 func TestAugustCreditAndRefundLeaveJulyUnchanged(t *testing.T) {
 	f := newFixture(t)
 	id := f.addIssuedInvoice("6000", row{"issue_date": julyDate})
 	f.applyChange(buildPayment(id, "6600", row{"date": julyDate}))
-	f.lockBooks(julyEnd)
+	f.lockJuly()
 
 	f.applyChange(buildCreditNote(id, "5000", row{"date": augustDate}))
 	f.applyChange(buildRefund(id, "5500", row{"date": augustDate}))
@@ -35,7 +35,7 @@ func TestLockRejectsChangesDatedOnTheLockDate(t *testing.T) {
 	f.applyChange(buildCreditNote(paidID, "500", lockedDate))
 	refundID := f.applyChange(buildRefund(paidID, "1", lockedDate))
 	lockedExpenseID, openExpenseID := f.applyChange(buildExpense(julyEnd)), f.applyChange(buildExpense(augustDate))
-	f.lockBooks(julyEnd)
+	f.lockJuly()
 
 	for name, change := range map[string]testkit.Change{
 		"issue":            buildStatusChange(f.addDraft("1", lockedIssueDate), "issued"),
@@ -59,14 +59,14 @@ func TestLockRejectsChangesDatedOnTheLockDate(t *testing.T) {
 func TestLockedInvoiceTakesPaymentOnFirstOpenDay(t *testing.T) {
 	f := newFixture(t)
 	id := f.addIssuedInvoice("1000", row{"issue_date": julyDate})
-	f.lockBooks(julyEnd)
+	f.lockJuly()
 	f.applyChange(buildPayment(id, "1100", row{"date": augustDate}))
 	f.requireInvoice(id, row{"status": "paid"})
 }
 
 func TestUnlockedExpenseCanBeEdited(t *testing.T) {
 	f := newFixture(t)
-	f.lockBooks(julyEnd)
+	f.lockJuly()
 	id := f.applyChange(buildExpense(augustDate))
 	f.Update("expenses", id, row{"amount": "300", "tax_amount": "30"})
 	require.Subset(t, f.GetRow("expenses", id), row{"amount": "300.00", "tax_amount": "30.00"})

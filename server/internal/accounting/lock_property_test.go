@@ -140,7 +140,7 @@ func TestNoAcceptedChangeAltersLockedMonth(t *testing.T) {
 		for range changeCountPerPhase {
 			generator.pushRandomChange(31)
 		}
-		generator.lockBooks(julyEnd)
+		generator.lockJuly()
 		expected := generator.calculateFigures(julyEnd)
 
 		for index := range changeCountPerPhase {
