@@ -5,6 +5,7 @@ export * from './useArchiving';
 export * from './useBottomInset';
 export * from './useConfirm';
 export * from './useConfirmDelete';
+export * from './useDebouncedValue';
 export * from './useEnumOptions';
 export * from './useIsOffline';
 export * from './useLanguage';

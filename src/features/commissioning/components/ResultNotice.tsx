@@ -10,13 +10,22 @@ const RESULT_ICONS: Record<TestResult, IconName> = {
 };
 
 interface ResultNoticeProps {
-  evaluation: Evaluation;
+  /** Null shows a prompt, so that the first result does not grow the footer over the focused field. */
+  evaluation: Evaluation | null;
 }
 
-export function ResultNotice({
-  evaluation: { result, findings },
-}: ResultNoticeProps) {
+export function ResultNotice({ evaluation }: ResultNoticeProps) {
   const { t } = useTranslation();
+  if (!evaluation) {
+    return (
+      <Notice
+        tone="neutral"
+        icon="pulse-outline"
+        message={t('commissioning.tests.noResult')}
+      />
+    );
+  }
+  const { result, findings } = evaluation;
   const reasons =
     findings.length > 0
       ? findings.map(finding => t(`commissioning.tests.findings.${finding}`))

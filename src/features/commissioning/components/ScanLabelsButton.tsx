@@ -39,11 +39,17 @@ export function ScanLabelsButton({
             onScan={text => onAdd(text).then(setOutcome)}
             onClose={closeScanner}
           >
-            {outcome && (
+            {outcome ? (
               <Notice
                 message={outcome.message}
                 tone={outcome.isAdded ? 'success' : 'danger'}
                 icon={outcome.isAdded ? 'checkmark-circle' : 'alert-circle'}
+              />
+            ) : (
+              <Notice
+                tone="neutral"
+                icon="barcode-outline"
+                message={t('commissioning.capture.scanHint')}
               />
             )}
             <SerialProgress count={count} />

@@ -13,7 +13,7 @@ interface SerialEntryBoxProps {
   onAdd: AddSerial;
 }
 
-/** Adds one typed serial number after another. It keeps the focus, so a keyboard-style scanner works too. */
+/** Adds one typed serial number after another. A refused number stays in the box to be corrected. */
 export function SerialEntryBox({ onAdd }: SerialEntryBoxProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();

@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { isInService, searchUnits } from '../../../domain/equipment';
@@ -9,11 +9,15 @@ import {
   LoadingBoundary,
   Section,
 } from '../../../shared/components';
-import { useFormatter, useRow, useRows } from '../../../shared/hooks';
+import {
+  useDebouncedValue,
+  useFormatter,
+  useRow,
+  useRows,
+} from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
 import { joinLabels } from '../../../shared/utils';
 import type { Equipment } from '../../../types';
-import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { describeWarranty } from '../utils/descriptions';
 
 const SEARCH_DELAY_MS = 250;
@@ -22,31 +26,36 @@ const MAX_MATCH_COUNT = 5;
 
 interface SerialMatchesSectionProps {
   query: string;
+  /** Rendered while there is no match. */
+  fallback?: ReactNode;
 }
 
 /**
- * The units whose serial number holds query, or nothing if there are none. The equipment table is
- * large, so it is loaded and searched only after typing pauses, and only for a query with a digit.
+ * The units whose serial number holds query. The equipment table is large, so it is
+ * loaded and searched only after typing pauses, and only for a query with a digit.
  */
-export function SerialMatchesSection({ query }: SerialMatchesSectionProps) {
-  const debouncedQuery = useDebouncedValue(query.trim(), SEARCH_DELAY_MS);
+export function SerialMatchesSection({
+  query,
+  fallback = false,
+}: SerialMatchesSectionProps) {
+  const debouncedQuery = useDebouncedValue(query.trim(), SEARCH_DELAY_MS, '');
   if (debouncedQuery.length < MIN_QUERY_LENGTH || !/\d/.test(debouncedQuery)) {
-    return null;
+    return fallback;
   }
   return (
-    <LoadingBoundary fallback={false}>
-      <SerialMatches query={debouncedQuery} />
+    <LoadingBoundary fallback={fallback}>
+      <SerialMatches query={debouncedQuery} fallback={fallback} />
     </LoadingBoundary>
   );
 }
 
-const SerialMatches = memo(({ query }: SerialMatchesSectionProps) => {
+function SerialMatches({ query, fallback }: SerialMatchesSectionProps) {
   const { t } = useTranslation();
   const units = useRows('equipment');
   const matches = useMemo(() => searchUnits(units, query), [units, query]);
   const hiddenCount = matches.length - MAX_MATCH_COUNT;
   if (matches.length === 0) {
-    return null;
+    return fallback;
   }
   return (
     <Section title={t('commissioning.equipment.matches')}>
@@ -60,7 +69,7 @@ const SerialMatches = memo(({ query }: SerialMatchesSectionProps) => {
       )}
     </Section>
   );
-});
+}
 
 interface SerialMatchCardProps {
   unit: Equipment;

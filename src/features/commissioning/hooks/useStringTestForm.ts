@@ -27,15 +27,7 @@ export function useStringTestForm({
   const saveChanges = useSaveChanges();
   const [tests] = useState(usePartitionRows('string_tests', projectId));
   const test = tests.find(row => row.id === stringTestId);
-  const stringCount = new Set(tests.map(row => row.label)).size;
-  const form = useAppForm(
-    buildTestSchema(t),
-    test ??
-      buildNextTest(
-        t('commissioning.tests.defaultLabel', { number: stringCount + 1 }),
-        tests.at(-1),
-      ),
-  );
+  const form = useAppForm(buildTestSchema(t), test ?? buildNextTest(tests, t));
   const inputs = readValidInputs(useWatch({ control: form.control }));
   const evaluation = evaluateStringTest(inputs);
   const hasComparedReading =

@@ -42,7 +42,7 @@ export function StringTestFormScreen({ route }: ScreenProps<'StringTestForm'>) {
           />
         )
       }
-      footer={hasResult && <ResultNotice evaluation={evaluation} />}
+      footer={<ResultNotice evaluation={hasResult ? evaluation : null} />}
       form={form}
       onSubmit={saveTest}
     >

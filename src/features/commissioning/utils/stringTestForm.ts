@@ -46,17 +46,26 @@ export function buildTestSchema(t: TFunction) {
     });
 }
 
-/** Returns a new test that keeps the modules and conditions of previous, and none of its readings. */
+function findUnusedLabel(tests: readonly StringTest[], t: TFunction): string {
+  for (let number = 1; ; number++) {
+    const label = t('commissioning.tests.defaultLabel', { number });
+    if (!tests.some(test => test.label === label)) {
+      return label;
+    }
+  }
+}
+
+/** Returns a new test that keeps the modules and conditions of the last of tests, and none of its readings. */
 export function buildNextTest(
-  label: string,
-  previous: StringTest | undefined,
+  tests: readonly StringTest[],
+  t: TFunction,
 ): TestDraft {
   return {
     topology: 'string',
     module_count: null,
     ...BLANK_STRING_FIELDS,
-    ...previous,
-    label,
+    ...tests.at(-1),
+    label: findUnusedLabel(tests, t),
     measured_voc: null,
     measured_isc: null,
     insulation_megohms: null,

@@ -62,12 +62,15 @@ export function CustomerListScreen({
         items={list.customers}
         renderItem={customer => <CustomerRow customer={customer} />}
         header={
-          list.query === '' ? (
-            list.hasCustomers && <CustomerShortcuts />
-          ) : (
-            <SerialMatchesSection query={list.query} />
-          )
+          list.query === ''
+            ? list.hasCustomers && <CustomerShortcuts />
+            : list.customers.length > 0 && (
+                <SerialMatchesSection query={list.query} />
+              )
         }
+        renderNoMatches={state => (
+          <SerialMatchesSection query={list.query} fallback={state} />
+        )}
         onClearFilters={list.clearFilters}
         emptyState={{
           icon: 'people-outline',

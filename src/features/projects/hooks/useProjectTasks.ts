@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 import { compareText } from '../../../domain/ordering';
-import { compareByDueDate, isTaskMember } from '../../../domain/tasks';
-import { useCurrentUser, useRowsBy } from '../../../shared/hooks';
+import { compareByDueDate } from '../../../domain/tasks';
+import { useRowsBy } from '../../../shared/hooks';
 import type { Task } from '../../../types';
+import { useOwnProjectTasks } from '../../commissioning';
 
 /** Returns the tasks of a project that the user reads, by due date. */
 export function useProjectTasks(projectId: string): readonly Task[] {
@@ -18,8 +19,5 @@ export function useProjectTasks(projectId: string): readonly Task[] {
 }
 
 export function useHasOwnTask(projectId: string): boolean {
-  const user = useCurrentUser();
-  return useRowsBy('tasks', 'project_id', projectId).some(task =>
-    isTaskMember(task, user.id),
-  );
+  return useOwnProjectTasks(projectId).length > 0;
 }

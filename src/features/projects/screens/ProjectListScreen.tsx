@@ -18,6 +18,7 @@ export function ProjectListScreen({
 }: ScreenProps<'Projects'>) {
   const { t } = useTranslation();
   const list = useProjectList(route.params);
+  const projects = list.listProjects(list.stage);
   const canAdd = useAllowedRoutes().has('ProjectForm');
   const addAction: Action = {
     label: t('projects.add'),
@@ -32,11 +33,15 @@ export function ProjectListScreen({
     >
       <RecordList
         layout="cards"
-        items={list.listProjects(list.stage)}
+        items={projects}
         renderItem={project => <ProjectCard project={project} />}
         header={
-          list.query !== '' && <SerialMatchesSection query={list.query} />
+          list.query !== '' &&
+          projects.length > 0 && <SerialMatchesSection query={list.query} />
         }
+        renderNoMatches={state => (
+          <SerialMatchesSection query={list.query} fallback={state} />
+        )}
         onClearFilters={list.hasProjects ? list.clearFilters : undefined}
         emptyState={{
           icon: 'sunny-outline',

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, ListRow, StatusBadge } from '../../../shared/components';
+import { Avatar, ListRow } from '../../../shared/components';
 import { useCurrentUser } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
 import type { User } from '../../../types';
@@ -19,15 +19,8 @@ export const UserRow = memo(({ user }: UserRowProps) => {
         <Avatar name={user.name} tone={user.active ? undefined : 'neutral'} />
       }
       title={isCurrentUser ? t('users.you', { name: user.name }) : user.name}
-      subtitle={user.email}
+      subtitle={t(`enums.Role.${user.role}`)}
       recordId={user.id}
-      trailing={
-        <StatusBadge
-          enumName="Role"
-          value={user.role}
-          tone={user.active ? 'primary' : 'neutral'}
-        />
-      }
       onPress={() => navigation.navigate('UserDetail', { userId: user.id })}
     />
   );

@@ -12,7 +12,6 @@ import {
   Screen,
   SearchBar,
   type Action,
-  type EmptyStateProps,
 } from '../../../shared/components';
 import { useRows } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation';
@@ -41,12 +40,6 @@ export function UserListScreen({ navigation }: ScreenProps<'UserList'>) {
     icon: 'person-add-outline',
     onPress: () => navigation.navigate('InviteUser'),
   };
-  const emptyState: EmptyStateProps = {
-    icon: 'people-outline',
-    title: t('users.empty.title'),
-    message: t('users.empty.message'),
-    action: inviteAction,
-  };
   return (
     <Screen
       title={t('users.title')}
@@ -67,11 +60,15 @@ export function UserListScreen({ navigation }: ScreenProps<'UserList'>) {
         header={
           !hasTeam && (
             <Card>
-              <EmptyState {...emptyState} />
+              <EmptyState
+                icon="people-outline"
+                title={t('users.empty.title')}
+                message={t('users.empty.message')}
+                action={inviteAction}
+              />
             </Card>
           )
         }
-        emptyState={emptyState}
         onClearFilters={query ? () => setQuery('') : undefined}
       />
       {hasTeam && <Fab {...inviteAction} icon="add" />}

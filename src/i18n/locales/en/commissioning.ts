@@ -42,6 +42,7 @@ export const commissioning = {
     recorded: 'Recorded',
     nextItem: 'Next: {{item}}',
     showAll: 'All equipment',
+    scanHint: 'Each label is saved as it’s read',
   },
   scanner: {
     hint: 'Hold one code inside the frame',
@@ -90,5 +91,6 @@ export const commissioning = {
       voc_deviation: 'Voc is more than 5% off',
       isc_deviation: 'Isc is more than 10% off',
     },
+    noResult: 'Type a reading to see the result',
   },
 };

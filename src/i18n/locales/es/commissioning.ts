@@ -44,6 +44,7 @@ export const commissioning: typeof english = {
     recorded: 'Registrados',
     nextItem: 'Siguiente: {{item}}',
     showAll: 'Todos los equipos',
+    scanHint: 'Cada etiqueta se guarda al leerla',
   },
   scanner: {
     hint: 'Mantén un solo código dentro del marco',
@@ -93,5 +94,6 @@ export const commissioning: typeof english = {
       voc_deviation: 'Voc se desvía más de un 5 %',
       isc_deviation: 'Isc se desvía más de un 10 %',
     },
+    noResult: 'Escribe una lectura para ver el resultado',
   },
 };

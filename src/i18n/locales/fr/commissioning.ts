@@ -46,6 +46,7 @@ export const commissioning: typeof english = {
     recorded: 'Enregistrés',
     nextItem: 'Suivant : {{item}}',
     showAll: 'Tout le matériel',
+    scanHint: 'Chaque étiquette lue est enregistrée',
   },
   scanner: {
     hint: 'Placez un seul code dans le cadre',
@@ -95,5 +96,6 @@ export const commissioning: typeof english = {
       voc_deviation: 'Voc s’écarte de plus de 5 %',
       isc_deviation: 'Isc s’écarte de plus de 10 %',
     },
+    noResult: 'Saisissez une mesure pour voir le résultat',
   },
 };

@@ -25,6 +25,8 @@ interface RecordListProps<Item> {
   emptyState?: EmptyStateProps;
   /** Pass it while a search or filter is active. An empty list then offers Clear filters. */
   onClearFilters?(): void;
+  /** Wraps the no-matches state, for a screen that has other results to show in its place. */
+  renderNoMatches?(state: ReactElement): ReactNode;
   onEndReached?(): void;
 }
 
@@ -36,6 +38,7 @@ export function RecordList<Item extends { id: string }>({
   header,
   emptyState,
   onClearFilters,
+  renderNoMatches = state => state,
   onEndReached,
 }: RecordListProps<Item>) {
   const { t } = useTranslation();
@@ -46,20 +49,20 @@ export function RecordList<Item extends { id: string }>({
     return (
       <ScrollBody isRefreshable>
         {header}
-        {onClearFilters ? (
-          <EmptyState
-            icon="search-outline"
-            tone="neutral"
-            title={t('common.noMatches.title')}
-            message={t('common.noMatches.message')}
-            action={{
-              label: t('common.clearFilters'),
-              onPress: onClearFilters,
-            }}
-          />
-        ) : (
-          emptyState && <EmptyState {...emptyState} />
-        )}
+        {onClearFilters
+          ? renderNoMatches(
+              <EmptyState
+                icon="search-outline"
+                tone="neutral"
+                title={t('common.noMatches.title')}
+                message={t('common.noMatches.message')}
+                action={{
+                  label: t('common.clearFilters'),
+                  onPress: onClearFilters,
+                }}
+              />,
+            )
+          : emptyState && <EmptyState {...emptyState} />}
       </ScrollBody>
     );
   }
