@@ -73,7 +73,7 @@ func TestUserIsLinkedToAtMostOneEmployee(t *testing.T) {
 
 func TestEmployeeWithAttendanceCannotBeDeleted(t *testing.T) {
 	f := newStaffFixture(t)
-	f.markAttendance("2026-12-16", "present")
+	f.markAttendance("2026-12-01", "present")
 	testkit.RequireRejected(t, api.ErrorCodeEmployeeInUse, f.officer.Push(testkit.NewDelete("employees", f.employeeID)))
 }
 
