@@ -50,6 +50,7 @@ export * from './ui/Icon';
 export * from './ui/IconButton';
 export * from './ui/IconTile';
 export * from './ui/ListRow';
+export * from './ui/ListTotalCard';
 export * from './ui/Notice';
 export * from './ui/OptionSheet';
 export * from './ui/Overlay';

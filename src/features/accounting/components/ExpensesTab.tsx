@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { ListTotalCard } from '../../../shared/components';
 import { useFormatter } from '../../../shared/hooks';
 import { joinLabels } from '../../../shared/utils';
 import type { AccountingTabProps } from '../hooks/useAccountingFilters';
 import { useExpenseList } from '../hooks/useExpenseList';
 import { AccountingList } from './AccountingList';
 import { ExpenseRow } from './ExpenseRow';
-import { ListTotalCard } from './ListTotalCard';
 
 export function ExpensesTab({ filters, onClearFilters }: AccountingTabProps) {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../shared/components';
+import { Badge, ListTotalCard } from '../../../shared/components';
 import { useFormatter } from '../../../shared/hooks';
 import { joinLabels } from '../../../shared/utils';
 import type { CreditNote, Invoice } from '../../../types';
@@ -10,7 +10,6 @@ import { getIssuedDate } from '../utils/ordering';
 import { AccountingList } from './AccountingList';
 import { CreditNoteRow } from './CreditNoteRow';
 import { InvoiceRow } from './InvoiceRow';
-import { ListTotalCard } from './ListTotalCard';
 
 function isCreditNote(row: Invoice | CreditNote): row is CreditNote {
   return 'invoice_id' in row;

@@ -7,13 +7,13 @@ import {
   AppText,
   Button,
   Card,
+  ListTotalCard,
   RowGroup,
   Section,
 } from '../../../shared/components';
 import { useRows } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
 import { InvoiceRow } from './InvoiceRow';
-import { ListTotalCard } from './ListTotalCard';
 
 const OPENING_INVOICES: RowQuery<'invoices'> = {
   filter: invoice =>

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { ListTotalCard } from '../../../shared/components';
 import { useFormatter } from '../../../shared/hooks';
 import { joinLabels } from '../../../shared/utils';
 import type { AccountingTabProps } from '../hooks/useAccountingFilters';
 import { usePaymentList } from '../hooks/usePaymentList';
 import { AccountingList } from './AccountingList';
-import { ListTotalCard } from './ListTotalCard';
 import { TransactionRow } from './TransactionRow';
 
 export function PaymentsTab({ filters, onClearFilters }: AccountingTabProps) {

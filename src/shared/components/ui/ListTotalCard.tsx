@@ -1,9 +1,10 @@
 import type { BigSource } from 'big.js';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card } from '../../../shared/components';
-import { useFormatter } from '../../../shared/hooks';
 import { spacing } from '../../../theme';
+import { useFormatter } from '../../hooks/contexts';
+import { AppText } from './AppText';
+import { Card } from './Card';
 
 interface ListTotalCardProps {
   label: string;
@@ -12,6 +13,7 @@ interface ListTotalCardProps {
   badge?: ReactNode;
 }
 
+/** The total of a filtered list, for a RecordList's header. */
 export function ListTotalCard({
   label,
   total,
