@@ -4,7 +4,14 @@ import {
   pullChanges,
   pushChanges,
 } from '../../src/services/api/endpoints/sync.api';
-import type { Operation, Row, Session, TableName, User } from '../../src/types';
+import type {
+  Operation,
+  PendingChange,
+  Row,
+  Session,
+  TableName,
+  User,
+} from '../../src/types';
 
 /** A user who reads and writes through the public API, for demo data and test set-up. */
 export class ApiUser {
@@ -61,21 +68,27 @@ export class ApiUser {
       : rows;
   }
 
-  private async pushChange(
+  /** Sends changes in one request, and throws if any is rejected. */
+  async pushChanges(changes: PendingChange[]): Promise<void> {
+    const { results } = await pushChanges(this.api, { changes });
+    const index = results.findIndex(result => result.status === 'rejected');
+    if (index !== -1) {
+      const { op, table } = changes[index];
+      const { code, reason } = results[index];
+      throw new Error(
+        `The ${op} in ${table} was rejected with ${code}: ${reason}`,
+      );
+    }
+  }
+
+  private pushChange(
     table: TableName,
     op: Operation,
     row: Record<string, unknown>,
     queuedAt = new Date().toISOString(),
   ): Promise<void> {
-    const {
-      results: [result],
-    } = await pushChanges(this.api, {
-      changes: [{ id: randomUUID(), table, op, row, queued_at: queuedAt }],
-    });
-    if (result.status === 'rejected') {
-      throw new Error(
-        `The ${op} in ${table} was rejected with ${result.code}: ${result.reason}`,
-      );
-    }
+    return this.pushChanges([
+      { id: randomUUID(), table, op, row, queued_at: queuedAt },
+    ]);
   }
 }
