@@ -98,6 +98,7 @@ export function ChecklistRow({
         }
         trailing={renderTrailing()}
         action={action}
+        isUntruncated
         onPress={canAnswer ? answerItem : undefined}
       />
       {longText ? (

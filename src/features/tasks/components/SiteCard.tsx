@@ -9,7 +9,7 @@ import {
   RowGroup,
 } from '../../../shared/components';
 import { useFormatter, useRow } from '../../../shared/hooks';
-import { joinLabels, openDialer, openDirections } from '../../../shared/utils';
+import { openDialer, openDirections } from '../../../shared/utils';
 import { spacing } from '../../../theme';
 import type { Task } from '../../../types';
 import { useCheckIn } from '../hooks/useCheckIn';
@@ -29,17 +29,16 @@ export function SiteCard({ task }: SiteCardProps) {
   const customer = useRow('customers', project?.customer_id);
   const site = task.site ?? project?.site_address;
   const phone = customer?.phone;
+  const checkInText =
+    checkedInAt && t('tasks.checkIn.at', { time: formatTime(checkedInAt) });
   const isArriving = canWork && isOpenTask(task) && !checkedInAt;
   return (
     <RowGroup>
       <ListRow
         icon="location-outline"
         title={site ?? t('tasks.detail.noSite')}
-        subtitle={joinLabels(
-          project?.name,
-          checkedInAt &&
-            t('tasks.checkIn.at', { time: formatTime(checkedInAt) }),
-        )}
+        subtitle={[project?.name, checkInText].filter(Boolean).join('\n')}
+        isUntruncated
         action={
           site && (
             <IconButton

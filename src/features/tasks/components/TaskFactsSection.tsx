@@ -30,6 +30,7 @@ export function TaskFactsSection({ task }: TaskFactsSectionProps) {
   return (
     <Section title={t('tasks.detail.title')}>
       <RowGroup>
+        <DetailRow label={t('tasks.form.title')} value={task.title} />
         <DetailRow
           label={t('tasks.form.stage')}
           value={

@@ -35,7 +35,7 @@ export const tasks = {
   checkIn: {
     title: 'Check-ins',
     action: 'Check in',
-    at: 'checked in {{time}}',
+    at: 'Checked in {{time}}',
     saved: 'Checked in',
     savedWithoutLocation: 'Checked in without your location',
     noLocation: 'No location',

@@ -38,7 +38,7 @@ export const tasks: typeof english = {
   checkIn: {
     title: 'Llegadas',
     action: 'Fichar',
-    at: 'llegada: {{time}}',
+    at: 'Llegada: {{time}}',
     saved: 'Llegada registrada',
     savedWithoutLocation: 'Llegada registrada sin tu ubicación',
     noLocation: 'Sin ubicación',

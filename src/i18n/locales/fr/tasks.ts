@@ -38,7 +38,7 @@ export const tasks: typeof english = {
   checkIn: {
     title: 'Pointages',
     action: 'Pointer',
-    at: 'pointé à {{time}}',
+    at: 'Pointé à {{time}}',
     saved: 'Arrivée pointée',
     savedWithoutLocation: 'Arrivée pointée sans votre position',
     noLocation: 'Sans position',

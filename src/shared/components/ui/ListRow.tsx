@@ -27,6 +27,8 @@ interface ListRowProps {
   action?: ReactNode;
   /** The row shows a cloud while this record has a pending change. */
   recordId?: string;
+  /** Shows the title and subtitle in full, instead of two lines of each. */
+  isUntruncated?: boolean;
   onPress?(): void;
 }
 
@@ -41,22 +43,32 @@ export function ListRow({
   trailing,
   action,
   recordId,
+  isUntruncated,
   onPress,
 }: ListRowProps) {
   const styles = useStyles();
+  const maxLineCount = isUntruncated ? undefined : 2;
   const hasDetails = Boolean(value || trailing);
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.text}>
         <View style={styles.titleLine}>
-          <AppText variant="strong" numberOfLines={2} style={styles.title}>
+          <AppText
+            variant="strong"
+            numberOfLines={maxLineCount}
+            style={styles.title}
+          >
             {title}
           </AppText>
           {recordId && <PendingMark recordId={recordId} />}
         </View>
         {subtitle ? (
-          <AppText variant="secondary" color={subtitleColor} numberOfLines={2}>
+          <AppText
+            variant="secondary"
+            color={subtitleColor}
+            numberOfLines={maxLineCount}
+          >
             {subtitle}
           </AppText>
         ) : null}
