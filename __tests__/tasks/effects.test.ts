@@ -1,10 +1,34 @@
-import { buildStatusChanges, buildTimerEnds } from '../../src/features/tasks/utils/workChanges';
-import { buildDelete, buildInsert, buildUpdate, type ChangeDraft } from '../../src/services/sync';
-import { readRows, saveChanges, startClient, type FixtureOptions } from '../support';
-import { buildTask, buildTimeEntry, buildTimestamp, project } from './factories';
+import {
+  buildStatusChanges,
+  buildTimerEnds,
+} from '../../src/features/tasks/utils/workChanges';
+import {
+  buildDelete,
+  buildInsert,
+  buildUpdate,
+  type ChangeDraft,
+} from '../../src/services/sync';
+import {
+  readRows,
+  saveChanges,
+  startClient,
+  type FixtureOptions,
+} from '../support';
+import {
+  buildTask,
+  buildTimeEntry,
+  buildTimestamp,
+  project,
+} from './factories';
 
-async function queueOffline(rows: FixtureOptions['rows'], changes: ChangeDraft[]) {
-  const { client, device } = await startClient({ company: { labour_rate: '40' }, rows: { projects: [project], ...rows } });
+async function queueOffline(
+  rows: FixtureOptions['rows'],
+  changes: ChangeDraft[],
+) {
+  const { client, device } = await startClient({
+    company: { labour_rate: '40' },
+    rows: { projects: [project], ...rows },
+  });
   device.setOnline(false);
   await saveChanges(client, ...changes);
   return client;
@@ -13,54 +37,93 @@ async function queueOffline(rows: FixtureOptions['rows'], changes: ChangeDraft[]
 test('a queued Complete sets started_at and completed_at', async () => {
   const task = buildTask();
 
-  const client = await queueOffline({ tasks: [task] }, buildStatusChanges(task, 'done'));
+  const client = await queueOffline(
+    { tasks: [task] },
+    buildStatusChanges(task, 'done'),
+  );
 
-  const expected = { status: 'done', started_at: buildTimestamp('10:00'), completed_at: buildTimestamp('10:00') };
+  const expected = {
+    status: 'done',
+    started_at: buildTimestamp('10:00'),
+    completed_at: buildTimestamp('10:00'),
+  };
   expect(await readRows(client, 'tasks')).toMatchObject([expected]);
 });
 
 test('completing the one task held of a project with four shows 25%', async () => {
   const task = buildTask();
-  const projects = [{ ...project, stage_counts: { installation: { done: 0, total: 4 } } }];
+  const projects = [
+    { ...project, stage_counts: { installation: { done: 0, total: 4 } } },
+  ];
 
-  const client = await queueOffline({ projects, tasks: [task] }, buildStatusChanges(task, 'done'));
+  const client = await queueOffline(
+    { projects, tasks: [task] },
+    buildStatusChanges(task, 'done'),
+  );
 
-  expect(await readRows(client, 'projects')).toMatchObject([{ progress_pct: 25 }]);
+  expect(await readRows(client, 'projects')).toMatchObject([
+    { progress_pct: 25 },
+  ]);
 });
 
 test('a queued Pause leaves a task that was completed meanwhile done', async () => {
   const task = buildTask({ status: 'in_progress' });
 
-  const client = await queueOffline({ tasks: [{ ...task, status: 'done' }] }, buildStatusChanges(task, 'paused'));
+  const client = await queueOffline(
+    { tasks: [{ ...task, status: 'done' }] },
+    buildStatusChanges(task, 'paused'),
+  );
 
   expect(await readRows(client, 'tasks')).toMatchObject([{ status: 'done' }]);
 });
 
 test("a queued task takes its project's site", async () => {
-  const client = await queueOffline({}, [buildInsert('tasks', { project_id: project.id, title: 'Survey', stage: 'survey' })]);
+  const client = await queueOffline({}, [
+    buildInsert('tasks', {
+      project_id: project.id,
+      title: 'Survey',
+      stage: 'survey',
+    }),
+  ]);
 
-  expect(await readRows(client, 'tasks')).toMatchObject([{ site: project.site_address }]);
+  expect(await readRows(client, 'tasks')).toMatchObject([
+    { site: project.site_address },
+  ]);
 });
 
 test("a queued timer end sets the entry's labour_cost", async () => {
   const entries = [buildTimeEntry(buildTask(), buildTimestamp('07:30'))];
 
-  const client = await queueOffline({ time_entries: entries }, buildTimerEnds(entries, Date.now()));
+  const client = await queueOffline(
+    { time_entries: entries },
+    buildTimerEnds(entries, Date.now()),
+  );
 
-  expect(await readRows(client, 'time_entries')).toMatchObject([{ labour_cost: '100.00' }]);
+  expect(await readRows(client, 'time_entries')).toMatchObject([
+    { labour_cost: '100.00' },
+  ]);
 });
 
 test.each([
   ['paused', 'cancelled'],
   ['done', 'done'],
-] as const)('a queued project cancellation leaves a %s task %s', async (status, expected) => {
-  const client = await queueOffline({ tasks: [buildTask({ status })] }, [buildUpdate('projects', project, { status: 'cancelled' })]);
+] as const)(
+  'a queued project cancellation leaves a %s task %s',
+  async (status, expected) => {
+    const client = await queueOffline({ tasks: [buildTask({ status })] }, [
+      buildUpdate('projects', project, { status: 'cancelled' }),
+    ]);
 
-  expect(await readRows(client, 'tasks')).toMatchObject([{ status: expected }]);
-});
+    expect(await readRows(client, 'tasks')).toMatchObject([
+      { status: expected },
+    ]);
+  },
+);
 
 test('a queued project delete removes its tasks', async () => {
-  const client = await queueOffline({ tasks: [buildTask()] }, [buildDelete('projects', project)]);
+  const client = await queueOffline({ tasks: [buildTask()] }, [
+    buildDelete('projects', project),
+  ]);
 
   expect(await readRows(client, 'tasks')).toEqual([]);
 });

@@ -4,7 +4,11 @@ import { buildRow } from '../support';
 
 export const TODAY = '2027-03-10';
 export const technicianId = createId();
-export const project = buildRow('projects', { name: 'Whitfield residence', site_address: '418 Juniper Lane', status: 'active' });
+export const project = buildRow('projects', {
+  name: 'Whitfield residence',
+  site_address: '418 Juniper Lane',
+  status: 'active',
+});
 
 export function buildTimestamp(time: string, date = TODAY) {
   return `${date}T${time.padEnd(8, ':00')}.000000Z`;
@@ -21,7 +25,11 @@ export function buildTask(values: Partial<Task> = {}) {
   });
 }
 
-export function buildTimeEntry(task: Task, startedAt: string, endedAt: string | null = null) {
+export function buildTimeEntry(
+  task: Task,
+  startedAt: string,
+  endedAt: string | null = null,
+) {
   return buildRow('time_entries', {
     task_id: task.id,
     project_id: task.project_id,
@@ -32,5 +40,10 @@ export function buildTimeEntry(task: Task, startedAt: string, endedAt: string | 
 }
 
 export function buildChecklistItem(task: Task, values: Partial<ChecklistItem>) {
-  return buildRow('checklist_items', { task_id: task.id, project_id: task.project_id, required: true, ...values });
+  return buildRow('checklist_items', {
+    task_id: task.id,
+    project_id: task.project_id,
+    required: true,
+    ...values,
+  });
 }
