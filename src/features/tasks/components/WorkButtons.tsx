@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Columns, type Action } from '../../../shared/components';
 import { useCurrentUser } from '../../../shared/hooks';
@@ -6,6 +7,8 @@ import { useCheckIn } from '../hooks/useCheckIn';
 import { useTaskWork } from '../hooks/useTaskWork';
 import { HoursSheet } from './HoursSheet';
 import { MissingStepsSheet } from './MissingStepsSheet';
+
+const DOUBLE_TAP_INTERVAL_MS = 600;
 
 interface WorkButtonsProps {
   task: Task;
@@ -23,12 +26,22 @@ export function WorkButtons({ task, offersCheckIn }: WorkButtonsProps) {
   const step = work.completionStep;
   const [longEntry, ...remainingEntries] =
     step?.name === 'hours' ? step.entries : [];
+  const [isCompleteLocked, setIsCompleteLocked] = useState(false);
+
+  const startTask = () => {
+    // Complete then appears where Start was, and a technician cannot undo it.
+    if (showsCheckIn) {
+      setIsCompleteLocked(true);
+      setTimeout(() => setIsCompleteLocked(false), DOUBLE_TAP_INTERVAL_MS);
+    }
+    return work.startTask();
+  };
   const timerAction: Action = work.isTimerRunning
     ? { label: t('tasks.work.pause'), icon: 'pause', onPress: work.pauseTask }
     : {
         label: t(work.hasOwnTime ? 'tasks.work.resume' : 'tasks.work.start'),
         icon: 'play',
-        onPress: work.startTask,
+        onPress: startTask,
       };
   return (
     <>
@@ -39,6 +52,7 @@ export function WorkButtons({ task, offersCheckIn }: WorkButtonsProps) {
           <Button
             label={t('tasks.work.complete')}
             icon="checkmark"
+            disabled={isCompleteLocked}
             onPress={work.completeTask}
           />
         )}

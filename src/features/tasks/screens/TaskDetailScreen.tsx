@@ -75,7 +75,7 @@ function TaskDetail({ task }: TaskDetailProps) {
         ) : null}
         <ChecklistSection task={task} />
         <TaskMaterialsSection task={task} />
-        {canWork && <StringTestsCard task={task} />}
+        {canWork && isOpen && <StringTestsCard task={task} />}
         <PhotoSection owner={getTaskPhotoOwner(task)} canAdd={false} />
         <NotesSection task={task} />
         <TimeSection task={task} />
