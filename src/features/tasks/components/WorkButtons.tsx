@@ -1,7 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Columns, type Action } from '../../../shared/components';
-import { useCurrentUser } from '../../../shared/hooks';
+import { useCurrentUser, useDebouncedValue } from '../../../shared/hooks';
 import type { Task } from '../../../types';
 import { useCheckIn } from '../hooks/useCheckIn';
 import { useTaskWork } from '../hooks/useTaskWork';
@@ -26,22 +25,17 @@ export function WorkButtons({ task, offersCheckIn }: WorkButtonsProps) {
   const step = work.completionStep;
   const [longEntry, ...remainingEntries] =
     step?.name === 'hours' ? step.entries : [];
-  const [isCompleteLocked, setIsCompleteLocked] = useState(false);
-
-  const startTask = () => {
-    // Complete then appears where Start was, and a technician cannot undo it.
-    if (showsCheckIn) {
-      setIsCompleteLocked(true);
-      setTimeout(() => setIsCompleteLocked(false), DOUBLE_TAP_INTERVAL_MS);
-    }
-    return work.startTask();
-  };
+  // Complete appears where Start was, and a technician cannot undo it, so it waits out a double tap.
+  const isCompleteLocked = useDebouncedValue(
+    showsCheckIn,
+    DOUBLE_TAP_INTERVAL_MS,
+  );
   const timerAction: Action = work.isTimerRunning
     ? { label: t('tasks.work.pause'), icon: 'pause', onPress: work.pauseTask }
     : {
         label: t(work.hasOwnTime ? 'tasks.work.resume' : 'tasks.work.start'),
         icon: 'play',
-        onPress: startTask,
+        onPress: work.startTask,
       };
   return (
     <>

@@ -1,5 +1,4 @@
-import { countTask, deriveProgressFields } from '../../../domain/progress';
-import { isOpenTask, mergeStatus } from '../../../domain/tasks';
+import { mergeStatus } from '../../../domain/tasks';
 import { calculateLabourCost } from '../../../domain/timeEntries';
 import { zTaskStatus } from '../../../types';
 import { defineEffect, type QueueEffect } from './defineEffect';
@@ -43,27 +42,6 @@ const defaultSiteEffect = defineEffect({
   },
 });
 
-const projectCancellationEffect = defineEffect({
-  table: 'projects',
-  requiredTables: ['tasks'],
-  apply(context, previous, project) {
-    if (project?.status !== 'cancelled' || previous?.status === 'cancelled') {
-      return;
-    }
-    let counts = project.stage_counts;
-    for (const task of context.listRows('tasks')) {
-      if (task.project_id === project.id && isOpenTask(task)) {
-        context.putRow('tasks', { id: task.id, status: 'cancelled' });
-        counts = countTask(counts, task, -1);
-      }
-    }
-    context.putRow('projects', {
-      id: project.id,
-      ...deriveProgressFields(counts),
-    });
-  },
-});
-
 const projectDeletionEffect = defineEffect({
   table: 'projects',
   requiredTables: ['tasks'],
@@ -95,7 +73,6 @@ const labourCostEffect = defineEffect({
 export const taskEffects: QueueEffect[] = [
   statusEffect,
   defaultSiteEffect,
-  projectCancellationEffect,
   projectDeletionEffect,
   labourCostEffect,
 ];
