@@ -2,7 +2,8 @@ import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 import webpack, { type Configuration } from 'webpack';
 import WebpackDevServer from 'webpack-dev-server';
-import { ROOT_DIRECTORY, type RunningServer } from './apiServer';
+import { ROOT_DIRECTORY } from './apiServer';
+import type { RunningServer } from './spawnServer';
 
 const resolvePath = (relativePath: string) =>
   path.join(ROOT_DIRECTORY, relativePath);
@@ -68,6 +69,7 @@ export async function startPreviewServer(
       port,
       hot: false,
       compress: false,
+      setupExitSignals: false,
       // Tests take a free port and need no live reload.
       ...(port === 0 && { client: false, webSocketServer: false }),
       static: [

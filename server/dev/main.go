@@ -5,6 +5,7 @@ package main
 import (
 	"cmp"
 	"context"
+	"crypto/sha256"
 	"errors"
 	"flag"
 	"fmt"
@@ -12,11 +13,13 @@ import (
 	"log/slog"
 	"os"
 	"os/signal"
+	"path/filepath"
 	"syscall"
 
 	"github.com/joho/godotenv"
 
 	"sunwright/server/dev/postgres"
+	"sunwright/server/internal/app"
 )
 
 // The paths are relative to the server directory.
@@ -44,11 +47,30 @@ func runServer(isTemporary bool) error {
 	if isTemporary {
 		return serveTemporaryData(ctx)
 	}
-	databaseURL, err := postgres.EnsureDatabase()
+	return servePersistentData(ctx, cmp.Or(os.Getenv("DEV_DATA_DIRECTORY"), defaultDataDirectory))
+}
+
+// servePersistentData serves DATABASE_URL's database. If another clone's key encrypted it, it serves a
+// second database instead, which is named after the key in dataDirectory.
+func servePersistentData(ctx context.Context, dataDirectory string) error {
+	if err := serveDatabase(ctx, "", dataDirectory); !errors.Is(err, app.ErrMissingKey) {
+		return err
+	}
+	encryptionKey, err := loadSecret(filepath.Join(dataDirectory, encryptionKeyFile))
 	if err != nil {
 		return err
 	}
-	return serveAPI(ctx, databaseURL, cmp.Or(os.Getenv("DEV_DATA_DIRECTORY"), defaultDataDirectory))
+	nameSuffix := fmt.Sprintf("_%.4x", sha256.Sum256([]byte(encryptionKey)))
+	fmt.Fprintf(os.Stderr, "The database is encrypted with another clone's key. This clone uses its own, whose name ends in %s.\n", nameSuffix)
+	return serveDatabase(ctx, nameSuffix, dataDirectory)
+}
+
+func serveDatabase(ctx context.Context, nameSuffix, dataDirectory string) error {
+	databaseURL, err := postgres.EnsureDatabase(nameSuffix)
+	if err != nil {
+		return err
+	}
+	return serveAPI(ctx, databaseURL, dataDirectory)
 }
 
 func serveTemporaryData(ctx context.Context) error {

@@ -24,6 +24,7 @@ import (
 
 const (
 	defaultHTTPAddress = "127.0.0.1:8080"
+	encryptionKeyFile  = "encryption_key"
 	secretByteCount    = 32
 	pollInterval       = 200 * time.Millisecond
 )
@@ -52,9 +53,6 @@ func serveAPI(ctx context.Context, databaseURL, dataDirectory string) error {
 	mailSink := &mailbox.Mailbox{}
 	options.DatabaseURL, options.RedisURL, options.MailSender = databaseURL, "redis://"+redisServer.Addr(), mailSink
 	server, err := app.New(ctx, options)
-	if errors.Is(err, app.ErrMissingKey) {
-		return fmt.Errorf("the database was encrypted with a key that %s does not hold: drop it, or set DATABASE_URL to a new one", dataDirectory)
-	}
 	if err != nil {
 		return err
 	}
@@ -72,7 +70,7 @@ func buildOptions(dataDirectory string) (options app.Options, err error) {
 	if options.JWTSecret, err = loadSecret(filepath.Join(dataDirectory, "jwt_secret")); err != nil {
 		return options, err
 	}
-	encryptionKey, err := loadSecret(filepath.Join(dataDirectory, "encryption_key"))
+	encryptionKey, err := loadSecret(filepath.Join(dataDirectory, encryptionKeyFile))
 	options.EncryptionKeys = []string{encryptionKey}
 	return options, err
 }

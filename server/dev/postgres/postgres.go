@@ -23,12 +23,14 @@ const (
 	connectTimeout      = 10 * time.Second
 )
 
-// EnsureDatabase returns DATABASE_URL, after creating its database if it is missing.
-func EnsureDatabase() (string, error) {
+// EnsureDatabase returns DATABASE_URL with nameSuffix appended to its database name, after creating that
+// database if it is missing.
+func EnsureDatabase(nameSuffix string) (string, error) {
 	address, err := parseDatabaseURL()
 	if err != nil {
 		return "", err
 	}
+	address.Path += nameSuffix
 	err = executeStatement(address, "SELECT 1")
 	if postgresErr, isPostgresErr := errors.AsType[*pgconn.PgError](err); isPostgresErr && postgresErr.Code == missingDatabaseCode {
 		err = createDatabase(address, strings.TrimPrefix(address.Path, "/"))
