@@ -1,5 +1,6 @@
 export { InvoiceRow } from './components/InvoiceRow';
 export { ProjectBudgetCard } from './components/ProjectBudgetCard';
 export { ProjectCostsSection } from './components/ProjectCostsSection';
+export { useSearchedInvoices } from './hooks/useInvoiceList';
 export { accountingRoutes } from './routes';
 export { getInvoiceTitle } from './utils/invoiceLabels';

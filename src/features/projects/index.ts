@@ -1,2 +1,3 @@
 export { ProjectCard } from './components/ProjectCard';
+export { useProjectSearch } from './hooks/useProjectList';
 export { projectRoutes } from './routes';

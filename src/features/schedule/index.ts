@@ -1,1 +1,2 @@
+export { useSchedule } from './hooks/useSchedule';
 export { scheduleRoutes } from './routes';

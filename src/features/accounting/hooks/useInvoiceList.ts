@@ -16,11 +16,28 @@ const CREDIT_NOTE_QUERY: RowQuery<'credit_notes'> = {
   compare: compareLatestDateFirst,
 };
 
+/** Returns the invoices whose number, customer or total matches query. */
+export function useSearchedInvoices(
+  invoices: readonly Invoice[],
+  query: string,
+): readonly Invoice[] {
+  const getCustomer = useRowLookup('customers');
+  const listInvoiceTerms = useCallback(
+    (invoice: Invoice) => [
+      invoice.number,
+      invoice.bill_to_name,
+      getCustomer(invoice.customer_id)?.name,
+      invoice.total,
+    ],
+    [getCustomer],
+  );
+  return useSearchedRows(invoices, query, listInvoiceTerms);
+}
+
 export function useInvoiceList(filter: InvoiceFilter, query: string) {
   const { today } = useFormatter();
   const allInvoices = useRows('invoices', INVOICE_QUERY);
   const allCreditNotes = useRows('credit_notes', CREDIT_NOTE_QUERY);
-  const getCustomer = useRowLookup('customers');
   const getInvoice = useRowLookup('invoices');
   const documents = useMemo(
     () =>
@@ -31,15 +48,6 @@ export function useInvoiceList(filter: InvoiceFilter, query: string) {
       ),
     [allInvoices, allCreditNotes, filter, today],
   );
-  const listInvoiceTerms = useCallback(
-    (invoice: Invoice) => [
-      invoice.number,
-      invoice.bill_to_name,
-      getCustomer(invoice.customer_id)?.name,
-      invoice.total,
-    ],
-    [getCustomer],
-  );
   const listCreditNoteTerms = useCallback(
     (note: CreditNote) => {
       const invoice = getInvoice(note.invoice_id);
@@ -47,7 +55,7 @@ export function useInvoiceList(filter: InvoiceFilter, query: string) {
     },
     [getInvoice],
   );
-  const invoices = useSearchedRows(documents.invoices, query, listInvoiceTerms);
+  const invoices = useSearchedInvoices(documents.invoices, query);
   const creditNotes = useSearchedRows(
     documents.creditNotes,
     query,

@@ -32,6 +32,13 @@ const getSearchText = cacheByIdentity((item: Item) =>
   foldText(`${item.name} ${item.sku}`),
 );
 
+export function searchItems(
+  items: readonly Item[],
+  query: string,
+): readonly Item[] {
+  return searchRows(items, query, getSearchText);
+}
+
 export function useItemList(params: TabParams['Inventory']) {
   const allItems = useRows('items', ITEMS_BY_NAME);
   const { getCommitments, isComplete } = useStockCommitments();
@@ -54,7 +61,7 @@ export function useItemList(params: TabParams['Inventory']) {
     [allItems, category, stockFilter, getCommitments],
   );
   const items = useMemo(
-    () => searchRows(filteredItems, query, getSearchText),
+    () => searchItems(filteredItems, query),
     [filteredItems, query],
   );
   const reorderCount = useMemo(

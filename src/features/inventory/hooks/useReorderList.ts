@@ -31,18 +31,22 @@ export interface ReorderEntry extends ReorderSuggestion {
   error: string | undefined;
 }
 
+export function useReorderSuggestions(): ReorderSuggestion[] {
+  const items = useRows('items', ITEMS_BY_NAME);
+  const { getCommitments } = useStockCommitments();
+  return useMemo(
+    () => listReorderSuggestions(items, getCommitments),
+    [items, getCommitments],
+  );
+}
+
 /** The list recycles its cards, so the typed text is kept here by item ID instead of in form fields. */
 export function useReorderList() {
   const { t } = useTranslation();
   const { decimalSeparator } = useFormatter();
   const navigation = useAppNavigation();
   const saveChanges = useSaveChanges();
-  const items = useRows('items', ITEMS_BY_NAME);
-  const { getCommitments } = useStockCommitments();
-  const suggestions = useMemo(
-    () => listReorderSuggestions(items, getCommitments),
-    [items, getCommitments],
-  );
+  const suggestions = useReorderSuggestions();
   const [typedQuantities, setTypedQuantities] = useState<
     Partial<Record<string, string>>
   >({});

@@ -16,18 +16,10 @@ const ORDERED_PROJECTS: RowQuery<'projects'> = { compare: compareProjects };
 
 export type ProjectList = ReturnType<typeof useProjectList>;
 
-export function useProjectList(params: TabParams['Projects']) {
-  const allProjects = useRows('projects', ORDERED_PROJECTS);
+/** Returns the projects whose name, site or customer matches query. */
+export function useProjectSearch(query: string): readonly Project[] {
+  const projects = useRows('projects', ORDERED_PROJECTS);
   const getCustomer = useRowLookup('customers');
-  const [query, setQuery] = useParamState(params, '');
-  const [stage, setStage] = useParamState<StageFilter>(
-    params,
-    params?.stage ?? 'all',
-  );
-  const [status, setStatus] = useParamState<StatusFilter>(
-    params,
-    params?.status ?? 'all',
-  );
   const getSearchText = useMemo(
     () =>
       cacheByIdentity(({ name, site_address, customer_id }: Project) =>
@@ -37,12 +29,30 @@ export function useProjectList(params: TabParams['Projects']) {
       ),
     [getCustomer],
   );
+  return useMemo(
+    () => searchRows(projects, query, getSearchText),
+    [projects, query, getSearchText],
+  );
+}
+
+export function useProjectList(params: TabParams['Projects']) {
+  const allProjects = useRows('projects', ORDERED_PROJECTS);
+  const [query, setQuery] = useParamState(params, '');
+  const [stage, setStage] = useParamState<StageFilter>(
+    params,
+    params?.stage ?? 'all',
+  );
+  const [status, setStatus] = useParamState<StatusFilter>(
+    params,
+    params?.status ?? 'all',
+  );
+  const searchedProjects = useProjectSearch(query);
   const matches = useMemo(
     () =>
-      searchRows(allProjects, query, getSearchText).filter(
+      searchedProjects.filter(
         project => status === 'all' || project.status === status,
       ),
-    [allProjects, query, getSearchText, status],
+    [searchedProjects, status],
   );
   const matchesByStage = useMemo(
     () => groupItems(matches, project => getFilterStage(project, status)),

@@ -16,15 +16,21 @@ interface LoadingBoundaryProps {
   Frame?: ComponentType<{ children: ReactNode }>;
   /** Replaces the skeleton. */
   fallback?: ReactNode;
+  /** Replaces the error state. */
+  renderFailure?(retry: () => void): ReactNode;
   children: ReactNode;
 }
 
 const subscribeToNothing = () => () => undefined;
+const renderFailureState = (retry: () => void) => (
+  <FailureState onRetry={retry} />
+);
 
 /** Shows a skeleton while its children load tables, and an error with Retry if they fail. */
 export function LoadingBoundary({
   Frame = Fragment,
   fallback,
+  renderFailure = renderFailureState,
   children,
 }: LoadingBoundaryProps) {
   const client = useContext(SyncClientContext);
@@ -33,18 +39,14 @@ export function LoadingBoundary({
     client?.store.subscribe ?? subscribeToNothing,
     () => client?.store.getState().replica.tables,
   );
-  const renderFailure = ({
+  const renderFramedFailure = ({
     resetErrorBoundary,
   }: {
     resetErrorBoundary(): void;
-  }) => (
-    <Frame>
-      <FailureState onRetry={resetErrorBoundary} />
-    </Frame>
-  );
+  }) => <Frame>{renderFailure(resetErrorBoundary)}</Frame>;
   return (
     <ErrorBoundary
-      fallbackRender={renderFailure}
+      fallbackRender={renderFramedFailure}
       onReset={() => client?.replica.clearFailedLoads()}
     >
       <Suspense fallback={<Frame>{fallback ?? <Skeleton />}</Frame>}>
