@@ -24,11 +24,11 @@ test('an offline edit that lost to a newer one is restored with Use mine', async
     app.getText('Customer · Changed: Phone, Roof type'),
   ).toBeVisible();
 
+  // The server dates an edit late by its push's latency. The toast's duration keeps the two edits further apart.
+  await expect(app.getText('Saved')).toBeHidden();
   await company.admin.updateRow('customers', customerId, {
     phone: '303-555-0177',
   });
-  // An hour passes on the phone, so its edit is the older one whatever the push's latency.
-  await app.page.clock.setSystemTime(Date.now() + 3_600_000);
   await app.setOffline(false);
   await expect(app.getControl('group', 'Yours: 303-555-0142')).toBeVisible();
   await expect(app.getControl('group', 'Kept: 303-555-0177')).toBeVisible();

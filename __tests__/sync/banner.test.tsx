@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildInsert } from '../../src/services/sync';
 import { saveChanges } from '../support';
 import { navigateTo, renderApp, runAndFlush } from '../support/renderApp';

@@ -99,3 +99,14 @@ test("a captive portal's page leaves the replica as it was", async () => {
 
   expect(await listCustomerNames(client)).toEqual([customer.name]);
 });
+
+test('loading another table keeps the identity of a list of queued rows', async () => {
+  const { client, device } = await startClient();
+  device.setOnline(false);
+  await saveChanges(client, buildCustomerInsert('A'));
+  const expected = await readRows(client, 'customers');
+
+  await client.replica.load('items');
+
+  expect(await readRows(client, 'customers')).toBe(expected);
+});

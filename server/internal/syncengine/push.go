@@ -81,7 +81,7 @@ func (p *push) applyChanges(tx *database.Tx) error {
 func (p *push) resolveChange(tx *database.Tx, change change) (api.ChangeResult, error) {
 	table, isKnownTable := p.tables[string(change.Table)]
 	if change.decodeErr != nil {
-		return buildRejection(change, change.decodeErr), nil
+		return buildRejection(change, change.decodeErr), nil //nolint:nilerr // The result carries decodeErr.
 	}
 	if !isKnownTable {
 		return buildRejection(change, apperror.NewValidation("table", "is not a synced table")), nil
