@@ -13,6 +13,13 @@ export interface InstantRange {
   end: Timestamp;
 }
 
+export interface ReportPeriod {
+  range: DateRange;
+  /** The current day in timeZone. */
+  today: LocalDate;
+  timeZone: string;
+}
+
 const MONTHS_PER_QUARTER = 3;
 
 export const ALL_TIME: DateRange = { start: '1900-01-01', end: '2999-12-31' };
@@ -64,6 +71,11 @@ export function getPresetRange(
   today: LocalDate,
 ): DateRange {
   return PRESET_RANGES[preset](today);
+}
+
+/** Returns the day of a period's closing balances: the range's end, or today if that is earlier. */
+export function getBalanceDate({ range, today }: ReportPeriod): LocalDate {
+  return range.end < today ? range.end : today;
 }
 
 /** Returns the YYYY-MM of date. */

@@ -61,6 +61,10 @@ export const reports = {
     hint: 'The file opens in Excel, Numbers and Google Sheets.',
     columns: 'Columns in the file',
     importFile: 'Import from a CSV file',
+    empty: {
+      title: 'Nothing to export yet',
+      message: 'Come back once your team has added some records.',
+    },
   },
   profitAndLoss: {
     title: 'Profit and loss',
@@ -173,7 +177,7 @@ export const reports = {
   inventoryValuation: {
     title: 'Inventory valuation',
     subtitle: 'What your stock is worth',
-    note: 'Stock is valued at its average cost. In is deliveries. Out is what went to projects, less returns, plus stock losses.',
+    note: 'Stock is valued at its average cost. Deliveries and returns count as in, issues as out, and adjustments and cost changes as either.',
     headline: 'Stock value',
     quantityOf: '{{label}} (quantity)',
     opening: 'Opening',

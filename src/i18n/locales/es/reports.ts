@@ -64,6 +64,10 @@ export const reports: typeof english = {
     hint: 'El archivo se abre en Excel, Numbers y Hojas de cálculo de Google.',
     columns: 'Columnas del archivo',
     importFile: 'Importar desde un archivo CSV',
+    empty: {
+      title: 'Aún no hay nada que exportar',
+      message: 'Vuelve cuando tu equipo haya añadido registros.',
+    },
   },
   profitAndLoss: {
     title: 'Pérdidas y ganancias',
@@ -163,7 +167,7 @@ export const reports: typeof english = {
   salesPipeline: {
     title: 'Embudo de ventas',
     subtitle: 'Potenciales, presupuestos y cierres',
-    note: 'Cuenta los clientes potenciales y los presupuestos creados en el periodo, según su estado de hoy. Los valores no incluyen impuestos, y una modificación solo suma su valor.',
+    note: 'Cuenta los clientes potenciales y los presupuestos creados en el periodo, según su estado de hoy. Los valores no incluyen impuestos, y una ampliación solo suma su valor.',
     headline: 'Presupuestos abiertos',
     winRate: 'Tasa de cierre',
     winRateBadge: '{{percent}} de cierre',
@@ -176,7 +180,7 @@ export const reports: typeof english = {
   inventoryValuation: {
     title: 'Valoración de inventario',
     subtitle: 'Lo que valen tus existencias',
-    note: 'Las existencias se valoran a coste medio. Las entradas son las entregas. Las salidas son lo enviado a proyectos, menos devoluciones, más mermas.',
+    note: 'Las existencias se valoran a coste medio. Las entregas y devoluciones son entradas, lo enviado a proyectos son salidas, y los ajustes y cambios de coste cuentan según su signo.',
     headline: 'Valor de existencias',
     quantityOf: '{{label}} (cantidad)',
     opening: 'Inicial',

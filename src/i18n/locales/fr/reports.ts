@@ -64,6 +64,10 @@ export const reports: typeof english = {
     hint: 'Le fichier s’ouvre dans Excel, Numbers et Google Sheets.',
     columns: 'Colonnes du fichier',
     importFile: 'Importer un fichier CSV',
+    empty: {
+      title: 'Rien à exporter pour l’instant',
+      message: 'Revenez quand votre équipe aura ajouté des fiches.',
+    },
   },
   profitAndLoss: {
     title: 'Compte de résultat',
@@ -176,7 +180,7 @@ export const reports: typeof english = {
   inventoryValuation: {
     title: 'Valorisation du stock',
     subtitle: 'Ce que vaut votre stock',
-    note: 'Le stock est valorisé au coût moyen. Les entrées sont les livraisons. Les sorties sont les envois aux projets, moins les retours, plus les pertes.',
+    note: 'Le stock est valorisé au coût moyen. Les livraisons et les retours sont des entrées, les envois aux projets des sorties. Les ajustements et changements de coût comptent selon leur sens.',
     headline: 'Valeur du stock',
     quantityOf: '{{label}} (quantité)',
     opening: 'Début',
