@@ -10,18 +10,31 @@ interface ApiServerOptions {
   address: string;
   /** Uses a database of its own, and drops it on stop. */
   isTemporary: boolean;
+  /** A file for `go build -overlay`. The binary is written beside it. */
+  overlayPath?: string;
 }
 
 /** Builds and starts the server's dev entry. */
 export async function startApiServer({
   address,
   isTemporary,
+  overlayPath,
 }: ApiServerOptions): Promise<RunningServer> {
   // `go run` does not pass signals on, so the binary is run directly.
-  const outputDirectory = path.join(ROOT_DIRECTORY, '.dev/bin/');
+  const outputDirectory = overlayPath
+    ? path.dirname(overlayPath)
+    : path.join(ROOT_DIRECTORY, '.dev/bin/');
+  const overlayFlags = overlayPath ? ['-overlay', overlayPath] : [];
   execFileSync(
     'go',
-    ['build', '-buildvcs=false', '-o', outputDirectory, './dev'],
+    [
+      'build',
+      '-buildvcs=false',
+      ...overlayFlags,
+      '-o',
+      outputDirectory,
+      './dev',
+    ],
     { cwd: SERVER_DIRECTORY, stdio: 'inherit' },
   );
   return spawnServer({
