@@ -1,0 +1,52 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { splitIntoChunks } from '../../../domain/collections';
+import { useSyncClient } from '../../../shared/hooks';
+import { yieldToEventLoop } from '../utils/chunkedTasks';
+import { buildImportEdit } from '../utils/importTables';
+import type { PreviewEntries } from '../utils/previewEntries';
+
+const ROWS_PER_WRITE = 200;
+
+export interface ImportRun {
+  status: 'running' | 'completed' | 'stopped' | 'failed';
+  entries: PreviewEntries;
+  /** The rows that are queued on disk. */
+  savedCount: number;
+}
+
+/** Queues rows a chunk at a time. Leaving the screen stops it after the current chunk. */
+export function useImportRun() {
+  const { t } = useTranslation();
+  const client = useSyncClient();
+  const [run, setRun] = useState<ImportRun>();
+  const controllerRef = useRef<AbortController>(null);
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  const startImport = async (entries: PreviewEntries) => {
+    controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
+    const receiptNote = t('inventory.fields.openingStock');
+    let savedCount = 0;
+    const reportStatus = (status: ImportRun['status']) =>
+      setRun({ status, entries, savedCount });
+    for (const chunk of splitIntoChunks(entries.ready, ROWS_PER_WRITE)) {
+      reportStatus('running');
+      await yieldToEventLoop();
+      if (signal.aborted) {
+        return reportStatus('stopped');
+      }
+      try {
+        await client.saveEdits(
+          chunk.map(({ row }) => buildImportEdit(row, receiptNote)),
+        );
+      } catch {
+        return reportStatus('failed');
+      }
+      savedCount += chunk.length;
+    }
+    return reportStatus('completed');
+  };
+
+  return { run, startImport, stopImport: () => controllerRef.current?.abort() };
+}
