@@ -12,7 +12,12 @@ export class FakeStorage implements KeyValueStorage {
   constructor(readonly values = new Map<string, string>()) {}
 
   async getMany(keys: string[]): Promise<Record<string, string | null>> {
-    return Object.fromEntries(keys.map(key => [key, this.readValue(key)]));
+    // Without a prototype the object starts as a dictionary, which V8 fills several times faster.
+    const valuesByKey: Record<string, string | null> = Object.create(null);
+    for (const key of keys) {
+      valuesByKey[key] = this.readValue(key);
+    }
+    return valuesByKey;
   }
 
   async setMany(entries: Record<string, string>): Promise<void> {
