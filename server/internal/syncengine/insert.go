@@ -6,7 +6,6 @@ import (
 	"github.com/google/uuid"
 
 	"sunwright/server/api"
-	"sunwright/server/internal/apperror"
 	"sunwright/server/internal/database"
 	"sunwright/server/internal/policy"
 )
@@ -24,13 +23,15 @@ func (r Rules[T]) applyInsert(tx *database.Tx, grant policy.Grant, change change
 	if err := patch.fillOmittedFields(tx); err != nil {
 		return err
 	}
-	isStored, err := hasNaturalKeyMatch(tx, patch, change)
-	if err != nil {
-		return err
-	}
-	if isStored {
-		change.Op = api.OperationUpdate
-		return r.applyChange(tx, change)
+	if naturalID, hasNaturalKey := patch.buildNaturalID(); hasNaturalKey {
+		change.rowID = naturalID
+		isStored, err := tx.Exists(r.getName(), "id = ?", naturalID)
+		if err != nil {
+			return err
+		}
+		if isStored {
+			return r.applyUpdate(tx, grant, change)
+		}
 	}
 	if err := patch.requireReferences(tx, patch.fields); err != nil {
 		return err
@@ -49,18 +50,15 @@ func (r Rules[T]) applyInsert(tx *database.Tx, grant policy.Grant, change change
 	return RequirePermission(tx, row, grant.Insert)
 }
 
-// hasNaturalKeyMatch reports whether the table has a natural key and already holds the inserted row.
-func hasNaturalKeyMatch(tx *database.Tx, patch patch, change change) (bool, error) {
-	keyFields, hasNaturalKey := patch.schema.Extensions["x-natural-key"].([]any)
+// buildNaturalID returns the ID of an inserted row whose table has a natural key. It replaces the ID that was sent.
+func (p patch) buildNaturalID() (id string, hasNaturalKey bool) {
+	keyFields, hasNaturalKey := p.schema.Extensions["x-natural-key"].([]any)
 	if !hasNaturalKey {
-		return false, nil
+		return "", false
 	}
 	keyValues := make([]string, len(keyFields))
 	for index, field := range keyFields {
-		keyValues[index] = patch.values[field.(string)].(string)
+		keyValues[index] = p.values[field.(string)].(string)
 	}
-	if change.rowID != BuildNaturalID(keyValues...) {
-		return false, apperror.NewValidation("id", "is not the UUIDv5 of the row's natural key")
-	}
-	return tx.Exists(string(change.Table), "id = ?", change.rowID)
+	return BuildNaturalID(keyValues...), true
 }

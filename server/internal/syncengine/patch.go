@@ -35,6 +35,8 @@ func parsePatch(tx *database.Tx, grant policy.Grant, change change) (patch, erro
 			continue
 		case !isKnown:
 			return patch{}, apperror.NewValidation(field, "is not a field of "+string(change.Table))
+		case change.Op == api.OperationInsert && isEquivalentToOmitted(property.Value, change.Row[field]):
+			continue
 		case property.Value.ReadOnly:
 			return patch{}, apperror.NewValidation(field, "is set by the server")
 		case grant.IsHidden(field):
@@ -53,6 +55,15 @@ func parsePatch(tx *database.Tx, grant policy.Grant, change change) (patch, erro
 	}
 	result.references = validator.References
 	return result, nil
+}
+
+// isEquivalentToOmitted reports whether an insert's value sets nothing: null for a field that cannot
+// hold it, or false for a server-owned flag such as a photo's uploaded.
+func isEquivalentToOmitted(schema *openapi3.Schema, value any) bool {
+	if schema.ReadOnly {
+		return value == false && schema.Default == false
+	}
+	return value == nil && !validation.IsNullable(schema)
 }
 
 func isTimestamp(schema *openapi3.Schema) bool {
