@@ -20,12 +20,12 @@ func getPostedInvoice(tx *database.Tx, id string) (*model.Invoice, error) {
 func modifyBalance(tx *database.Tx, invoice *model.Invoice, mutate func()) error {
 	return tx.Modify(invoice, func() {
 		mutate()
-		invoice.Status = CalculateStatus(invoice)
+		invoice.Status = calculateStatus(invoice)
 	})
 }
 
-// CalculateStatus returns the status of an invoice that is neither a draft nor void.
-func CalculateStatus(invoice *model.Invoice) api.InvoiceStatus {
+// calculateStatus returns the status of an invoice that is neither a draft nor void.
+func calculateStatus(invoice *model.Invoice) api.InvoiceStatus {
 	switch {
 	case !invoice.Balance().IsPositive():
 		return api.InvoiceStatusPaid

@@ -102,3 +102,5 @@ func voidInvoice(tx *database.Tx, previous, invoice *model.Invoice) error {
 	}
 	return tx.Update(previous, invoice)
 }
+
+func unlinkItem(invoice *model.Invoice, itemID string) { model.UnlinkItem(invoice.Lines, itemID) }

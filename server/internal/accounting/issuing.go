@@ -21,7 +21,7 @@ func issueInvoice(tx *database.Tx, invoice *model.Invoice) error {
 		return err
 	}
 	invoice.BillToName, invoice.BillingAddress = &customer.Name, customer.BillingAddress
-	invoice.Status = CalculateStatus(invoice)
+	invoice.Status = calculateStatus(invoice)
 	if invoice.OpeningNumber != nil {
 		return assignOpeningNumber(tx, invoice)
 	}

@@ -7,11 +7,11 @@ import (
 	"sunwright/server/api"
 )
 
-// Error is a refusal with a stable code. Message is stored and logged, so it holds no field value.
+// Error is a rejection with a stable code. Message is stored and logged, so it holds no field value.
 type Error struct {
 	Code    api.ErrorCode
 	Message string
-	// Field is the dotted path of the refused field, such as "lines.0.qty", or empty.
+	// Field is the dotted path of the rejected field, such as "lines.0.qty", or empty.
 	Field string
 }
 

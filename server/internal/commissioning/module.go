@@ -3,6 +3,7 @@ package commissioning
 
 import (
 	"sunwright/server/internal/database"
+	"sunwright/server/internal/model"
 	"sunwright/server/internal/syncengine"
 )
 
@@ -10,7 +11,7 @@ import (
 var Module = syncengine.Module{
 	Tables: []syncengine.Table{equipmentRules, stringTestRules},
 	Observers: []database.Observer{
-		database.NewObserver(deleteProjectStringTests),
+		database.NewCascadeObserver[*model.Project, *model.StringTest]("project_id"),
 		database.NewObserver(rejectInstalledItemDelete),
 		database.NewObserver(fillMissingWarranties),
 	},

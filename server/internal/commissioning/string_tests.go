@@ -19,10 +19,3 @@ func insertStringTest(tx *database.Tx, test *model.StringTest) error {
 	test.UserID = tx.Actor.UserID
 	return tx.Insert(test)
 }
-
-func deleteProjectStringTests(tx *database.Tx, previous, project *model.Project) error {
-	if project != nil {
-		return nil
-	}
-	return database.DeleteAll[*model.StringTest](tx, "project_id = ?", previous.ID)
-}

@@ -43,7 +43,7 @@ func requireConvertible(tx *database.Tx, quote *model.Quote, project *model.Proj
 }
 
 func applyWonVariation(tx *database.Tx, previous, quote *model.Quote) error {
-	if !quotes.IsNewlyWon(previous, quote) || quote.ProjectID == nil {
+	if !model.IsNewlyWon(previous, quote) || quote.ProjectID == nil {
 		return nil
 	}
 	project, err := database.Get[*model.Project](tx, *quote.ProjectID)

@@ -2,6 +2,7 @@ package contracts
 
 import (
 	"cmp"
+	"slices"
 
 	"github.com/shopspring/decimal"
 
@@ -22,24 +23,23 @@ func isReached(milestone *model.Milestone, project *model.Project) bool {
 
 // draftReachedMilestones drafts the milestones that this write of the project reached.
 func draftReachedMilestones(tx *database.Tx, previous, project *model.Project) error {
-	if previous == nil || project == nil {
+	if previous == nil || project == nil || project.Status == api.ProjectStatusCancelled {
 		return nil
 	}
-	if previous.Status == project.Status && len(model.ListNewlyFinishedStages(previous, project)) == 0 {
+	// Cancelling leaves stages with no open task. Restoring the project finishes none, so it does not bill them.
+	finishedStages := model.ListNewlyFinishedStages(previous, project)
+	if previous.Status == project.Status && len(finishedStages) == 0 {
 		return nil
 	}
 	milestones, err := database.List[*model.Milestone](tx, "project_id = ? AND NOT was_drafted", project.ID)
 	if err != nil {
 		return err
 	}
-	// Cancelling leaves stages with no open task. Restoring the project must not bill them as finished.
-	isRestored := previous.Status == api.ProjectStatusCancelled && project.Status != api.ProjectStatusCompleted
 	for _, milestone := range milestones {
-		if isReached(milestone, previous) || !isReached(milestone, project) || (isRestored && milestone.Stage != nil) {
-			continue
-		}
-		if err := draftInvoice(tx, milestone, project); err != nil {
-			return err
+		if milestone.Stage == nil || project.Status == api.ProjectStatusCompleted || slices.Contains(finishedStages, *milestone.Stage) {
+			if err := draftInvoice(tx, milestone, project); err != nil {
+				return err
+			}
 		}
 	}
 	return nil
@@ -81,9 +81,12 @@ func getTaxRate(tx *database.Tx, quoteID *string) (decimal.Decimal, error) {
 	return row.TaxRate, err
 }
 
-// unlinkRemovedInvoice clears invoice_id of the milestone whose invoice was voided or deleted.
+// unlinkRemovedInvoice clears invoice_id of the milestone whose invoice was deleted, voided or moved to another project.
 func unlinkRemovedInvoice(tx *database.Tx, previous, invoice *model.Invoice) error {
-	if previous == nil || (invoice != nil && invoice.Status != api.InvoiceStatusVoid) {
+	if previous == nil {
+		return nil
+	}
+	if invoice != nil && invoice.Status != api.InvoiceStatusVoid && model.HasEqualField(previous, invoice, "project_id") {
 		return nil
 	}
 	milestone, err := database.Find[*model.Milestone](tx, "invoice_id = ?", previous.ID)

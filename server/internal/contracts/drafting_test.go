@@ -120,3 +120,25 @@ func TestVoidingAnInvoiceUnlinksItsMilestone(t *testing.T) {
 
 	require.Subset(t, f.listMilestones()[0], Row{"invoice_id": nil, "was_drafted": true})
 }
+
+func TestCompletingARestoredProjectDraftsItsCancelledStage(t *testing.T) {
+	f := newFixture(t)
+	projectID := f.convertQuote()
+	f.AddTask(projectID)
+	f.manager.CompleteTask(f.AddTask(projectID))
+	f.manager.Update("projects", projectID, Row{"status": "cancelled"})
+	f.manager.Update("projects", projectID, Row{"status": "active"})
+
+	f.manager.Update("projects", projectID, Row{"status": "completed"})
+
+	f.requireInvoiceSubtotals("3000.00", "6000.00", "1000.00")
+}
+
+func TestMovingADraftOffItsProjectUnlinksItsMilestone(t *testing.T) {
+	f := newFixture(t)
+	f.convertQuote()
+
+	f.Admin.Update("invoices", f.getMilestoneField(0, "invoice_id"), Row{"project_id": nil})
+
+	require.Nil(t, f.listMilestones()[0]["invoice_id"])
+}

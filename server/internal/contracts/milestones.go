@@ -1,6 +1,10 @@
 package contracts
 
 import (
+	"slices"
+
+	"github.com/shopspring/decimal"
+
 	"sunwright/server/api"
 	"sunwright/server/internal/apperror"
 	"sunwright/server/internal/database"
@@ -17,7 +21,7 @@ var milestoneRules = syncengine.Rules[*model.Milestone]{
 var errMilestoneInvoiced = apperror.New(api.ErrorCodeMilestoneInvoiced, "The milestone already has an invoice")
 
 func insertMilestone(tx *database.Tx, milestone *model.Milestone) error {
-	if err := acceptInvoiceLink(tx, milestone); err != nil {
+	if err := prepareMilestone(tx, milestone); err != nil {
 		return err
 	}
 	if err := tx.Insert(milestone); err != nil {
@@ -30,7 +34,7 @@ func updateMilestone(tx *database.Tx, previous, milestone *model.Milestone) erro
 	if previous.InvoiceID != nil {
 		return errMilestoneInvoiced
 	}
-	if err := acceptInvoiceLink(tx, milestone); err != nil {
+	if err := prepareMilestone(tx, milestone); err != nil {
 		return err
 	}
 	if err := tx.Update(previous, milestone); err != nil {
@@ -44,6 +48,17 @@ func deleteMilestone(tx *database.Tx, milestone *model.Milestone) error {
 		return errMilestoneInvoiced
 	}
 	return tx.Delete(milestone)
+}
+
+// maxMilestoneAmount keeps the invoice's total below 10^12 at any tax rate. An overflow at drafting
+// would reject the change that reached the milestone, such as a technician's Complete.
+var maxMilestoneAmount = decimal.RequireFromString("499999999999.99")
+
+func prepareMilestone(tx *database.Tx, milestone *model.Milestone) error {
+	if slices.Contains(tx.Change.Fields, "amount") && milestone.Amount.GreaterThan(maxMilestoneAmount) {
+		return apperror.NewValidation("amount", "must not exceed "+maxMilestoneAmount.String())
+	}
+	return acceptInvoiceLink(tx, milestone)
 }
 
 // acceptInvoiceLink checks an invoice_id that the user set, and records that the milestone was drafted.
@@ -62,11 +77,4 @@ func acceptInvoiceLink(tx *database.Tx, milestone *model.Milestone) error {
 	}
 	milestone.WasDrafted = true
 	return nil
-}
-
-func deleteProjectMilestones(tx *database.Tx, previous, project *model.Project) error {
-	if project != nil {
-		return nil
-	}
-	return database.DeleteAll[*model.Milestone](tx, "project_id = ?", previous.ID)
 }

@@ -84,3 +84,10 @@ func TestDeletingAProjectDeletesItsMilestones(t *testing.T) {
 
 	require.Empty(t, f.listMilestones())
 }
+
+func TestAmountWhoseInvoiceCouldOverflowIsRejected(t *testing.T) {
+	f := newFixture(t)
+	milestone := Row{"project_id": f.AddProject(), "label": "Installation", "amount": "999999999999", "stage": "installation"}
+
+	testkit.RequireRejected(t, api.ErrorCodeValidationFailed, f.manager.Push(testkit.NewInsert("milestones", milestone)))
+}

@@ -3,6 +3,7 @@ package contracts
 
 import (
 	"sunwright/server/internal/database"
+	"sunwright/server/internal/model"
 	"sunwright/server/internal/syncengine"
 )
 
@@ -14,6 +15,6 @@ var Module = syncengine.Module{
 		database.NewObserver(applyWonVariation),
 		database.NewObserver(draftReachedMilestones),
 		database.NewObserver(unlinkRemovedInvoice),
-		database.NewObserver(deleteProjectMilestones),
+		database.NewCascadeObserver[*model.Project, *model.Milestone]("project_id"),
 	},
 }

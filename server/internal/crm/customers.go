@@ -46,3 +46,15 @@ func requireContact(customer *model.Customer) error {
 	}
 	return nil
 }
+
+// RequireProjectOfCustomer returns a validation error for project_id unless projectID is nil or names a project of customerID.
+func RequireProjectOfCustomer(tx *database.Tx, projectID *string, customerID string) error {
+	if projectID == nil {
+		return nil
+	}
+	isOfCustomer, err := tx.Exists("projects", "id = ? AND customer_id = ?", *projectID, customerID)
+	if err == nil && !isOfCustomer {
+		return apperror.NewValidation("project_id", "belongs to another customer")
+	}
+	return err
+}

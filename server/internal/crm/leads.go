@@ -7,13 +7,11 @@ import (
 )
 
 func promoteLeadOfWonQuote(tx *database.Tx, previous, quote *model.Quote) error {
-	if !isWon(quote) || isWon(previous) {
+	if !model.IsNewlyWon(previous, quote) {
 		return nil
 	}
 	return promoteLead(tx, quote.CustomerID)
 }
-
-func isWon(quote *model.Quote) bool { return quote != nil && quote.Status == api.QuoteStatusWon }
 
 // promoteLeadOfProject promotes the customer that a project was inserted for or moved to.
 func promoteLeadOfProject(tx *database.Tx, previous, project *model.Project) error {

@@ -3,6 +3,7 @@ package crm
 
 import (
 	"sunwright/server/internal/database"
+	"sunwright/server/internal/model"
 	"sunwright/server/internal/syncengine"
 )
 
@@ -13,7 +14,7 @@ var Module = syncengine.Module{
 		database.NewObserver(promoteLeadOfWonQuote),
 		database.NewObserver(promoteLeadOfProject),
 		database.NewObserver(linkTicketToProject),
-		database.NewObserver(deleteTicketsOfCustomer),
-		database.NewObserver(deleteCommentsOfTicket),
+		database.NewCascadeObserver[*model.Customer, *model.Ticket]("customer_id"),
+		database.NewCascadeObserver[*model.Ticket, *model.TicketComment]("ticket_id"),
 	},
 }

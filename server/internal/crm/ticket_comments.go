@@ -36,10 +36,3 @@ func deleteComment(tx *database.Tx, comment *model.TicketComment) error {
 func canModifyComment(actor model.Actor, comment *model.TicketComment) bool {
 	return actor.UserID == comment.AuthorID || actor.Role == api.RoleAdmin
 }
-
-func deleteCommentsOfTicket(tx *database.Tx, previous, ticket *model.Ticket) error {
-	if ticket != nil {
-		return nil
-	}
-	return database.DeleteAll[*model.TicketComment](tx, "ticket_id = ?", previous.ID)
-}

@@ -41,7 +41,7 @@ func updateTicket(tx *database.Tx, previous, ticket *model.Ticket) error {
 		return apperror.New(api.ErrorCodeInvalidTransition, "A ticket moves forward one step at a time").WithField("status")
 	}
 	if !model.HasEqualField(previous, ticket, "project_id") {
-		if err := requireNoSiteVisit(tx, ticket); err != nil {
+		if err := requireNoServiceTask(tx, ticket); err != nil {
 			return err
 		}
 	}
@@ -54,8 +54,8 @@ func updateTicket(tx *database.Tx, previous, ticket *model.Ticket) error {
 // validateTicketReferences checks only the references that the change sets, so that a ticket
 // stays editable after its assignee is deactivated.
 func validateTicketReferences(tx *database.Tx, ticket *model.Ticket) error {
-	if ticket.ProjectID != nil && slices.Contains(tx.Change.Fields, "project_id") {
-		if err := requireProjectOfCustomer(tx, *ticket.ProjectID, ticket.CustomerID); err != nil {
+	if slices.Contains(tx.Change.Fields, "project_id") {
+		if err := RequireProjectOfCustomer(tx, ticket.ProjectID, ticket.CustomerID); err != nil {
 			return err
 		}
 	}
@@ -65,14 +65,6 @@ func validateTicketReferences(tx *database.Tx, ticket *model.Ticket) error {
 	return nil
 }
 
-func requireProjectOfCustomer(tx *database.Tx, projectID, customerID string) error {
-	isOfCustomer, err := tx.Exists("projects", "id = ? AND customer_id = ?", projectID, customerID)
-	if err == nil && !isOfCustomer {
-		return apperror.NewValidation("project_id", "must be a project of the ticket's customer")
-	}
-	return err
-}
-
 func requireAssignableUser(tx *database.Tx, userID string) error {
 	isAssignable, err := tx.Exists("users", "id = ? AND active AND role IN ?", userID, assigneeRoles)
 	if err == nil && !isAssignable {
@@ -80,34 +72,4 @@ func requireAssignableUser(tx *database.Tx, userID string) error {
 			WithField("assignee_id")
 	}
 	return err
-}
-
-// requireNoSiteVisit keeps a ticket on the project of its service tasks, cancelled ones aside.
-func requireNoSiteVisit(tx *database.Tx, ticket *model.Ticket) error {
-	hasSiteVisit, err := tx.Exists("tasks", "ticket_id = ? AND status <> ?", ticket.ID, api.TaskStatusCancelled)
-	if err == nil && hasSiteVisit {
-		return apperror.New(api.ErrorCodeNotEditable, "The project cannot change once a site visit is booked").
-			WithField("project_id")
-	}
-	return err
-}
-
-// linkTicketToProject gives a ticket the project of its new service task. A project manager, who books
-// site visits, may not edit the ticket.
-func linkTicketToProject(tx *database.Tx, previous, task *model.Task) error {
-	if previous != nil || task.TicketID == nil {
-		return nil
-	}
-	ticket, err := database.Find[*model.Ticket](tx, "id = ? AND project_id IS NULL", *task.TicketID)
-	if err != nil || ticket == nil {
-		return err
-	}
-	return tx.Modify(ticket, func() { ticket.ProjectID = &task.ProjectID })
-}
-
-func deleteTicketsOfCustomer(tx *database.Tx, previous, customer *model.Customer) error {
-	if customer != nil {
-		return nil
-	}
-	return database.DeleteAll[*model.Ticket](tx, "customer_id = ?", previous.ID)
 }

@@ -86,7 +86,7 @@ func TestProjectManagerChangesTheStatusOnlyAsAssignee(t *testing.T) {
 	testkit.RequireRejected(t, api.ErrorCodeForbidden, manager.Push(buildStatusChange(company.AddTicket(), "in_progress")))
 }
 
-func TestTicketRefusesAnotherCustomersProject(t *testing.T) {
+func TestTicketRejectsAnotherCustomersProject(t *testing.T) {
 	company := testkit.NewCompany(t)
 	values := testkit.Row{"customer_id": company.AddCustomer(), "project_id": company.AddProject(), "subject": "No output"}
 	testkit.RequireRejected(t, api.ErrorCodeValidationFailed, company.Admin.Push(testkit.NewInsert("tickets", values)))

@@ -2,8 +2,8 @@ package documents
 
 import (
 	"cmp"
+	"slices"
 
-	"sunwright/server/api"
 	"sunwright/server/internal/apperror"
 	"sunwright/server/internal/database"
 	"sunwright/server/internal/model"
@@ -24,7 +24,7 @@ type handoverSource struct {
 }
 
 func (s *handoverSource) load(tx *database.Tx, id string) (err error) {
-	if tx.Actor.Role != api.RoleAdmin && tx.Actor.Role != api.RoleProjectManager {
+	if !slices.Contains(model.ProjectManagerRoles, tx.Actor.Role) {
 		return apperror.NewForbidden()
 	}
 	if s.project, err = syncengine.GetReadable[*model.Project](tx, id); err != nil {

@@ -31,12 +31,12 @@ func (s *purchaseOrderSource) load(tx *database.Tx, id string) (err error) {
 
 func (s *purchaseOrderSource) compose(c *composer) content {
 	order := s.order
-	var lines []model.SalesLine
+	lines := order.ConvertToSalesLines()
 	var rows []tableRow
-	for _, orderLine := range order.Lines {
-		item := s.itemsByID[orderLine.ItemID]
-		line := model.SalesLine{Desc: item.Name, Qty: orderLine.Qty, Price: orderLine.UnitCost}
-		lines, rows = append(lines, line), append(rows, c.buildLineRow(line, item.SKU, item.Unit))
+	for _, line := range lines {
+		item := s.itemsByID[*line.ItemID]
+		line.Desc = item.Name
+		rows = append(rows, c.buildLineRow(line, item.SKU, item.Unit))
 	}
 	subtotal, tax, total := model.CalculateTotals(lines, getValue(order.TaxRate))
 	totalKey := "purchase_order.total_before_tax"

@@ -42,7 +42,7 @@ func deleteEmployee(tx *database.Tx, employee *model.Employee) error {
 }
 
 // LinkEmployee makes the employee with employeeID the record of the user with userID.
-// It is refused if either is linked to someone else.
+// It returns user_already_linked if either is linked to someone else.
 func LinkEmployee(tx *database.Tx, employeeID, userID string) error {
 	employee, err := database.Get[*model.Employee](tx, employeeID)
 	if err != nil {

@@ -7,7 +7,6 @@ import (
 	"sunwright/server/internal/apperror"
 	"sunwright/server/internal/database"
 	"sunwright/server/internal/model"
-	"sunwright/server/internal/policy"
 	"sunwright/server/internal/syncengine"
 )
 
@@ -23,12 +22,7 @@ func insertLeave(tx *database.Tx, request *model.LeaveRequest) error {
 	if err := validateLeaveLength(request); err != nil {
 		return err
 	}
-	if err := tx.Insert(request); err != nil {
-		return err
-	}
-	// The permission is checked before the overlap, whose error would reveal another employee's pending leave.
-	grant := policy.GetGrant(tx.Actor.Role, request.TableName())
-	if err := syncengine.RequirePermission(tx, request, grant.Insert); err != nil {
+	if err := syncengine.InsertAuthorizedRow(tx, request); err != nil {
 		return err
 	}
 	if err := requireOtherApprover(tx, request); err != nil {
@@ -67,7 +61,7 @@ func validateLeaveLength(request *model.LeaveRequest) error {
 	return nil
 }
 
-// requireOtherApprover refuses a write that leaves the actor's own request decided, unless they are an admin.
+// requireOtherApprover rejects a write that leaves the actor's own request decided, unless they are an admin.
 func requireOtherApprover(tx *database.Tx, request *model.LeaveRequest) error {
 	if request.Status == api.LeaveStatusPending || tx.Actor.Role == api.RoleAdmin {
 		return nil

@@ -55,7 +55,7 @@ func requireUniqueSKU(tx *database.Tx, item *model.Item) error {
 func requireUnused(tx *database.Tx, item *model.Item, inUseErr error) error {
 	isInUse, err := tx.IsReferenced("item_id", item.ID, "stock_movements", "project_materials")
 	if err == nil && !isInUse {
-		isInUse, err = tx.Exists("purchase_orders", "lines @> jsonb_build_array(jsonb_build_object('item_id', ?::text))", item.ID)
+		isInUse, err = tx.Exists("purchase_orders", model.HasItemLineCondition, item.ID)
 	}
 	if isInUse {
 		return inUseErr

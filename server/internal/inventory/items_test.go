@@ -90,3 +90,19 @@ func TestUnstockedItemTakesNoMovementUsageOrOrder(t *testing.T) {
 		testkit.RequireRejected(t, api.ErrorCodeItemNotStocked, result)
 	}
 }
+
+func TestDeletedItemIsUnlinkedFromSalesLines(t *testing.T) {
+	for _, table := range []string{"quotes", "invoices"} {
+		f := newFixture(t)
+		otherLine := row{"desc": "Rail", "qty": "2", "price": "30", "item_id": f.AddItem()}
+		id := f.Admin.Insert(table, row{
+			"customer_id": f.AddCustomer(),
+			"lines":       []row{{"desc": "Panel", "qty": "1", "price": "150", "item_id": f.itemID}, otherLine},
+		})
+
+		f.store.Delete("items", f.itemID)
+
+		expected := []any{row{"desc": "Panel", "qty": "1", "price": "150", "item_id": nil}, otherLine}
+		require.Equal(t, expected, f.Admin.GetRow(table, id)["lines"])
+	}
+}

@@ -16,10 +16,10 @@ func insertUsage(tx *database.Tx, usage *model.MaterialUsage) error {
 		return err
 	}
 	usage.ProjectID, usage.UserID = task.ProjectID, tx.Actor.UserID
-	if err := addUsedQty(tx, usage, usage.Qty); err != nil {
+	if err := syncengine.InsertAuthorizedRow(tx, usage); err != nil {
 		return err
 	}
-	return tx.Insert(usage)
+	return addUsedQty(tx, usage, usage.Qty)
 }
 
 func updateUsage(tx *database.Tx, previous, usage *model.MaterialUsage) error {

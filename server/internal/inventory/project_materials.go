@@ -46,13 +46,6 @@ func deleteMaterial(tx *database.Tx, material *model.ProjectMaterial) error {
 	return tx.Modify(material, func() { material.AllocatedQty = decimal.Zero })
 }
 
-func deleteProjectMaterials(tx *database.Tx, previous, current *model.Project) error {
-	if current != nil {
-		return nil
-	}
-	return database.DeleteAll[*model.ProjectMaterial](tx, "project_id = ?", previous.ID)
-}
-
 func getOrInsertMaterial(tx *database.Tx, projectID, itemID string) (*model.ProjectMaterial, error) {
 	id := syncengine.BuildNaturalID(projectID, itemID)
 	material, err := database.Find[*model.ProjectMaterial](tx, "id = ?", id)

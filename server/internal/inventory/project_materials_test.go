@@ -100,3 +100,11 @@ func TestUsageSendsTechnicianNoCost(t *testing.T) {
 		}
 	}
 }
+
+func TestUsageOnAnotherUsersTaskIsForbiddenWhateverTheStock(t *testing.T) {
+	f := newFixture(t)
+
+	result := f.AddUser(api.RoleSales).Push(f.buildUsage(f.AddTask(f.projectID), "16"))
+
+	testkit.RequireRejected(t, api.ErrorCodeForbidden, result)
+}

@@ -103,9 +103,6 @@ func calculateTax(order *model.PurchaseOrder) *model.Money {
 	if order.TaxRate == nil {
 		return nil
 	}
-	var subtotal model.Money
-	for _, line := range order.Lines {
-		subtotal = subtotal.Plus(model.NewMoney(line.Qty.Mul(line.UnitCost)))
-	}
-	return new(subtotal.TakePercent(*order.TaxRate))
+	_, tax, _ := model.CalculateTotals(order.ConvertToSalesLines(), *order.TaxRate)
+	return &tax
 }

@@ -28,3 +28,20 @@ func (*ChecklistItem) TableName() string { return "checklist_items" }
 
 // PartitionID implements PartitionedRow.
 func (c *ChecklistItem) PartitionID() string { return c.ProjectID }
+
+// The answers of check and pass_fail items.
+const (
+	AnswerChecked = "true"
+	AnswerPass    = "pass"
+	AnswerFail    = "fail"
+)
+
+// IsFailed reports whether the item, which may be nil, is a pass_fail item with the answer fail.
+func (c *ChecklistItem) IsFailed() bool {
+	return c != nil && c.Kind == api.ChecklistKindPassFail && c.Answer != nil && *c.Answer == AnswerFail
+}
+
+// IsRangeInverted reports whether both bounds of a checklist item are set and maxValue is less than minValue.
+func IsRangeInverted(minValue, maxValue *decimal.Decimal) bool {
+	return minValue != nil && maxValue != nil && maxValue.LessThan(*minValue)
+}

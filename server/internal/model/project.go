@@ -41,3 +41,6 @@ type StageCount struct {
 	Done  int `json:"done"`
 	Total int `json:"total"`
 }
+
+// ProjectManagerRoles are the roles whose users may manage a project.
+var ProjectManagerRoles = []api.Role{api.RoleAdmin, api.RoleProjectManager}

@@ -28,3 +28,12 @@ type OrderLine struct {
 	UnitCost    decimal.Decimal `json:"unit_cost"`
 	ReceivedQty decimal.Decimal `json:"received_qty"`
 }
+
+// ConvertToSalesLines returns the order's lines as SalesLines without Desc, so that CalculateTotals applies to them.
+func (o *PurchaseOrder) ConvertToSalesLines() []SalesLine {
+	lines := make([]SalesLine, len(o.Lines))
+	for index, line := range o.Lines {
+		lines[index] = SalesLine{Qty: line.Qty, Price: line.UnitCost, ItemID: &line.ItemID}
+	}
+	return lines
+}

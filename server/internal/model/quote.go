@@ -46,3 +46,9 @@ type Instalment struct {
 	Amount  *Money           `json:"amount"`
 	Stage   *api.Stage       `json:"stage"`
 }
+
+// IsWon reports whether the quote, which may be nil, has the status won.
+func (q *Quote) IsWon() bool { return q != nil && q.Status == api.QuoteStatusWon }
+
+// IsNewlyWon reports whether an observed write moved quote to won. Either row may be nil.
+func IsNewlyWon(previous, quote *Quote) bool { return quote.IsWon() && !previous.IsWon() }

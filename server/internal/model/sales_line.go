@@ -21,3 +21,16 @@ func CalculateTotals(lines []SalesLine, taxRate decimal.Decimal) (subtotal, tax,
 	tax = subtotal.TakePercent(taxRate)
 	return subtotal, tax, subtotal.Plus(tax)
 }
+
+// HasItemLineCondition is the SQL condition on a quote, invoice or purchase order with a line of one item.
+// Its argument is the item's ID.
+const HasItemLineCondition = "lines @> jsonb_build_array(jsonb_build_object('item_id', ?::text))"
+
+// UnlinkItem clears ItemID, in place, in the lines that hold itemID.
+func UnlinkItem(lines []SalesLine, itemID string) {
+	for index, line := range lines {
+		if line.ItemID != nil && *line.ItemID == itemID {
+			lines[index].ItemID = nil
+		}
+	}
+}

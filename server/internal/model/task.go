@@ -48,3 +48,12 @@ func (t *Task) MemberIDs() []string {
 func (t *Task) IsOpen() bool {
 	return t.Status != api.TaskStatusDone && t.Status != api.TaskStatusCancelled
 }
+
+// IsOpenTaskCondition is IsOpen as an SQL condition.
+const IsOpenTaskCondition = "status NOT IN ('done', 'cancelled')"
+
+// SubtractMembers returns the IDs of the members of task who are not members of other. Either may be nil.
+func SubtractMembers(task, other *Task) []string {
+	otherIDs := other.MemberIDs()
+	return slices.DeleteFunc(task.MemberIDs(), func(id string) bool { return slices.Contains(otherIDs, id) })
+}

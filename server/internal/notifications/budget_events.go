@@ -49,7 +49,7 @@ func notifyIfOverBudget(tx *database.Tx, project *model.Project, expenseTotal de
 	}
 	return notifyManager(tx, project.ManagerID, event{
 		kind: api.NotificationKindBudgetExceeded, record: project, parameters: parameters{"project": project.Name},
-		idempotencyKey: project.Budget.String(), impliedField: "budget",
+		idempotencyKey: project.Budget.String(),
 	})
 }
 

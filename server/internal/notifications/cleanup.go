@@ -18,7 +18,7 @@ func deleteWithRecord[T model.Row](tx *database.Tx, previous, current T) error {
 	return database.DeleteAll[*model.Notification](tx, "row_id = ? AND table_name = ?", previous.GetBase().ID, previous.TableName())
 }
 
-// deleteAfterRoleChange empties the user's inbox, which may name records that the new role cannot read.
+// deleteAfterRoleChange deletes the user's notifications, which may name records that the new role cannot read.
 func deleteAfterRoleChange(tx *database.Tx, previous, user *model.User) error {
 	if previous == nil || user == nil || previous.Role == user.Role {
 		return nil

@@ -17,7 +17,7 @@ const (
 	digestEndHour   = 12
 )
 
-// SendDigests queues the morning email of every company for which it is due. It is safe to run repeatedly and
+// SendDigests queues the daily digest of every company for which it is due. It is safe to run repeatedly and
 // concurrently. One company's failure does not stop the others.
 func SendDigests(ctx context.Context, store *database.Store) error {
 	var companies []digestSchedule

@@ -9,7 +9,7 @@ import (
 	"sunwright/server/internal/model"
 )
 
-// digestContent is what a company's morning emails are built from. Each user gets a part of it.
+// digestContent is what a company's daily digests are built from. Each user gets a part of it.
 type digestContent struct {
 	company         *model.Company
 	today           model.Date
@@ -42,7 +42,7 @@ func loadDigestContent(tx *database.Tx, today model.Date) (*digestContent, error
 
 func queryDueTasks(tx *database.Tx, today model.Date) *gorm.DB {
 	projectIDs := tx.Query("projects").Select("id").Where("status NOT IN ('on_hold', 'cancelled')")
-	return tx.Query("tasks").Where("due_date <= ? AND project_id IN (?) AND "+isOpenTask, today, projectIDs)
+	return tx.Query("tasks").Where("due_date <= ? AND project_id IN (?) AND "+model.IsOpenTaskCondition, today, projectIDs)
 }
 
 func queryDueFollowUps(tx *database.Tx, today model.Date) *gorm.DB {

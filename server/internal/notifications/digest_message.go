@@ -1,7 +1,6 @@
 package notifications
 
 import (
-	"cmp"
 	"slices"
 	"strings"
 
@@ -20,7 +19,7 @@ type digestBuilder struct {
 	user *model.User
 }
 
-// buildDigest returns the user's morning email. hasContent is false if there is nothing to report.
+// buildDigest returns the user's daily digest. hasContent is false if there is nothing to report.
 func buildDigest(content *digestContent, user *model.User) (message mail.Message, hasContent bool) {
 	builder := digestBuilder{content, translation.NewLocalizer(translation.GetLanguageTag(user.Language)), user}
 	sections := builder.formatSection("tasks", builder.listTaskLines()) +
@@ -80,7 +79,7 @@ func (b digestBuilder) listInvoiceLines() (lines []string) {
 	}
 	for _, invoice := range b.overdueInvoices {
 		lines = append(lines, b.TranslateWith("digest.invoices.line", translation.Parameters{
-			"Number": cmp.Or(invoice.Number, invoice.OpeningNumber), "Customer": invoice.BillToName,
+			"Number": invoice.Number, "Customer": invoice.BillToName,
 			"Balance": b.FormatMoney(invoice.Balance(), b.company.Currency), "Due": b.formatDueDate(*invoice.DueDate),
 		}))
 	}

@@ -6,8 +6,6 @@ import (
 	"sunwright/server/internal/model"
 )
 
-const isOpenTask = "status NOT IN ('done', 'cancelled')"
-
 func notifyLeaveStatus(tx *database.Tx, previous, request *model.LeaveRequest) error {
 	if request == nil || (previous != nil && previous.Status == request.Status) {
 		return nil
@@ -20,7 +18,9 @@ func notifyLeaveStatus(tx *database.Tx, previous, request *model.LeaveRequest) e
 		return err
 	}
 	if request.Status == api.LeaveStatusPending {
-		return notifyRole(tx, api.RoleHr, buildLeaveEvent(api.NotificationKindLeaveRequested, request, employee))
+		// An hr user cannot decide their own request, so that of the only one goes to the admins.
+		return notifyMatchesOrAdmins(tx, buildLeaveEvent(api.NotificationKindLeaveRequested, request, employee),
+			"role = ? AND id IS DISTINCT FROM ?", api.RoleHr, employee.UserID)
 	}
 	if employee.UserID == nil {
 		return nil
@@ -36,7 +36,7 @@ func updateManagerNotifications(tx *database.Tx, request *model.LeaveRequest, em
 	}
 	taskIDs := tx.Query("task_members").Select("task_id").Where("user_id = ? AND is_current", employee.UserID)
 	projectIDs := tx.Query("tasks").Select("project_id").
-		Where("id IN (?) AND due_date BETWEEN ? AND ? AND "+isOpenTask, taskIDs, request.From, request.To)
+		Where("id IN (?) AND due_date BETWEEN ? AND ? AND "+model.IsOpenTaskCondition, taskIDs, request.From, request.To)
 	affectedProjects, err := database.List[*model.Project](tx, "id IN (?)", projectIDs)
 	if err != nil {
 		return err

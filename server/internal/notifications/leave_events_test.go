@@ -65,3 +65,11 @@ func TestManagerIsNotToldTheLeaveReason(t *testing.T) {
 	expected := Row{"employee": "Test technician", "from": "2024-03-11", "to": "2024-03-12", "status": "approved"}
 	require.Equal(t, expected, f.manager.ListRows("notifications")[0]["parameters"])
 }
+
+func TestLeaveRequestOfTheOnlyHRUserNotifiesAdmins(t *testing.T) {
+	f := newFixture(t)
+
+	f.AddUser(api.RoleHr).RequestLeave("2024-03-11", "2024-03-12")
+
+	requireKinds(t, f.Admin, "leave_requested")
+}

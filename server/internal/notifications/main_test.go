@@ -30,10 +30,7 @@ func newFixture(t *testing.T) fixture {
 	return f
 }
 
-func (f fixture) completeTask() {
-	f.technician.Update("tasks", f.taskID, Row{"status": "in_progress"})
-	f.technician.Update("tasks", f.taskID, Row{"status": "done"})
-}
+func (f fixture) completeTask() { f.technician.CompleteTask(f.taskID) }
 
 // requireKinds fails the test unless the user's notifications have exactly the expected kinds.
 func requireKinds(t *testing.T, user *testkit.User, expected ...any) {

@@ -1,4 +1,4 @@
-// Package notifications holds the business rules of notifications and the morning email.
+// Package notifications holds the business rules of notifications and the daily digest.
 package notifications
 
 import (

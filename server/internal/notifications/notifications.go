@@ -21,8 +21,6 @@ type event struct {
 	parameters parameters
 	// idempotencyKey, if set, limits each user to one notification with this kind, record and key.
 	idempotencyKey string
-	// impliedField, if set, is a field of record that the event reveals, and so that the recipient must read.
-	impliedField string
 }
 
 const isActiveUser = "active AND NOT invite_pending"
@@ -40,13 +38,14 @@ func notifyRole(tx *database.Tx, role api.Role, event event) error {
 	return notifyMatchesOrAdmins(tx, event, "role = ?", role)
 }
 
-// notifyManager notifies the user with managerID, or the admins if it is nil or that user is not active.
+// notifyManager notifies the user with managerID, or the admins if it is nil or that user is no longer
+// an active admin or project manager.
 func notifyManager(tx *database.Tx, managerID *string, event event) error {
-	return notifyMatchesOrAdmins(tx, event, "id = ?", managerID)
+	return notifyMatchesOrAdmins(tx, event, "id = ? AND role IN ?", managerID, model.ProjectManagerRoles)
 }
 
-func notifyMatchesOrAdmins(tx *database.Tx, event event, condition string, argument any) error {
-	users, err := database.List[*model.User](tx, condition+" AND "+isActiveUser, argument)
+func notifyMatchesOrAdmins(tx *database.Tx, event event, condition string, arguments ...any) error {
+	users, err := database.List[*model.User](tx, condition+" AND "+isActiveUser, arguments...)
 	if err == nil && len(users) == 0 {
 		users, err = database.List[*model.User](tx, "role = ? AND "+isActiveUser, api.RoleAdmin)
 	}
@@ -90,9 +89,6 @@ func insertNotification(tx *database.Tx, user *model.User, event event) error {
 func canReadEvent(tx *database.Tx, user *model.User, event event) (bool, error) {
 	table := event.record.TableName()
 	grant := policy.GetGrant(user.Role, table)
-	if grant.IsHidden(event.impliedField) {
-		return false, nil
-	}
 	recipient := model.Actor{CompanyID: tx.Actor.CompanyID, UserID: user.ID}
 	return tx.Exists(table, "id = ? AND ?", event.record.GetBase().ID, grant.Read.Bind(recipient))
 }

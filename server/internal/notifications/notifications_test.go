@@ -45,6 +45,15 @@ func TestAdminsReplaceAMissingProjectManager(t *testing.T) {
 	requireKinds(t, f.Admin, "stage_finished", "all_tasks_done")
 }
 
+func TestAdminsReplaceADemotedProjectManager(t *testing.T) {
+	f := newFixture(t)
+	f.Admin.Update("users", f.manager.ID, Row{"role": "sales"})
+
+	f.completeTask()
+
+	requireKinds(t, f.Admin, "stage_finished", "all_tasks_done")
+}
+
 func TestRecipientMarksANotificationRead(t *testing.T) {
 	f := newFixture(t)
 	id := f.technician.ListRows("notifications")[0]["id"].(string)
@@ -74,7 +83,7 @@ func TestNotificationIsDeletedWithItsRecord(t *testing.T) {
 	requireKinds(t, f.manager, "ticket_assigned")
 }
 
-func TestRoleChangeEmptiesTheInbox(t *testing.T) {
+func TestRoleChangeDeletesTheUsersNotifications(t *testing.T) {
 	f := newFixture(t)
 	f.AddQuote(Row{"status": "won"})
 

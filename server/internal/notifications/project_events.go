@@ -57,7 +57,7 @@ func isFailedStringTest(test *model.StringTest) bool {
 }
 
 func notifyFailedInspection(tx *database.Tx, previous, item *model.ChecklistItem) error {
-	if isFailedInspection(previous) || !isFailedInspection(item) {
+	if previous.IsFailed() || !item.IsFailed() {
 		return nil
 	}
 	project, err := database.Get[*model.Project](tx, item.ProjectID)
@@ -68,8 +68,4 @@ func notifyFailedInspection(tx *database.Tx, previous, item *model.ChecklistItem
 		kind: api.NotificationKindInspectionFailed, record: &model.Task{Base: model.Base{ID: item.TaskID}},
 		parameters: parameters{"project": project.Name, "label": item.Label},
 	})
-}
-
-func isFailedInspection(item *model.ChecklistItem) bool {
-	return item != nil && item.Kind == api.ChecklistKindPassFail && item.Answer != nil && *item.Answer == "fail"
 }

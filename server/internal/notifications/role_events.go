@@ -4,7 +4,6 @@ import (
 	"sunwright/server/api"
 	"sunwright/server/internal/database"
 	"sunwright/server/internal/model"
-	"sunwright/server/internal/quotes"
 )
 
 // notifyLowStock ignores an insert: every item starts with nothing on hand.
@@ -22,7 +21,7 @@ func isLow(item *model.Item) bool {
 }
 
 func notifyWonQuote(tx *database.Tx, previous, quote *model.Quote) error {
-	if !quotes.IsNewlyWon(previous, quote) {
+	if !model.IsNewlyWon(previous, quote) {
 		return nil
 	}
 	customer, err := database.Get[*model.Customer](tx, quote.CustomerID)

@@ -53,7 +53,7 @@ func classifyTaskChange(previous, task *model.Task, memberID string) api.Notific
 
 // deleteForFormerMembers removes a task's notifications from the users who were taken off it.
 func deleteForFormerMembers(tx *database.Tx, previous, task *model.Task) error {
-	formerMemberIDs := slices.DeleteFunc(previous.MemberIDs(), func(id string) bool { return slices.Contains(task.MemberIDs(), id) })
+	formerMemberIDs := model.SubtractMembers(previous, task)
 	if len(formerMemberIDs) == 0 {
 		return nil
 	}

@@ -57,20 +57,20 @@ func (w Row) layOutColumns(r *renderer, width float64) []column {
 
 // sliceColumns cuts a row at the fragments of its tallest column. Every fragment joins the slice in which it starts.
 func sliceColumns(columns []column, tallest column) []fragment {
-	slices := make([]fragment, len(tallest.fragments))
+	rowSlices := make([]fragment, len(tallest.fragments))
 	for index, part := range tallest.fragments {
-		slices[index].height = part.height
+		rowSlices[index].height = part.height
 	}
 	for _, current := range columns {
 		index, offset := 0, 0.0
 		for _, part := range current.fragments {
-			for index < len(slices)-1 && offset >= slices[index].height {
-				offset -= slices[index].height
+			for index < len(rowSlices)-1 && offset >= rowSlices[index].height {
+				offset -= rowSlices[index].height
 				index++
 			}
-			slices[index].addElements(part, current.x, offset)
+			rowSlices[index].addElements(part, current.x, offset)
 			offset += part.height
 		}
 	}
-	return slices
+	return rowSlices
 }

@@ -9,8 +9,8 @@ import (
 	"sunwright/server/internal/translation"
 )
 
-// omitted is the day offset of a built-in task that a template lacks.
-const omitted = -1
+// notInTemplate is the day offset of a built-in task that a template lacks.
+const notInTemplate = -1
 
 // builtInTasks hold the message key, the stage and the due day in each template.
 var builtInTasks = []struct {
@@ -20,10 +20,10 @@ var builtInTasks = []struct {
 }{
 	{"bookSurvey", api.StageSurvey, 1, 2},
 	{"siteSurvey", api.StageSurvey, 5, 10},
-	{"structuralStudy", api.StageSurvey, omitted, 21},
+	{"structuralStudy", api.StageSurvey, notInTemplate, 21},
 	{"layout", api.StageDesign, 8, 28},
 	{"singleLineDiagram", api.StageDesign, 10, 35},
-	{"gridStudy", api.StageDesign, omitted, 42},
+	{"gridStudy", api.StageDesign, notInTemplate, 42},
 	{"designApproval", api.StageDesign, 12, 45},
 	{"submitPermit", api.StagePermit, 14, 49},
 	{"submitGridApplication", api.StagePermit, 14, 49},
@@ -118,7 +118,7 @@ func insertBuiltInTemplates(tx *database.Tx, previous, user *model.User) error {
 }
 
 func appendTask(template *model.ProjectTemplate, task model.TemplateTask, dueOffsetDays int) {
-	if dueOffsetDays != omitted {
+	if dueOffsetDays != notInTemplate {
 		task.DueOffsetDays = dueOffsetDays
 		template.Tasks = append(template.Tasks, task)
 	}

@@ -8,15 +8,15 @@ import (
 	"sunwright/server/internal/model"
 )
 
-// Progress holds the fields of a project that follow from its tasks.
-type Progress struct {
+// projectProgress holds the fields of a project that follow from its tasks.
+type projectProgress struct {
 	StageCounts map[api.Stage]model.StageCount `json:"stage_counts"`
 	Percent     int                            `json:"progress_pct"`
 	Stage       api.Stage                      `json:"stage"`
 }
 
-// CalculateProgress derives a project's progress from its tasks. Cancelled and service tasks are not counted.
-func CalculateProgress(tasks []*model.Task) Progress {
+// calculateProgress derives a project's progress from its tasks. Cancelled and service tasks are not counted.
+func calculateProgress(tasks []*model.Task) projectProgress {
 	counts := map[api.Stage]model.StageCount{}
 	var overall model.StageCount
 	for _, task := range tasks {
@@ -24,7 +24,7 @@ func CalculateProgress(tasks []*model.Task) Progress {
 			counts[task.Stage], overall = countTask(counts[task.Stage], task), countTask(overall, task)
 		}
 	}
-	return Progress{StageCounts: counts, Percent: calculatePercent(overall), Stage: getCurrentStage(counts)}
+	return projectProgress{StageCounts: counts, Percent: calculatePercent(overall), Stage: getCurrentStage(counts)}
 }
 
 func countTask(count model.StageCount, task *model.Task) model.StageCount {
@@ -68,7 +68,7 @@ func updateProgress(tx *database.Tx, previous, current *model.Task) error {
 	if err := tx.Query("tasks").Select("stage, status, ticket_id").Where("project_id = ?", task.ProjectID).Find(&tasks).Error; err != nil {
 		return err
 	}
-	progress := CalculateProgress(tasks)
+	progress := calculateProgress(tasks)
 	isStarted := current != nil && current.Status != api.TaskStatusTodo && current.Status != api.TaskStatusCancelled
 	return modifyProject(tx, task.ProjectID, func(project *model.Project) {
 		project.StageCounts, project.ProgressPct, project.Stage = progress.StageCounts, progress.Percent, progress.Stage

@@ -30,7 +30,7 @@ func insertProject(tx *database.Tx, project *model.Project) error {
 	if err != nil {
 		return err
 	}
-	project.Name = cmp.Or(project.Name, BuildDefaultName(customer.Name, project.SystemKwp))
+	project.Name = cmp.Or(project.Name, buildDefaultName(customer.Name, project.SystemKwp))
 	project.SiteAddress = cmp.Or(project.SiteAddress, customer.SiteAddress)
 	if err := applyStatus(tx, &model.Project{}, project); err != nil {
 		return err
@@ -68,8 +68,8 @@ func deleteProject(tx *database.Tx, project *model.Project) error {
 	return tx.Delete(project)
 }
 
-// BuildDefaultName returns the name of a project that was given none. A long customerName is truncated to fit.
-func BuildDefaultName(customerName string, systemKwp decimal.Decimal) string {
+// buildDefaultName returns the name of a project that was given none. A long customerName is truncated to fit.
+func buildDefaultName(customerName string, systemKwp decimal.Decimal) string {
 	suffix := " · " + systemKwp.String() + " kWp"
 	characters := []rune(customerName)
 	length := min(len(characters), maxNameLength-utf8.RuneCountInString(suffix))
@@ -83,8 +83,7 @@ func validateProject(tx *database.Tx, project *model.Project) error {
 	if project.ManagerID == nil || !slices.Contains(tx.Change.Fields, "manager_id") {
 		return nil
 	}
-	isManager, err := tx.Exists("users", "id = ? AND active AND role IN ?",
-		*project.ManagerID, []api.Role{api.RoleAdmin, api.RoleProjectManager})
+	isManager, err := tx.Exists("users", "id = ? AND active AND role IN ?", *project.ManagerID, model.ProjectManagerRoles)
 	if err == nil && !isManager {
 		return apperror.New(api.ErrorCodeInvalidAssignee, "manager_id must be an active admin or project manager").
 			WithField("manager_id")

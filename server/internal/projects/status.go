@@ -31,8 +31,7 @@ func applyStatus(tx *database.Tx, previous, project *model.Project) error {
 }
 
 func completeProject(tx *database.Tx, project *model.Project, requestsOverride bool) error {
-	hasOpenTasks, err := tx.Exists("tasks", "project_id = ? AND status NOT IN ?",
-		project.ID, []api.TaskStatus{api.TaskStatusDone, api.TaskStatusCancelled})
+	hasOpenTasks, err := tx.Exists("tasks", "project_id = ? AND "+model.IsOpenTaskCondition, project.ID)
 	switch {
 	case err != nil:
 		return err

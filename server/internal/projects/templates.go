@@ -32,7 +32,7 @@ func updateTemplate(tx *database.Tx, previous, template *model.ProjectTemplate) 
 func validateTemplate(template *model.ProjectTemplate) error {
 	for taskIndex, task := range template.Tasks {
 		for itemIndex, item := range task.Checklist {
-			if item.MinValue != nil && item.MaxValue != nil && item.MaxValue.LessThan(*item.MinValue) {
+			if model.IsRangeInverted(item.MinValue, item.MaxValue) {
 				field := fmt.Sprintf("tasks.%d.checklist.%d.max_value", taskIndex, itemIndex)
 				return apperror.NewValidation(field, "must not be less than min_value")
 			}

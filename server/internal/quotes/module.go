@@ -3,6 +3,7 @@ package quotes
 
 import (
 	"sunwright/server/internal/database"
+	"sunwright/server/internal/model"
 	"sunwright/server/internal/syncengine"
 )
 
@@ -10,7 +11,8 @@ import (
 var Module = syncengine.Module{
 	Tables: []syncengine.Table{quoteRules},
 	Observers: []database.Observer{
-		database.NewObserver(deleteCustomerQuotes),
-		database.NewObserver(deleteProjectVariations),
+		database.NewCascadeObserver[*model.Customer, *model.Quote]("customer_id"),
+		database.NewCascadeObserver[*model.Project, *model.Quote]("project_id"),
+		database.NewUnlinkObserver[*model.Item](model.HasItemLineCondition, unlinkItem),
 	},
 }

@@ -7,6 +7,7 @@ import (
 
 	"sunwright/server/api"
 	"sunwright/server/internal/apperror"
+	"sunwright/server/internal/crm"
 	"sunwright/server/internal/database"
 	"sunwright/server/internal/model"
 	"sunwright/server/internal/syncengine"
@@ -23,7 +24,7 @@ var quoteRules = syncengine.Rules[*model.Quote]{
 }
 
 func insertQuote(tx *database.Tx, quote *model.Quote) error {
-	if err := requireCustomerProject(tx, quote); err != nil {
+	if err := crm.RequireProjectOfCustomer(tx, quote.ProjectID, quote.CustomerID); err != nil {
 		return err
 	}
 	if err := fillDefaults(tx, quote); err != nil {
@@ -58,17 +59,6 @@ func deleteQuote(tx *database.Tx, quote *model.Quote) error {
 	return tx.Delete(quote)
 }
 
-func requireCustomerProject(tx *database.Tx, quote *model.Quote) error {
-	if quote.ProjectID == nil {
-		return nil
-	}
-	isMatch, err := tx.Exists("projects", "id = ? AND customer_id = ?", *quote.ProjectID, quote.CustomerID)
-	if err == nil && !isMatch {
-		return apperror.NewValidation("project_id", "belongs to another customer")
-	}
-	return err
-}
-
 func fillDefaults(tx *database.Tx, quote *model.Quote) error {
 	company, err := tx.GetCompany()
 	if err != nil {
@@ -101,16 +91,4 @@ func calculatePrice(quote *model.Quote) error {
 	return err
 }
 
-func deleteCustomerQuotes(tx *database.Tx, previous, customer *model.Customer) error {
-	if customer != nil {
-		return nil
-	}
-	return database.DeleteAll[*model.Quote](tx, "customer_id = ?", previous.ID)
-}
-
-func deleteProjectVariations(tx *database.Tx, previous, project *model.Project) error {
-	if project != nil {
-		return nil
-	}
-	return database.DeleteAll[*model.Quote](tx, "project_id = ?", previous.ID)
-}
+func unlinkItem(quote *model.Quote, itemID string) { model.UnlinkItem(quote.Lines, itemID) }

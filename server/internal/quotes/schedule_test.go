@@ -28,9 +28,9 @@ func TestSplitSubtotalMatchesVectors(t *testing.T) {
 
 			testkit.RequireJSON(t, vector.Expected, actual)
 			if vector.ExpectedError != "" {
-				var refusal *apperror.Error
-				require.ErrorAs(t, err, &refusal)
-				require.Equal(t, vector.ExpectedError, refusal.Code)
+				var rejection *apperror.Error
+				require.ErrorAs(t, err, &rejection)
+				require.Equal(t, vector.ExpectedError, rejection.Code)
 			}
 		})
 	}

@@ -24,15 +24,10 @@ var decisionFields = map[api.QuoteStatus][]string{
 	api.QuoteStatusLost: {"lost_reason"},
 }
 
-// IsNewlyWon reports whether an observed write moved the quote to won.
-func IsNewlyWon(previous, quote *model.Quote) bool { return isWon(quote) && !isWon(previous) }
-
-func isWon(quote *model.Quote) bool { return quote != nil && quote.Status == api.QuoteStatusWon }
-
 // resolveStatus lets won beat any concurrent status, so that an offline signature is kept. Otherwise the later
 // change wins. A change away from won passes too, for applyTransition to reject.
 func resolveStatus(tx *database.Tx, base, stored, proposed *model.Quote) (bool, error) {
-	if isWon(proposed) || isWon(stored) || base.Status == stored.Status {
+	if proposed.IsWon() || stored.IsWon() || base.Status == stored.Status {
 		return true, nil
 	}
 	storedTime, _ := stored.EditTimes.GetFieldTime("status")
@@ -62,14 +57,14 @@ func applyTransition(tx *database.Tx, previousStatus api.QuoteStatus, quote *mod
 		message := fmt.Sprintf("A %s quote cannot become %s", previousStatus, quote.Status)
 		return apperror.New(api.ErrorCodeInvalidTransition, message).WithField("status")
 	}
-	if quote.Signature != nil && !isWon(quote) {
+	if quote.Signature != nil && !quote.IsWon() {
 		return apperror.NewValidation("signature", "requires the status won")
 	}
 	if !isTransition {
 		return nil
 	}
 	quote.DecidedAt = nil
-	if isWon(quote) || quote.Status == api.QuoteStatusLost {
+	if quote.IsWon() || quote.Status == api.QuoteStatusLost {
 		quote.DecidedAt = new(tx.Change.Time)
 	}
 	if quote.Status != api.QuoteStatusLost {

@@ -44,6 +44,15 @@ func RequirePermission(tx *database.Tx, row model.Row, predicate policy.Predicat
 	return err
 }
 
+// InsertAuthorizedRow inserts row and checks the actor's Insert predicate at once. The engine checks it only after
+// the Insert rule, so a rule calls this ahead of checks whose errors an unauthorized user must not receive.
+func InsertAuthorizedRow(tx *database.Tx, row model.Row) error {
+	if err := tx.Insert(row); err != nil {
+		return err
+	}
+	return RequirePermission(tx, row, policy.GetGrant(tx.Actor.Role, row.TableName()).Insert)
+}
+
 func getMatching[T model.Row](tx *database.Tx, id string, predicate policy.Predicate) (T, error) {
 	row, err := database.Find[T](tx, "id = ? AND ?", id, predicate.Bind(tx.Actor))
 	if err == nil && model.IsNil(row) {

@@ -59,21 +59,21 @@ func storeResults(tx *database.Tx, results []api.ChangeResult) error {
 }
 
 func buildRejection(change change, cause error) api.ChangeResult {
-	refusal := convertToRefusal(cause)
-	if refusal.Code == api.ErrorCodeInternalError {
+	rejection := convertToAppError(cause)
+	if rejection.Code == api.ErrorCodeInternalError {
 		slog.Error("change failed", "change_id", change.ID, "table", change.Table, "op", change.Op, "error", cause)
 	}
-	result := api.ChangeResult{ID: change.ID, Status: api.ChangeStatusRejected, Code: &refusal.Code, Reason: &refusal.Message}
-	if refusal.Field != "" {
-		result.Field = &refusal.Field
+	result := api.ChangeResult{ID: change.ID, Status: api.ChangeStatusRejected, Code: &rejection.Code, Reason: &rejection.Message}
+	if rejection.Field != "" {
+		result.Field = &rejection.Field
 	}
 	return result
 }
 
-// convertToRefusal withholds the database's message, which can hold field values.
-func convertToRefusal(cause error) *apperror.Error {
-	if refusal, isRefusal := errors.AsType[*apperror.Error](cause); isRefusal {
-		return refusal
+// convertToAppError withholds the database's message, which can hold field values.
+func convertToAppError(cause error) *apperror.Error {
+	if rejection, isRefusal := errors.AsType[*apperror.Error](cause); isRefusal {
+		return rejection
 	}
 	postgresErr, isPostgresErr := errors.AsType[*pgconn.PgError](cause)
 	switch {

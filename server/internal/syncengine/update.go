@@ -84,9 +84,9 @@ func (r Rules[T]) checkUpdate(tx *database.Tx, grant policy.Grant, patch patch, 
 			return apperror.NewValidation(field, "cannot change after insert")
 		}
 	}
-	for field, refusal := range r.Preconditions {
+	for field, rejection := range r.Preconditions {
 		if !model.HasEqualField(versions.stored, versions.base, field) || slices.Contains(versions.invalidBaseFields, field) {
-			return refusal
+			return rejection
 		}
 	}
 	return nil

@@ -13,12 +13,6 @@ import (
 	"sunwright/server/internal/validation"
 )
 
-const (
-	checkedAnswer = "true"
-	passAnswer    = "pass"
-	failAnswer    = "fail"
-)
-
 var checklistItemRules = syncengine.Rules[*model.ChecklistItem]{
 	Insert: insertChecklistItem,
 	Update: updateChecklistItem,
@@ -28,10 +22,9 @@ var checklistItemRules = syncengine.Rules[*model.ChecklistItem]{
 var errChecklistIncomplete = apperror.New(api.ErrorCodeChecklistIncomplete,
 	"A done task cannot have a failed checklist item, or a required one with no answer or skip_reason")
 
-// BlocksCompletion reports whether item keeps its task from being completed.
-func BlocksCompletion(item *model.ChecklistItem) bool {
-	isFailed := item.Kind == api.ChecklistKindPassFail && item.Answer != nil && *item.Answer == failAnswer
-	return isFailed || lacksRequiredAnswer(item)
+// blocksCompletion reports whether item keeps its task from being completed.
+func blocksCompletion(item *model.ChecklistItem) bool {
+	return item.IsFailed() || lacksRequiredAnswer(item)
 }
 
 func lacksRequiredAnswer(item *model.ChecklistItem) bool {
@@ -40,7 +33,7 @@ func lacksRequiredAnswer(item *model.ChecklistItem) bool {
 
 func requireCompleteChecklist(tx *database.Tx, taskID string) error {
 	items, err := database.List[*model.ChecklistItem](tx, "task_id = ?", taskID)
-	if err == nil && slices.ContainsFunc(items, BlocksCompletion) {
+	if err == nil && slices.ContainsFunc(items, blocksCompletion) {
 		return errChecklistIncomplete
 	}
 	return err
@@ -65,7 +58,7 @@ func updateChecklistItem(tx *database.Tx, previous, item *model.ChecklistItem) e
 
 // prepareChecklistItem validates item and sets its server-owned fields.
 func prepareChecklistItem(tx *database.Tx, previous, item *model.ChecklistItem) error {
-	if item.MinValue != nil && item.MaxValue != nil && item.MaxValue.LessThan(*item.MinValue) {
+	if model.IsRangeInverted(item.MinValue, item.MaxValue) {
 		return apperror.NewValidation("max_value", "is less than min_value")
 	}
 	if item.Answer != nil {
@@ -95,9 +88,9 @@ func prepareChecklistItem(tx *database.Tx, previous, item *model.ChecklistItem) 
 func getAnswerSchema(kind api.ChecklistKind) *openapi3.Schema {
 	switch kind {
 	case api.ChecklistKindCheck:
-		return openapi3.NewStringSchema().WithEnum(checkedAnswer)
+		return openapi3.NewStringSchema().WithEnum(model.AnswerChecked)
 	case api.ChecklistKindPassFail:
-		return openapi3.NewStringSchema().WithEnum(passAnswer, failAnswer)
+		return openapi3.NewStringSchema().WithEnum(model.AnswerPass, model.AnswerFail)
 	case api.ChecklistKindPhoto:
 		return api.GetSchema("Id")
 	case api.ChecklistKindNumber:

@@ -15,7 +15,7 @@ var errInvalidAssignee = apperror.New(api.ErrorCodeInvalidAssignee, "A deactivat
 // validateNewMembers checks only the users whom the change adds, so that a task stays editable after one
 // of its members is deactivated. previous is nil for an insert.
 func validateNewMembers(tx *database.Tx, previous, task *model.Task) error {
-	addedIDs := subtractIDs(task.MemberIDs(), previous.MemberIDs())
+	addedIDs := model.SubtractMembers(task, previous)
 	if len(addedIDs) == 0 {
 		return nil
 	}
@@ -30,14 +30,10 @@ func validateNewMembers(tx *database.Tx, previous, task *model.Task) error {
 }
 
 func recordMemberRemovals(previous, task *model.Task, changeTime time.Time) {
-	for _, userID := range subtractIDs(previous.MemberIDs(), task.MemberIDs()) {
+	for _, userID := range model.SubtractMembers(previous, task) {
 		task.RemovalTimes[userID] = changeTime
 	}
 	for _, userID := range task.MemberIDs() {
 		delete(task.RemovalTimes, userID)
 	}
-}
-
-func subtractIDs(ids, excludedIDs []string) []string {
-	return slices.DeleteFunc(slices.Clone(ids), func(id string) bool { return slices.Contains(excludedIDs, id) })
 }

@@ -3,6 +3,7 @@ package tasks
 
 import (
 	"sunwright/server/internal/database"
+	"sunwright/server/internal/model"
 	"sunwright/server/internal/syncengine"
 )
 
@@ -11,7 +12,8 @@ var Module = syncengine.Module{
 	Tables: []syncengine.Table{taskRules, timeEntryRules, checkInRules, taskNoteRules, checklistItemRules},
 	Observers: []database.Observer{
 		database.NewObserver(cancelProjectTasks),
-		database.NewObserver(deleteProjectTasks),
+		database.NewCascadeObserver[*model.Project, *model.Task]("project_id"),
+		database.NewCascadeObserver[*model.Task, *model.ChecklistItem]("task_id"),
 		database.NewObserver(endTaskTimeEntries),
 		database.NewObserver(answerPhotoItem),
 		database.NewObserver(replaceDeletedPhotoAnswer),

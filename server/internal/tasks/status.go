@@ -14,22 +14,22 @@ import (
 // resolveStatus validates a transition against the status that its author saw, because crew members
 // work offline on the same task, and then decides whether it replaces the stored status.
 func resolveStatus(tx *database.Tx, base, stored, proposed *model.Task) (wins bool, err error) {
-	kind := ClassifyTransition(base.Status, proposed.Status)
-	if kind == TransitionInvalid {
+	kind := classifyTransition(base.Status, proposed.Status)
+	if kind == transitionInvalid {
 		message := fmt.Sprintf("A task cannot go from %s to %s", base.Status, proposed.Status)
 		return false, apperror.New(api.ErrorCodeInvalidTransition, message).WithField("status")
 	}
-	if kind != TransitionWork && policy.GetGrant(tx.Actor.Role, "tasks").Update != policy.AllRows {
+	if kind != transitionWork && policy.GetGrant(tx.Actor.Role, "tasks").Update != policy.AllRows {
 		return false, apperror.NewForbidden().WithField("status")
 	}
 	if isSuperseded(kind, stored, proposed.Status, tx.Change.Time) {
 		return false, nil
 	}
-	return MergeStatus(base.Status, stored.Status, proposed.Status) == proposed.Status, nil
+	return mergeStatus(base.Status, stored.Status, proposed.Status) == proposed.Status, nil
 }
 
 // isSuperseded reports whether a transition made at changeTime loses to a later one that is already stored.
-func isSuperseded(kind TransitionKind, stored *model.Task, proposed api.TaskStatus, changeTime time.Time) bool {
+func isSuperseded(kind transitionKind, stored *model.Task, proposed api.TaskStatus, changeTime time.Time) bool {
 	if stored.ReopenedAt != nil && changeTime.Before(*stored.ReopenedAt) {
 		return true
 	}
@@ -37,7 +37,7 @@ func isSuperseded(kind TransitionKind, stored *model.Task, proposed api.TaskStat
 	if !isSetByUser || !changeTime.Before(storedTime) {
 		return false
 	}
-	if kind == TransitionReopen {
+	if kind == transitionReopen {
 		return stored.Status == api.TaskStatusDone
 	}
 	return statusPrecedence[proposed] == statusPrecedence[stored.Status]

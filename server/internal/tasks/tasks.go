@@ -61,13 +61,6 @@ func deleteTask(tx *database.Tx, task *model.Task) error {
 	if isInUse {
 		return apperror.New(api.ErrorCodeTaskInUse, "The task has field work; cancel it instead")
 	}
-	return deleteTaskWithChecklist(tx, task)
-}
-
-func deleteTaskWithChecklist(tx *database.Tx, task *model.Task) error {
-	if err := database.DeleteAll[*model.ChecklistItem](tx, "task_id = ?", task.ID); err != nil {
-		return err
-	}
 	return tx.Delete(task)
 }
 

@@ -10,6 +10,7 @@ import (
 	"sunwright/server/internal/apperror"
 	"sunwright/server/internal/database"
 	"sunwright/server/internal/model"
+	"sunwright/server/internal/policy"
 	"sunwright/server/internal/syncengine"
 )
 
@@ -21,8 +22,8 @@ var timeEntryRules = syncengine.Rules[*model.TimeEntry]{
 
 var errTimeOverlap = apperror.New(api.ErrorCodeTimeOverlap, "The time entry overlaps another entry of the same user")
 
-// CalculateLabourCost returns the cost of the time from startedAt to endedAt at hourlyRate.
-func CalculateLabourCost(startedAt, endedAt time.Time, hourlyRate decimal.Decimal) model.Money {
+// calculateLabourCost returns the cost of the time from startedAt to endedAt at hourlyRate.
+func calculateLabourCost(startedAt, endedAt time.Time, hourlyRate decimal.Decimal) model.Money {
 	milliseconds := decimal.NewFromInt(endedAt.Sub(startedAt).Milliseconds())
 	return model.NewMoney(hourlyRate.Mul(milliseconds).Div(decimal.NewFromInt(time.Hour.Milliseconds())))
 }
@@ -35,6 +36,10 @@ func insertTimeEntry(tx *database.Tx, entry *model.TimeEntry) error {
 	entry.LabourRate = company.LabourRate
 	if !slices.Contains(tx.Change.Fields, "user_id") {
 		entry.UserID = tx.Actor.UserID
+	}
+	// The engine checks this only after the insert, when an overlap error could already have revealed the other user's hours.
+	if entry.UserID != tx.Actor.UserID && policy.GetGrant(tx.Actor.Role, entry.TableName()).Insert != policy.AllRows {
+		return apperror.NewForbidden()
 	}
 	if entry.ProjectID, err = getProjectID(tx, entry.TaskID); err != nil {
 		return err
@@ -119,7 +124,7 @@ func setEnd(entry *model.TimeEntry, endedAt time.Time) {
 		endedAt = entry.StartedAt
 	}
 	entry.EndedAt = &endedAt
-	entry.LabourCost = CalculateLabourCost(entry.StartedAt, endedAt, entry.LabourRate)
+	entry.LabourCost = calculateLabourCost(entry.StartedAt, endedAt, entry.LabourRate)
 }
 
 // findEarliest returns the earliest of the times that are not nil, or nil if all are.

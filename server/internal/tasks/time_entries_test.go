@@ -49,6 +49,13 @@ func TestTechnicianCannotAddEntryForAnotherUser(t *testing.T) {
 	testkit.RequireRejected(t, api.ErrorCodeForbidden, f.crewMember.Push(f.buildTypedEntry("08:00", "10:00")))
 }
 
+func TestEntryForAnotherUserDoesNotRevealTheirHours(t *testing.T) {
+	f := newFixture(t)
+	f.pushAccepted(f.assignee, f.buildTypedEntry("08:00", "10:00"))
+
+	testkit.RequireRejected(t, api.ErrorCodeForbidden, f.crewMember.Push(f.buildTypedEntry("09:00", "11:00")))
+}
+
 func TestCorrectionKeepsOriginalLabourRate(t *testing.T) {
 	f := newFixture(t)
 	entry := f.buildTypedEntry("08:00", "10:00")

@@ -6,15 +6,15 @@ import (
 	"sunwright/server/api"
 )
 
-// TransitionKind classifies a change of a task's status.
-type TransitionKind string
+// transitionKind classifies a change of a task's status.
+type transitionKind string
 
 // The kinds of transition. Only a role that edits tasks may cancel or reopen one.
 const (
-	TransitionWork    TransitionKind = "work"
-	TransitionCancel  TransitionKind = "cancel"
-	TransitionReopen  TransitionKind = "reopen"
-	TransitionInvalid TransitionKind = "invalid"
+	transitionWork    transitionKind = "work"
+	transitionCancel  transitionKind = "cancel"
+	transitionReopen  transitionKind = "reopen"
+	transitionInvalid transitionKind = "invalid"
 )
 
 // workTransitions maps each open status to the statuses that Start, Pause and Complete reach from it.
@@ -33,29 +33,29 @@ var statusPrecedence = map[api.TaskStatus]int{
 	api.TaskStatusDone:       3,
 }
 
-// ClassifyTransition returns the kind of the change from base to proposed.
-func ClassifyTransition(base, proposed api.TaskStatus) TransitionKind {
+// classifyTransition returns the kind of the change from base to proposed.
+func classifyTransition(base, proposed api.TaskStatus) transitionKind {
 	workStatuses, isBaseOpen := workTransitions[base]
 	_, isProposedOpen := workTransitions[proposed]
 	switch {
 	case slices.Contains(workStatuses, proposed):
-		return TransitionWork
+		return transitionWork
 	case isBaseOpen && proposed == api.TaskStatusCancelled:
-		return TransitionCancel
+		return transitionCancel
 	case !isBaseOpen && isProposedOpen:
-		return TransitionReopen
+		return transitionReopen
 	default:
-		return TransitionInvalid
+		return transitionInvalid
 	}
 }
 
-// MergeStatus returns a task's status after the transition from base to proposed, provided that the
+// mergeStatus returns a task's status after the transition from base to proposed, provided that the
 // transition is valid and later than the change that set stored.
-func MergeStatus(base, stored, proposed api.TaskStatus) api.TaskStatus {
+func mergeStatus(base, stored, proposed api.TaskStatus) api.TaskStatus {
 	wins := statusPrecedence[proposed] >= statusPrecedence[stored]
-	if ClassifyTransition(base, proposed) == TransitionReopen {
+	if classifyTransition(base, proposed) == transitionReopen {
 		// A second reopen must not undo the work that followed the first.
-		wins = ClassifyTransition(stored, proposed) == TransitionReopen
+		wins = classifyTransition(stored, proposed) == transitionReopen
 	}
 	if wins {
 		return proposed

@@ -10,11 +10,7 @@ func (c *Company) AddCustomer(overrides ...Row) string {
 // AddProject inserts a project as the admin, with a new customer unless overrides name one, and returns its ID.
 func (c *Company) AddProject(overrides ...Row) string {
 	c.t.Helper()
-	values := mergeRows(overrides...)
-	if values["customer_id"] == nil {
-		values["customer_id"] = c.AddCustomer()
-	}
-	return c.Admin.Insert("projects", Row{"name": "Whitfield residence", "system_kwp": "7.04"}, values)
+	return c.Admin.Insert("projects", Row{"name": "Whitfield residence", "system_kwp": "7.04"}, c.mergeWithCustomer(overrides))
 }
 
 // AddTask inserts an installation task as the admin and returns its ID.
@@ -22,4 +18,13 @@ func (c *Company) AddTask(projectID string, overrides ...Row) string {
 	c.t.Helper()
 	defaults := Row{"project_id": projectID, "title": "Mount panels", "stage": "installation"}
 	return c.Admin.Insert("tasks", defaults, mergeRows(overrides...))
+}
+
+// mergeWithCustomer merges overrides, and adds a new customer's ID unless they hold a customer_id.
+func (c *Company) mergeWithCustomer(overrides []Row) Row {
+	values := mergeRows(overrides...)
+	if values["customer_id"] == nil {
+		values["customer_id"] = c.AddCustomer()
+	}
+	return values
 }

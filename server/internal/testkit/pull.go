@@ -86,3 +86,12 @@ func (r *Replica) applyPage(page api.PullResponse) {
 	require.NoError(r.user.t, err)
 	r.Cursor = &cursor
 }
+
+// CollectField returns field of each of rows.
+func CollectField(rows []Row, field string) []any {
+	values := make([]any, len(rows))
+	for index, row := range rows {
+		values[index] = row[field]
+	}
+	return values
+}

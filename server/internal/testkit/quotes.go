@@ -4,23 +4,10 @@ package testkit
 // name one, and returns its ID.
 func (c *Company) AddQuote(overrides ...Row) string {
 	c.t.Helper()
-	values := mergeRows(overrides...)
-	if values["customer_id"] == nil {
-		values["customer_id"] = c.AddCustomer()
-	}
-	return c.Admin.Insert("quotes", Row{"lines": BuildQuoteLines("10000")}, values)
+	return c.Admin.Insert("quotes", Row{"lines": BuildQuoteLines("10000")}, c.mergeWithCustomer(overrides))
 }
 
 // BuildQuoteLines returns one line whose amount is subtotal.
 func BuildQuoteLines(subtotal string) []Row {
 	return []Row{{"desc": "7.04 kWp system", "qty": "1", "price": subtotal}}
-}
-
-// CollectField returns field of each of rows.
-func CollectField(rows []Row, field string) []any {
-	values := make([]any, len(rows))
-	for index, row := range rows {
-		values[index] = row[field]
-	}
-	return values
 }

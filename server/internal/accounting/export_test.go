@@ -1,0 +1,6 @@
+package accounting
+
+// The pure rules that the external tests check against vectors.
+var (
+	CalculateStatus = calculateStatus
+)
