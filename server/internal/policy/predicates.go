@@ -1,12 +1,16 @@
 package policy
 
+// isRecentMember ends a removed member's write access after the lifetime of a refresh token,
+// which is the longest that a device stays signed in without learning of the removal.
+const isRecentMember = "user_id = @user_id AND (is_current OR changed_at > now() - interval '60 days')"
+
 // Sets of row IDs for the signed-in user. "Former" sets include the current rows.
 // task_members needs no company filter, because a user ID belongs to one company.
 const (
 	ownTaskIDs       = "(SELECT task_id FROM task_members WHERE user_id = @user_id AND is_current)"
-	formerTaskIDs    = "(SELECT task_id FROM task_members WHERE user_id = @user_id)"
+	formerTaskIDs    = "(SELECT task_id FROM task_members WHERE " + isRecentMember + ")"
 	ownProjectIDs    = "(SELECT project_id FROM task_members WHERE user_id = @user_id AND is_current)"
-	formerProjectIDs = "(SELECT project_id FROM task_members WHERE user_id = @user_id)"
+	formerProjectIDs = "(SELECT project_id FROM task_members WHERE " + isRecentMember + ")"
 	ownCustomerIDs   = "(SELECT customer_id FROM projects WHERE company_id = @company_id AND id IN " + ownProjectIDs + ")"
 	ownEmployeeIDs   = "(SELECT id FROM employees WHERE company_id = @company_id AND user_id = @user_id)"
 )

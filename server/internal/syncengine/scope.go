@@ -2,7 +2,6 @@ package syncengine
 
 import (
 	"fmt"
-	"slices"
 
 	"sunwright/server/api"
 	"sunwright/server/internal/database"
@@ -52,19 +51,14 @@ var (
 )
 
 func trackTaskMembers(tx *database.Tx, previous, current *model.Task) error {
-	previousIDs, currentIDs := previous.MemberIDs(), current.MemberIDs()
-	for _, userID := range previousIDs {
-		if !slices.Contains(currentIDs, userID) {
-			if err := setTaskMembership(tx, previous, userID, false); err != nil {
-				return err
-			}
+	for _, userID := range model.SubtractMembers(previous, current) {
+		if err := setTaskMembership(tx, previous, userID, false); err != nil {
+			return err
 		}
 	}
-	for _, userID := range currentIDs {
-		if !slices.Contains(previousIDs, userID) {
-			if err := setTaskMembership(tx, current, userID, true); err != nil {
-				return err
-			}
+	for _, userID := range model.SubtractMembers(current, previous) {
+		if err := setTaskMembership(tx, current, userID, true); err != nil {
+			return err
 		}
 	}
 	return nil
@@ -73,7 +67,8 @@ func trackTaskMembers(tx *database.Tx, previous, current *model.Task) error {
 func setTaskMembership(tx *database.Tx, task *model.Task, userID string, isCurrent bool) error {
 	err := tx.Execute(`
 		INSERT INTO task_members (company_id, user_id, task_id, project_id, is_current) VALUES (?, ?, ?, ?, ?)
-		ON CONFLICT (user_id, task_id) DO UPDATE SET is_current = excluded.is_current, project_id = excluded.project_id`,
+		ON CONFLICT (user_id, task_id)
+		DO UPDATE SET is_current = excluded.is_current, project_id = excluded.project_id, changed_at = now()`,
 		tx.Actor.CompanyID, userID, task.ID, task.ProjectID, isCurrent)
 	if err != nil {
 		return err

@@ -2,6 +2,7 @@ package tasks_test
 
 import (
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 
@@ -135,4 +136,18 @@ func TestOfflineProjectDeleteIsRejectedAfterFieldWorkSyncs(t *testing.T) {
 	result := f.manager.Push(testkit.NewDelete("projects", f.projectID).WithTime(f.parseTime("08:00")))
 
 	testkit.RequireRejected(t, api.ErrorCodeProjectInUse, result)
+}
+
+func TestFormerMemberCanWriteFor60Days(t *testing.T) {
+	for dayCount, expected := range map[int]api.ChangeStatus{59: api.ChangeStatusAccepted, 61: api.ChangeStatusRejected} {
+		f := newFixture(t)
+		f.removeAssignee("09:00")
+		_, err := testkit.Store.Execute(t.Context(),
+			"UPDATE task_members SET changed_at = ? WHERE task_id = ?", time.Now().AddDate(0, 0, -dayCount), f.taskID)
+		require.NoError(t, err)
+
+		actual := f.assignee.Push(testkit.NewInsert("task_notes", row{"task_id": f.taskID, "body": "Loose tile"}))
+
+		require.Equal(t, expected, actual.Status)
+	}
 }
