@@ -34,9 +34,8 @@ async function startServers(): Promise<void> {
   await seedDemo(apiUrl);
   console.log('Building the preview…');
   const metroUrl = registerServer(await startMetroServer(METRO_PORT));
-  const previewUrl = registerServer(
-    await startPreviewServer(apiUrl, PREVIEW_PORT),
-  );
+  // The preview runs in this process and ends with it.
+  const { url: previewUrl } = await startPreviewServer(apiUrl, PREVIEW_PORT);
 
   const loginLines = DEMO_LOGINS.map(
     ({ email, role }) => `  ${email.padEnd(26)}${enums.Role[role]}`,

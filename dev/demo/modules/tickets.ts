@@ -69,6 +69,7 @@ const TICKETS: DemoTicket[] = [
     day: -1,
     subject: 'Production lower than quoted',
     description: 'Last month was about 15% under the estimate.',
+    assignee: 'maya',
     status: 'open',
     comment: 'Could you ask whether the spruce now shades the east array?',
     sceneName: 'monitoring',
@@ -78,6 +79,7 @@ const TICKETS: DemoTicket[] = [
     day: 0,
     subject: 'Wants to add an EV charger',
     description: 'Asked for a price and a date.',
+    assignee: 'maya',
     status: 'open',
   },
 ];

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { isOpenTask } from '../../../domain/tasks';
+import {
+  Avatar,
+  Badge,
+  ListRow,
+  StatusBadge,
+} from '../../../shared/components';
+import { useFormatter, useRow } from '../../../shared/hooks';
+import { useAppNavigation } from '../../../shared/navigation';
+import { joinLabels } from '../../../shared/utils';
+import { useFieldWork, type FieldAssignment } from '../hooks/useFieldWork';
+import { getFirstName } from '../utils/greetings';
+import { PreviewSection } from './PreviewSection';
+
+export function FieldWorkSection() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <PreviewSection
+      title={t('dashboard.sections.fieldWork')}
+      items={useFieldWork()}
+      renderRow={assignment => <FieldWorkRow {...assignment} />}
+      maxRowCount={6}
+      emptyMessage={t('dashboard.empty.fieldWork')}
+      onSeeAll={() => navigation.navigate('Schedule')}
+    />
+  );
+}
+
+function FieldWorkRow({ task, user, checkIn }: FieldAssignment) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatter();
+  const navigation = useAppNavigation();
+  const project = useRow('projects', task.project_id);
+  const isOnSite = checkIn?.project_id === task.project_id && isOpenTask(task);
+  return (
+    <ListRow
+      leading={user && <Avatar name={user.name} />}
+      icon="alert-circle-outline"
+      tone="warning"
+      title={task.title}
+      subtitle={joinLabels(
+        user ? getFirstName(user.name) : t('tasks.unassigned'),
+        project?.name,
+      )}
+      trailing={
+        isOnSite ? (
+          <Badge
+            tone="success"
+            label={t('dashboard.onSite', { time: formatTime(checkIn.at) })}
+          />
+        ) : (
+          <StatusBadge enumName="TaskStatus" value={task.status} />
+        )
+      }
+      recordId={task.id}
+      onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
+    />
+  );
+}
