@@ -18,15 +18,17 @@ import (
 const usage = `Usage: sunwright [command]
 
 Commands:
-  serve       Apply migrations and serve the API (default).
-  reset-sync  After a database restore: end all sessions and make every device pull from the start.
+  serve        Apply migrations and serve the API (default).
+  rotate-keys  Re-encrypt all data with the first of ENCRYPTION_KEYS, so that the others can be removed.
+  reset-sync   After a database restore: end all sessions and make every device pull from the start.
 
 Settings are read from the environment.
 `
 
 var commands = map[string]func(ctx context.Context, settings config.Config) error{
-	"serve":      serveAPI,
-	"reset-sync": resetSync,
+	"serve":       serveAPI,
+	"rotate-keys": rotateKeys,
+	"reset-sync":  resetSync,
 }
 
 func main() {
@@ -57,4 +59,12 @@ func runCommand(name string) error {
 
 func resetSync(ctx context.Context, settings config.Config) error {
 	return app.ResetSync(ctx, settings.DatabaseURL, settings.EncryptionKeys)
+}
+
+func rotateKeys(ctx context.Context, settings config.Config) error {
+	objects, err := openObjectStore(ctx, settings)
+	if err != nil {
+		return err
+	}
+	return app.RotateKeys(ctx, settings.DatabaseURL, settings.EncryptionKeys, objects)
 }

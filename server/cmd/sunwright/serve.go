@@ -52,10 +52,13 @@ func buildOptions(ctx context.Context, settings config.Config) (options app.Opti
 	if options.MailSender, err = mail.NewSMTPSender(settings.SMTPURL, settings.MailFrom); err != nil {
 		return options, err
 	}
-	if settings.S3Bucket != "" {
-		options.ObjectStore, err = objectstore.NewS3Store(ctx, settings.S3Bucket)
-	} else {
-		options.ObjectStore, err = objectstore.NewDiskStore(settings.PhotoDirectory)
-	}
+	options.ObjectStore, err = openObjectStore(ctx, settings)
 	return options, err
+}
+
+func openObjectStore(ctx context.Context, settings config.Config) (objectstore.Store, error) {
+	if settings.S3Bucket != "" {
+		return objectstore.NewS3Store(ctx, settings.S3Bucket)
+	}
+	return objectstore.NewDiskStore(settings.PhotoDirectory)
 }

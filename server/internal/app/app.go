@@ -84,7 +84,7 @@ func (a *App) buildServices(options Options) error {
 		return err
 	}
 	a.worker, err = worker.Start(worker.Options{
-		RedisURL: options.RedisURL, Store: a.store, PeriodicJobs: periodicJobs, PollInterval: options.PollInterval,
+		RedisURL: options.RedisURL, Store: a.store, PeriodicJobs: listPeriodicJobs(photoService), PollInterval: options.PollInterval,
 		Outbox: outbox.NewProcessor(a.store, mail.NewOutboxHandler(options.MailSender), photoService.NewOutboxHandler()),
 	})
 	return err

@@ -9,6 +9,9 @@ import (
 	"sunwright/server/internal/database"
 	"sunwright/server/internal/encryption"
 	"sunwright/server/internal/identity"
+	"sunwright/server/internal/objectstore"
+	"sunwright/server/internal/photos"
+	"sunwright/server/internal/rotation"
 )
 
 // ErrMissingKey means that the database holds data encrypted with a key that the server was not given.
@@ -19,6 +22,7 @@ func openStore(ctx context.Context, encryptionKeys []string, options database.Op
 	if options.Cipher, err = encryption.NewCipher(encryptionKeys); err != nil {
 		return nil, err
 	}
+	options.ApplicationName = rotation.BuildApplicationName(options.Cipher)
 	if store, err = database.Open(options); err != nil {
 		return nil, err
 	}
@@ -57,4 +61,14 @@ func ResetSync(ctx context.Context, databaseURL string, encryptionKeys []string)
 		return err
 	}
 	return identity.RevokeAll(ctx, store)
+}
+
+// RotateKeys re-encrypts the database and objects with the first of encryptionKeys, after which the others can be removed.
+func RotateKeys(ctx context.Context, databaseURL string, encryptionKeys []string, objects objectstore.Store) error {
+	store, err := openStore(ctx, encryptionKeys, database.Options{URL: databaseURL, Now: time.Now})
+	if err != nil {
+		return err
+	}
+	defer store.Close()
+	return rotation.RotateKeys(ctx, store, photos.NewService(store, objects))
 }

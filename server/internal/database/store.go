@@ -24,6 +24,8 @@ const maxConnectionCount = 16
 type Options struct {
 	URL    string
 	Cipher *encryption.Cipher
+	// ApplicationName, if set, labels the connections in pg_stat_activity.
+	ApplicationName string
 	// Now is the clock.
 	Now func() time.Time
 	// Publish, if set, receives one message per changed table after each commit. It must not block.
@@ -43,6 +45,9 @@ func Open(options Options) (*Store, error) {
 	config, err := pgx.ParseConfig(options.URL)
 	if err != nil {
 		return nil, fmt.Errorf("parse database URL: %w", err)
+	}
+	if options.ApplicationName != "" {
+		config.RuntimeParams["application_name"] = options.ApplicationName
 	}
 	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(scanTimestampsAsUTC))
 	pool.SetMaxOpenConns(maxConnectionCount)

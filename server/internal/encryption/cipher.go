@@ -8,6 +8,7 @@ import (
 	"encoding/base64"
 	"errors"
 	"fmt"
+	"slices"
 )
 
 const (
@@ -51,6 +52,9 @@ func NewCipher(encodedKeys []string) (*Cipher, error) {
 	}
 	return result, nil
 }
+
+// GetKeyID returns the ID of the first key, with which each of its ciphertexts starts.
+func (c *Cipher) GetKeyID() []byte { return slices.Clone(c.currentKeyID[:]) }
 
 // Encrypt returns the ciphertext of plaintext under the first key.
 func (c *Cipher) Encrypt(plaintext []byte) []byte {

@@ -10,7 +10,11 @@ import (
 	"runtime"
 )
 
-const directoryMode = 0o700
+const (
+	directoryMode = 0o700
+	// partialDirectory holds the temporary files of Put.
+	partialDirectory = ".partial"
+)
 
 // DiskStore keeps each object in a file under one directory.
 type DiskStore struct {
@@ -19,7 +23,7 @@ type DiskStore struct {
 
 // NewDiskStore creates directory if it is missing.
 func NewDiskStore(directory string) (*DiskStore, error) {
-	if err := os.MkdirAll(directory, directoryMode); err != nil {
+	if err := os.MkdirAll(filepath.Join(directory, partialDirectory), directoryMode); err != nil {
 		return nil, fmt.Errorf("create object directory: %w", err)
 	}
 	return &DiskStore{directory: directory}, nil
@@ -31,7 +35,7 @@ func (s *DiskStore) Put(_ context.Context, name string, content []byte) error {
 	if err := os.MkdirAll(filepath.Dir(path), directoryMode); err != nil {
 		return err
 	}
-	file, err := os.CreateTemp(filepath.Dir(path), ".partial-*")
+	file, err := os.CreateTemp(filepath.Join(s.directory, partialDirectory), buildPartialPattern(name))
 	if err != nil {
 		return err
 	}
@@ -45,6 +49,8 @@ func (s *DiskStore) Put(_ context.Context, name string, content []byte) error {
 	}
 	return syncDirectory(filepath.Dir(path))
 }
+
+func buildPartialPattern(name string) string { return filepath.Base(name) + "-*" }
 
 // syncDirectory makes a rename durable. Windows cannot sync a directory.
 func syncDirectory(path string) error {
@@ -63,10 +69,16 @@ func (s *DiskStore) Get(_ context.Context, name string) ([]byte, error) {
 	return os.ReadFile(filepath.Join(s.directory, name))
 }
 
-// Delete implements Store.
+// Delete implements Store. It also removes the temporary files that a crash left of the object.
 func (s *DiskStore) Delete(_ context.Context, name string) error {
-	if err := os.Remove(filepath.Join(s.directory, name)); !errors.Is(err, fs.ErrNotExist) {
+	partialNames, err := fs.Glob(os.DirFS(s.directory), partialDirectory+"/"+buildPartialPattern(name))
+	if err != nil {
 		return err
+	}
+	for _, fileName := range append(partialNames, name) {
+		if err := os.Remove(filepath.Join(s.directory, fileName)); err != nil && !errors.Is(err, fs.ErrNotExist) {
+			return err
+		}
 	}
 	return nil
 }

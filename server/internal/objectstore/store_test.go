@@ -3,6 +3,7 @@ package objectstore_test
 import (
 	"net/http/httptest"
 	"os"
+	"path/filepath"
 	"testing"
 
 	"github.com/johannesboyne/gofakes3"
@@ -63,4 +64,14 @@ func TestDeletingAMissingObjectSucceeds(t *testing.T) {
 	runOnEachStore(t, func(t *testing.T, store objectstore.Store) {
 		require.NoError(t, store.Delete(t.Context(), objectName))
 	})
+}
+
+func TestDeleteRemovesTheTemporaryFileOfAnInterruptedPut(t *testing.T) {
+	directory := t.TempDir()
+	store, err := objectstore.NewDiskStore(directory)
+	require.NoError(t, err)
+	temporaryPath := filepath.Join(directory, ".partial", "photo-123")
+	require.NoError(t, os.WriteFile(temporaryPath, []byte("cont"), 0o600))
+	require.NoError(t, store.Delete(t.Context(), objectName))
+	require.NoFileExists(t, temporaryPath)
 }

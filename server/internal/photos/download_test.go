@@ -13,6 +13,7 @@ import (
 
 	"sunwright/server/api"
 	"sunwright/server/internal/testkit"
+	"sunwright/server/internal/testkit/apitest"
 )
 
 // rotatedEXIFSegment is a JPEG APP1 segment with orientation 6, a rotation of 90 degrees.
@@ -37,7 +38,7 @@ func TestDownloadReturnsTheUploadedBytesAndType(t *testing.T) {
 }
 
 func TestThumbnailFits480Pixels(t *testing.T) {
-	require.Equal(t, image.Pt(480, 360), getThumbnailSize(t, encodeJPEG(t, 1600, 1200)))
+	require.Equal(t, image.Pt(480, 360), getThumbnailSize(t, apitest.EncodeJPEG(t, 1600, 1200)))
 }
 
 func TestThumbnailIsNeverEnlarged(t *testing.T) {
@@ -49,7 +50,7 @@ func TestThumbnailOfANarrowImageKeepsOnePixel(t *testing.T) {
 }
 
 func TestThumbnailAppliesTheEXIFOrientation(t *testing.T) {
-	content := slices.Insert(encodeJPEG(t, 64, 48), 2, []byte(rotatedEXIFSegment)...)
+	content := slices.Insert(apitest.EncodeJPEG(t, 64, 48), 2, []byte(rotatedEXIFSegment)...)
 	require.Equal(t, image.Pt(48, 64), getThumbnailSize(t, content))
 }
 

@@ -3,7 +3,6 @@ package photos_test
 import (
 	"bytes"
 	"image"
-	"image/jpeg"
 	"image/png"
 	"net/http"
 	"path/filepath"
@@ -69,7 +68,7 @@ type uploadFixture struct {
 }
 
 func newUploadFixture(t *testing.T, overrides ...func(options *app.Options)) uploadFixture {
-	f := uploadFixture{taskFixture: newTaskFixture(t), t: t, server: apitest.StartServer(t, overrides...), image: encodeJPEG(t, 64, 48)}
+	f := uploadFixture{taskFixture: newTaskFixture(t), t: t, server: apitest.StartServer(t, overrides...), image: apitest.EncodeJPEG(t, 64, 48)}
 	f.client = f.server.SignInAs(f.technician)
 	f.form = map[string]string{"id": f.technician.Insert("photos", buildOwner("task", f.taskID)), "owner_type": "task", "owner_id": f.taskID}
 	return f
@@ -83,12 +82,6 @@ func (f uploadFixture) listObjectPaths() []string {
 	paths, err := filepath.Glob(filepath.Join(f.server.PhotoDirectory, "*", "*"))
 	require.NoError(f.t, err)
 	return paths
-}
-
-func encodeJPEG(t *testing.T, width, height int) []byte {
-	var output bytes.Buffer
-	require.NoError(t, jpeg.Encode(&output, image.NewRGBA(image.Rect(0, 0, width, height)), nil))
-	return output.Bytes()
 }
 
 func encodePNG(t *testing.T, width, height int) []byte {

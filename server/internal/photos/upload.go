@@ -77,6 +77,9 @@ func (s *Service) writeImage(ctx context.Context, name string, content []byte) e
 	if err != nil {
 		return err
 	}
+	if _, err := s.store.Execute(ctx, "INSERT INTO unattached_objects (name) VALUES (?)", name); err != nil {
+		return err
+	}
 	if err := s.writeObject(ctx, name+thumbnailSuffix, thumbnail); err != nil {
 		return err
 	}
@@ -89,7 +92,7 @@ func (s *Service) commitUpload(ctx context.Context, actor model.Actor, upload Up
 		storedKey, err = attachObject(tx, upload, objectKey)
 		return err
 	})
-	// After any other error the commit may have succeeded, so the objects must stay.
+	// After any other error the commit may have succeeded, so the objects are left to DeleteUnattachedObjects.
 	_, isRefused := errors.AsType[*apperror.Error](err)
 	if isRefused || (err == nil && storedKey != objectKey) {
 		if err := s.deleteObjects(ctx, buildObjectName(actor.CompanyID, objectKey)); err != nil {
@@ -114,6 +117,9 @@ func attachObject(tx *database.Tx, upload Upload, objectKey string) (string, err
 		tx.Audit(photoTable, photo.ID, api.AuditActionInsert, "owner_id", "owner_type")
 	}
 	if err := syncengine.RequirePermission(tx, photo, policy.GetGrant(tx.Actor.Role, photoTable).Insert); err != nil {
+		return "", err
+	}
+	if err := tx.Execute(deleteUnattachedRecord, buildObjectName(tx.Actor.CompanyID, objectKey)); err != nil {
 		return "", err
 	}
 	return objectKey, tx.Modify(photo, func() { photo.ObjectKey, photo.Uploaded = &objectKey, true })

@@ -38,7 +38,7 @@ func TestUploadWithoutAnIDCreatesTheRow(t *testing.T) {
 func TestRepeatedUploadKeepsTheFirstImage(t *testing.T) {
 	f := newUploadFixture(t)
 	expectedKey := f.uploadImage(f.image)
-	require.Equal(t, expectedKey, f.uploadImage(encodeJPEG(t, 8, 8)))
+	require.Equal(t, expectedKey, f.uploadImage(apitest.EncodeJPEG(t, 8, 8)))
 	require.Equal(t, f.image, f.client.Get("/photos/"+expectedKey).Body)
 }
 

@@ -30,8 +30,13 @@ type Client struct {
 	transport *http.Transport
 }
 
+// NewClient returns a client without a session for the server at address, which is host:port.
+func NewClient(t *testing.T, address string) *Client {
+	return &Client{t: t, address: address, transport: &http.Transport{}}
+}
+
 // SetPassword gives user the password Password, and returns their email.
-func SetPassword(t *testing.T, user *testkit.User) (email string) {
+func SetPassword(t testkit.T, user *testkit.User) (email string) {
 	t.Helper()
 	passwordHash, err := bcrypt.GenerateFromPassword([]byte(Password), bcrypt.MinCost)
 	require.NoError(t, err)
@@ -45,8 +50,7 @@ func SetPassword(t *testing.T, user *testkit.User) (email string) {
 // SignInAs returns a client with a new session of user.
 func (c *Client) SignInAs(user *testkit.User) *Client {
 	c.t.Helper()
-	response := c.Post("/auth/sign-in", api.SignInRequest{Email: SetPassword(c.t, user), Password: Password})
-	return c.WithSession(DecodeBody[api.Session](response, http.StatusOK))
+	return c.SignIn(SetPassword(c.t, user))
 }
 
 // WithSession returns a copy of the client that uses session.
@@ -55,6 +59,9 @@ func (c *Client) WithSession(session api.Session) *Client {
 	client.Session = session
 	return &client
 }
+
+// CloseIdleConnections closes the connections that the client and its copies keep alive.
+func (c *Client) CloseIdleConnections() { c.transport.CloseIdleConnections() }
 
 // Get sends a GET request.
 func (c *Client) Get(path string) Response {
@@ -80,17 +87,23 @@ func (c *Client) Push(changes ...testkit.Change) {
 // UploadPhoto posts image to /photos with the form's other fields.
 func (c *Client) UploadPhoto(fields map[string]string, image []byte) Response {
 	c.t.Helper()
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
+	contentType, body := EncodeUpload(c.t, fields, image)
+	return c.SendRequest(http.MethodPost, "/photos", contentType, body)
+}
+
+// EncodeUpload returns the multipart form of fields and image.
+func EncodeUpload(t testkit.T, fields map[string]string, image []byte) (contentType string, body []byte) {
+	var output bytes.Buffer
+	form := multipart.NewWriter(&output)
 	for name, value := range fields {
-		require.NoError(c.t, form.WriteField(name, value))
+		require.NoError(t, form.WriteField(name, value))
 	}
 	file, err := form.CreateFormFile("file", "photo.jpg")
-	require.NoError(c.t, err)
+	require.NoError(t, err)
 	_, err = file.Write(image)
-	require.NoError(c.t, err)
-	require.NoError(c.t, form.Close())
-	return c.SendRequest(http.MethodPost, "/photos", form.FormDataContentType(), body.Bytes())
+	require.NoError(t, err)
+	require.NoError(t, form.Close())
+	return form.FormDataContentType(), output.Bytes()
 }
 
 // SendRequest sends body as it is.

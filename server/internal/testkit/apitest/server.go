@@ -6,7 +6,6 @@ import (
 	"context"
 	"log/slog"
 	"net"
-	"net/http"
 	"sync"
 	"sync/atomic"
 	"testing"
@@ -71,12 +70,12 @@ func (s *Server) startApp(t *testing.T) {
 	require.NoError(t, err)
 	s.listener, err = net.ListenTCP("tcp", &net.TCPAddr{IP: net.IPv4(127, 0, 0, 1)})
 	require.NoError(t, err)
-	s.Client = &Client{t: t, address: s.listener.Addr().String(), transport: &http.Transport{}}
+	s.Client = NewClient(t, s.listener.Addr().String())
 	ctx, cancel := context.WithCancel(context.Background())
 	serveErr := make(chan error, 1)
 	go func() { serveErr <- instance.Serve(ctx, s.listener) }()
 	s.Stop = sync.OnceFunc(func() {
-		s.transport.CloseIdleConnections()
+		s.CloseIdleConnections()
 		cancel()
 		require.NoError(t, <-serveErr)
 	})

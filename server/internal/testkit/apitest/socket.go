@@ -50,11 +50,17 @@ func (s *Socket) ReadMessage() (message api.LiveMessage) {
 	return message
 }
 
-// ReadCloseReason fails the test unless the next frame closes the socket, and returns its reason.
+// ReadCloseReason returns the reason of ReadCloseFrame's frame.
 func (s *Socket) ReadCloseReason() api.ErrorCode {
+	s.t.Helper()
+	return api.ErrorCode(s.ReadCloseFrame().Text)
+}
+
+// ReadCloseFrame fails the test unless the next frame closes the socket.
+func (s *Socket) ReadCloseFrame() *websocket.CloseError {
 	s.t.Helper()
 	_, message, err := s.connection.ReadMessage()
 	var closeErr *websocket.CloseError
 	require.ErrorAs(s.t, err, &closeErr, "message: %s", message)
-	return api.ErrorCode(closeErr.Text)
+	return closeErr
 }
