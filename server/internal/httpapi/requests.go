@@ -35,14 +35,6 @@ func readBody(c *gin.Context, maxSize int64) ([]byte, error) {
 	return content, nil
 }
 
-func readJSON(c *gin.Context, maxSize int64, target any) error {
-	content, err := readBody(c, maxSize)
-	if err == nil && json.Unmarshal(content, target) != nil {
-		return errMalformedJSON
-	}
-	return err
-}
-
 // handleJSON passes the validated body to handle, and responds with its error or with status and its result.
 func handleJSON[T any](c *gin.Context, status int, handle func(request T) (any, error)) {
 	request, err := decodeRequest[T](c)
@@ -56,9 +48,13 @@ func handleJSON[T any](c *gin.Context, status int, handle func(request T) (any, 
 
 // decodeRequest returns the JSON body, normalized and validated. T is a generated type, so it has its schema's name.
 func decodeRequest[T any](c *gin.Context) (request T, err error) {
-	var body map[string]any
-	if err := readJSON(c, maxJSONBodySize, &body); err != nil {
+	content, err := readBody(c, maxJSONBodySize)
+	if err != nil {
 		return request, err
+	}
+	var body map[string]any
+	if json.Unmarshal(content, &body) != nil {
+		return request, errMalformedJSON
 	}
 	if err := validation.NormalizeBody(api.GetSchema(reflect.TypeFor[T]().Name()), body); err != nil {
 		return request, err

@@ -2,10 +2,14 @@ package httpapi
 
 import (
 	"cmp"
+	"database/sql/driver"
 	"errors"
+	"io"
 	"math"
+	"net"
 	"net/http"
 	"strconv"
+	"strings"
 
 	"github.com/gin-gonic/gin"
 	"github.com/jackc/pgx/v5/pgconn"
@@ -14,6 +18,9 @@ import (
 	"sunwright/server/internal/apperror"
 	"sunwright/server/internal/ratelimit"
 )
+
+// shutdownCodePrefix starts the SQLSTATE codes with which PostgreSQL ends a session.
+const shutdownCodePrefix = "57P"
 
 var errDatabaseUnavailable = apperror.New(api.ErrorCodeUnavailable, "The database is unavailable")
 
@@ -70,10 +77,20 @@ func convertToRefusal(err error) *apperror.Error {
 	if refusal, isRefusal := errors.AsType[*apperror.Error](err); isRefusal {
 		return refusal
 	}
-	if _, isConnectErr := errors.AsType[*pgconn.ConnectError](err); isConnectErr {
+	if isDatabaseOutage(err) {
 		return errDatabaseUnavailable
 	}
 	return apperror.New(api.ErrorCodeInternalError, "The server could not complete the request")
+}
+
+// isDatabaseOutage reports whether err is a refused or lost connection. The errors of the object store
+// and of the request body are already refusals, so only PostgreSQL's reach it.
+func isDatabaseOutage(err error) bool {
+	_, isConnectErr := errors.AsType[*pgconn.ConnectError](err)
+	_, isNetworkErr := errors.AsType[*net.OpError](err)
+	postgresErr, isPostgresErr := errors.AsType[*pgconn.PgError](err)
+	isShutdown := isPostgresErr && strings.HasPrefix(postgresErr.Code, shutdownCodePrefix)
+	return isConnectErr || isNetworkErr || isShutdown || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, driver.ErrBadConn)
 }
 
 // rejectMalformedParameter drops the generated error, which echoes the parameter's value.

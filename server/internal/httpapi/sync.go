@@ -6,11 +6,8 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"sunwright/server/api"
-	"sunwright/server/internal/apperror"
 	"sunwright/server/internal/syncengine"
 )
-
-const maxPushBodySize = 4 << 20
 
 func (h *handlers) PullChanges(c *gin.Context, params api.PullChangesParams) {
 	if err := validateLimit(params.Limit, syncengine.MaxPullLimit); err != nil {
@@ -35,13 +32,9 @@ func (h *handlers) PullChanges(c *gin.Context, params api.PullChangesParams) {
 
 // PushChanges leaves the validation of each change to the engine, so that a malformed one rejects only itself.
 func (h *handlers) PushChanges(c *gin.Context) {
-	var request api.PushRequest
-	if err := readJSON(c, maxPushBodySize, &request); err != nil {
+	request, err := decodePushRequest(c)
+	if err != nil {
 		abortWithError(c, err)
-		return
-	}
-	if request.Changes == nil {
-		abortWithError(c, apperror.NewValidation("changes", "is required"))
 		return
 	}
 	results, err := h.Engine.Push(c.Request.Context(), getActor(c), request)

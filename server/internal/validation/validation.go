@@ -116,8 +116,8 @@ func normalizeText(schema *openapi3.Schema, text, path string) (string, error) {
 }
 
 func (v *Validator) normalizeItems(schema *openapi3.Schema, items []any, path string) (err error) {
-	if schema.Items == nil {
-		return nil // Check reports the type mismatch.
+	if schema.Items == nil || (schema.MaxItems != nil && uint64(len(items)) > *schema.MaxItems) {
+		return nil // Check reports the type mismatch or the length.
 	}
 	for index, item := range items {
 		if items[index], err = v.Normalize(schema.Items, item, path+"."+strconv.Itoa(index)); err != nil {
