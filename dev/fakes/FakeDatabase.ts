@@ -30,8 +30,9 @@ export function getRolePermissions(role: Role): PermissionTable {
 export class FakeDatabase {
   /** The maximum number of rows in a pulled page. */
   pageSize = 5000;
-  private readonly entries = new Map<string, Entry>();
+  private entries = new Map<string, Entry>();
   private writeCount = 0;
+  private restoreCount = 0;
 
   constructor(private readonly onWrite: () => void) {}
 
@@ -73,6 +74,15 @@ export class FakeDatabase {
     }
   }
 
+  /** Returns a function that restores the current rows and, like `sunwright reset-sync`, changes scope_key. */
+  createBackup(): () => void {
+    const savedEntries = [...this.entries];
+    return () => {
+      this.entries = new Map(savedEntries);
+      this.restoreCount += 1;
+    };
+  }
+
   /** Applies a pushed change. Returns false if it updates a missing row. */
   applyChange(
     { table, op, row, queued_at }: PendingChange,
@@ -110,7 +120,7 @@ export class FakeDatabase {
       removed_partitions: removedPartitions,
       cursor: pageEntries.at(-1)?.cursor ?? since ?? '',
       has_more: entries.length > pageEntries.length,
-      scope_key: role,
+      scope_key: `${role}.${this.restoreCount}`,
       ...(since ? {} : { permissions, entry_count: entries.length }),
     };
     for (const { table, row, isDeleted } of pageEntries) {
