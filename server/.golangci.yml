@@ -1,6 +1,7 @@
 version: '2'
 run:
   allow-parallel-runners: true
+  build-tags: [resilience]
 linters:
   enable:
     [
@@ -20,7 +21,7 @@ linters:
           files: ['!**/httpapi/**', '!**/api/**']
           deny: [{ pkg: github.com/gin-gonic/gin, desc: Gin stays in httpapi }]
         asynq:
-          files: ['!**/worker/**']
+          files: ['!**/worker/**', '!**/tests/resilience/**']
           deny: [{ pkg: github.com/hibiken/asynq, desc: asynq stays in worker }]
         development:
           files: ['!$test', '!**/server/dev/**', '!**/testkit/**']
