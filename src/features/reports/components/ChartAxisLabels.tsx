@@ -6,6 +6,7 @@ import { estimateMaxWidth } from '../utils/textWidths';
 export const AXIS_FONT_SIZE = 11;
 
 const LINE_HEIGHT = 16;
+const TIME_LABEL_GAP = 8;
 const MAX_STAGGERED_LINE_COUNT = 3;
 
 interface ChartAxisLabelsProps {
@@ -21,12 +22,10 @@ export function ChartAxisLabels({
   fontScale,
 }: ChartAxisLabelsProps) {
   const labels = points.map(point => point.axisLabel);
-  const slotCount = Math.ceil(
-    estimateMaxWidth(labels, AXIS_FONT_SIZE * fontScale) / slotWidth,
-  );
+  const labelWidth = estimateMaxWidth(labels, AXIS_FONT_SIZE * fontScale);
   const stride = isTimeSeries
-    ? slotCount
-    : Math.min(slotCount, MAX_STAGGERED_LINE_COUNT);
+    ? Math.ceil((labelWidth + TIME_LABEL_GAP) / slotWidth)
+    : Math.min(Math.ceil(labelWidth / slotWidth), MAX_STAGGERED_LINE_COUNT);
   const lineCount = isTimeSeries ? 1 : stride;
   const lineHeight = LINE_HEIGHT * fontScale;
   const width = stride * slotWidth;

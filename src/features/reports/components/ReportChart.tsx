@@ -95,16 +95,22 @@ function ChartPlot({ chart }: ReportChartProps) {
       spacing: index < values.length - 1 ? layout.seriesGap : layout.pointGap,
     })),
   );
+  // An empty bar indents the first group. The library puts initialSpacing on two nested views, so its effect depends on the layout engine.
+  const indent = {
+    value: 0,
+    barWidth: layout.pointGap / 4,
+    spacing: layout.pointGap / 4,
+  };
   return (
     <>
       <BarChart
-        data={bars}
+        data={[indent, ...bars]}
         width={plotWidth}
         height={stepHeight * sectionCountAbove}
         barWidth={layout.barWidth}
         barBorderTopLeftRadius={3}
         barBorderTopRightRadius={3}
-        initialSpacing={layout.pointGap / 2}
+        initialSpacing={0}
         endSpacing={0}
         maxValue={stepValue * sectionCountAbove}
         mostNegativeValue={-stepValue * sectionCountBelow}

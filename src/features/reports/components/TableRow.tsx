@@ -62,11 +62,18 @@ export const TableRow = memo(function TableRowView({
 }: TableRowProps) {
   const styles = useStyles();
   const formatter = useFormatter();
-  const { columns, cellWidths, isLabelInline } = item.layout;
+  const { columns, cellWidths, arrangement } = item.layout;
+  const isLabelInline = arrangement === 'inline';
+  // Wrapped cells share their columns, so each carries its own label in place of the header's.
+  const hasCellLabels = arrangement === 'wrapped';
+  const cellAlignment = hasCellLabels ? undefined : 'right';
   const isHeader = item.type === 'header';
   const label = getLabel(item, formatter);
   const subtitle = item.type === 'line' && item.table.getSubtitle?.(item.line);
-  const cells = columns.map(column => getCell(item, column, formatter));
+  const cells =
+    isHeader && hasCellLabels
+      ? []
+      : columns.map(column => getCell(item, column, formatter));
   const description = [
     label,
     subtitle,
@@ -94,18 +101,27 @@ export const TableRow = memo(function TableRowView({
       </View>
       {cells.map(({ text, color, caption }, index) => (
         <View key={index} style={{ width: cellWidths[index] }}>
+          {hasCellLabels && (
+            <AppText variant="caption" color="secondaryText">
+              {columns[index].label}
+            </AppText>
+          )}
           <AppText
             variant={
               isHeader || index === cells.length - 1 ? 'label' : 'secondary'
             }
             color={color}
-            align="right"
+            align={cellAlignment}
             style={textStyle}
           >
             {text}
           </AppText>
           {caption ? (
-            <AppText variant="caption" color="secondaryText" align="right">
+            <AppText
+              variant="caption"
+              color="secondaryText"
+              align={cellAlignment}
+            >
               {caption}
             </AppText>
           ) : null}

@@ -50,13 +50,11 @@ export const salesPipeline = defineReport({
       ...line,
       label: t(`enums.QuoteStatus.${line.id}`),
       listSources: () =>
-        [...line.quotes]
-          .sort(compareNewestFirst)
-          .map(({ id, subtotal }) => ({
-            table: 'quotes',
-            id,
-            amount: subtotal,
-          })),
+        [...line.quotes].sort(compareNewestFirst).map(({ id, subtotal }) => ({
+          table: 'quotes',
+          id,
+          amount: subtotal,
+        })),
     }));
     const isEmpty =
       leads.length === 0 && statusLines.every(line => line.quotes.length === 0);

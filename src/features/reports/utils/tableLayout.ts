@@ -13,8 +13,8 @@ export interface TableLayout {
   columns: ReportColumn[];
   /** One per column. */
   cellWidths: number[];
-  /** False if the label takes a line of its own, above the cells. */
-  isLabelInline: boolean;
+  /** inline has the cells beside the label, stacked on one line below it, and wrapped on several. */
+  arrangement: 'inline' | 'stacked' | 'wrapped';
 }
 
 /** One row of a report's list. */
@@ -60,20 +60,20 @@ export function calculateTableLayout(
     const cellWidths = widenCells(
       (spareWidth - labelWidth) / (columns.length + 1),
     );
-    return { columns, cellWidths, isLabelInline: true };
+    return { columns, cellWidths, arrangement: 'inline' };
   }
   if (spareWidth >= 0) {
     return {
       columns,
       cellWidths: widenCells(spareWidth / columns.length),
-      isLabelInline: false,
+      arrangement: 'stacked',
     };
   }
   const cellCountPerLine = Math.max(...minWidths) * 2 <= width ? 2 : 1;
   return {
     columns,
     cellWidths: columns.map(() => Math.floor(width / cellCountPerLine)),
-    isLabelInline: false,
+    arrangement: 'wrapped',
   };
 }
 
