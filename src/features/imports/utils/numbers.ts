@@ -3,9 +3,10 @@ import {
   parseNumberWithSeparator,
   type DecimalSeparator,
 } from '../../../domain/typedNumbers';
+import currencies from '../../../i18n/regions/currencies.json';
 
-const CURRENCY =
-  '[A-Z]{3}|[A-Z]{0,2}\\$|[£¥\\u20a0-\\u20bf]|kr\\.?|zł|Kč|Rs\\.?|Fr\\.|R';
+const CURRENCY_SYMBOL = '[A-Z]{0,2}\\$|[£¥\\u20a0-\\u20bf]|kr\\.?|zł|Kč|Rs\\.?|Fr\\.|R';
+const CURRENCY = [...currencies.map(({ code }) => code), CURRENCY_SYMBOL].join('|');
 const CURRENCY_PREFIX = new RegExp(`^([-+]?)(${CURRENCY}) ?`);
 const CURRENCY_SUFFIX = new RegExp(` ?(${CURRENCY})$`);
 /** The symbols that stand for one currency only. */
