@@ -8,7 +8,7 @@ export interface RowQuery<Table extends TableName = TableName> {
   compare?(first: Row<Table>, second: Row<Table>): number;
 }
 
-/** Beyond this many changed rows, sorting again is faster than splicing. */
+/** Beyond this many changed rows, merging is faster than splicing. */
 const MAX_SPLICED_ROW_COUNT = 200;
 
 /** Keeps a query's result current by looking only at the buckets that changed. */
@@ -51,8 +51,10 @@ export class LiveQuery {
   private mergeRows(removedRows: Row[], addedRows: Row[]): Row[] {
     if (removedRows.length + addedRows.length > MAX_SPLICED_ROW_COUNT) {
       const removed = new Set(removedRows);
-      const rows = this.rows.filter(row => !removed.has(row)).concat(addedRows);
-      return this.query.compare ? rows.sort(this.compareRows) : rows;
+      const keptRows = this.rows.filter(row => !removed.has(row));
+      return this.query.compare
+        ? this.mergeSortedRows(keptRows, addedRows.sort(this.compareRows))
+        : keptRows.concat(addedRows);
     }
     const rows = this.rows.slice();
     removedRows.forEach(row => rows.splice(rows.indexOf(row), 1));
@@ -60,6 +62,20 @@ export class LiveQuery {
       rows.splice(this.findInsertionIndex(rows, row), 0, row),
     );
     return rows;
+  }
+
+  /** Compares only addedRows, by binary search, so that a bulk insert does not sort the whole table again. */
+  private mergeSortedRows(keptRows: Row[], addedRows: Row[]): Row[] {
+    const rows: Row[] = [];
+    let keptIndex = 0;
+    for (const row of addedRows) {
+      const insertionIndex = this.findInsertionIndex(keptRows, row);
+      while (keptIndex < insertionIndex) {
+        rows.push(keptRows[keptIndex++]);
+      }
+      rows.push(row);
+    }
+    return rows.concat(keptRows.slice(keptIndex));
   }
 
   private findInsertionIndex(rows: Row[], row: Row): number {
