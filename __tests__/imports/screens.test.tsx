@@ -102,19 +102,19 @@ test('an invalid row is listed with its row number and reason', async () => {
 
 test('importing again after Stop adds only the remaining rows', async () => {
   const { device, server } = await openImport('items');
-  await previewFile(device, buildItemFile(201));
-  await pressButton('Import 201 items');
+  await previewFile(device, buildItemFile(501));
+  await pressButton('Import 501 items');
   await pressButton('Stop');
   await act(() => advanceTime(10));
-  expect(screen.getByText('200 items imported')).toBeOnTheScreen();
+  expect(screen.getByText('500 items imported')).toBeOnTheScreen();
   await pressButton('Done');
 
   await navigateTo('Import', { table: 'items' });
-  await previewFile(device, buildItemFile(201));
+  await previewFile(device, buildItemFile(501));
   await pressButton('Import 1 item');
 
-  expect(server.database.listRows('items')).toHaveLength(201);
-  expect(server.database.listRows('stock_movements')).toHaveLength(201);
+  expect(server.database.listRows('items')).toHaveLength(501);
+  expect(server.database.listRows('stock_movements')).toHaveLength(501);
 });
 
 test('a storage failure is shown in the summary', async () => {

@@ -2,11 +2,11 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { splitIntoChunks } from '../../../domain/collections';
 import { useSyncClient } from '../../../shared/hooks';
-import { yieldToEventLoop } from '../utils/chunkedTasks';
-import { buildImportEdit } from '../utils/importTables';
+import { runInTimeSlices, yieldToEventLoop } from '../utils/chunkedTasks';
+import { buildImportEdit, createRowIds } from '../utils/importTables';
 import type { PreviewEntries } from '../utils/previewEntries';
 
-const ROWS_PER_WRITE = 200;
+const ROWS_PER_WRITE = 500;
 
 export interface ImportRun {
   status: 'running' | 'completed' | 'stopped' | 'failed';
@@ -30,20 +30,25 @@ export function useImportRun() {
     let savedCount = 0;
     const reportStatus = (status: ImportRun['status']) =>
       setRun({ status, entries, savedCount });
+    reportStatus('running');
+    const ids = await runInTimeSlices(createRowIds(entries.ready), signal);
     for (const chunk of splitIntoChunks(entries.ready, ROWS_PER_WRITE)) {
-      reportStatus('running');
       await yieldToEventLoop();
-      if (signal.aborted) {
+      if (!ids || signal.aborted) {
         return reportStatus('stopped');
       }
+      const chunkIds = ids.slice(savedCount, savedCount + chunk.length);
       try {
         await client.saveEdits(
-          chunk.map(({ row }) => buildImportEdit(row, receiptNote)),
+          chunk.map(({ row }, index) =>
+            buildImportEdit(row, chunkIds[index], receiptNote),
+          ),
         );
       } catch {
         return reportStatus('failed');
       }
       savedCount += chunk.length;
+      reportStatus('running');
     }
     return reportStatus('completed');
   };

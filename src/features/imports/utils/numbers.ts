@@ -5,8 +5,10 @@ import {
 } from '../../../domain/typedNumbers';
 import currencies from '../../../i18n/regions/currencies.json';
 
-const CURRENCY_SYMBOL = '[A-Z]{0,2}\\$|[£¥\\u20a0-\\u20bf]|kr\\.?|zł|Kč|Rs\\.?|Fr\\.|R';
-const CURRENCY = [...currencies.map(({ code }) => code), CURRENCY_SYMBOL].join('|');
+const ISO_CODES = new Set(currencies.map(({ code }) => code));
+const THREE_CAPITALS = /[A-Z]{3}/;
+const CURRENCY =
+  '[A-Z]{3}|[A-Z]{0,2}[$£](?:[A-Z]{2})?|[¥\\u20a0-\\u20bf]|kr\\.?|zł|Kč|Rs\\.?|Fr\\.|R';
 const CURRENCY_PREFIX = new RegExp(`^([-+]?)(${CURRENCY}) ?`);
 const CURRENCY_SUFFIX = new RegExp(` ?(${CURRENCY})$`);
 /** The symbols that stand for one currency only. */
@@ -27,12 +29,14 @@ export type NumberReadings = Record<DecimalSeparator, string | null>;
 export function findCurrencyCode(text: string): string | undefined {
   const sign =
     CURRENCY_PREFIX.exec(text)?.[2] ?? CURRENCY_SUFFIX.exec(text)?.[1] ?? '';
-  return /^[A-Z]{3}$/.test(sign) ? sign : CURRENCY_CODES[sign];
+  return ISO_CODES.has(sign) ? sign : CURRENCY_CODES[sign];
 }
 
 /** Reads text, which may have a currency sign, grouped thousands, an exponent or accounting parentheses. */
 export function parseNumberReadings(text: string): NumberReadings {
-  if (text.length > MAX_NUMBER_LENGTH) {
+  // Three capitals that are no currency may be a unit, as in 3 BOX.
+  const code = THREE_CAPITALS.exec(text)?.[0];
+  if (text.length > MAX_NUMBER_LENGTH || (code && !ISO_CODES.has(code))) {
     return { '.': null, ',': null };
   }
   if (PLAIN_INTEGER.test(text)) {
