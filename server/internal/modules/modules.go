@@ -17,7 +17,8 @@ import (
 	"sunwright/server/internal/tasks"
 )
 
-// All is in dependency order: a package imports only those before it. Observers run in this order too.
+// All is in dependency order: a package imports only those before it, which .golangci.yml enforces.
+// Observers run in this order too.
 var All = []syncengine.Module{
 	identity.Module,
 	crm.Module,
