@@ -14,9 +14,9 @@ const maxAuditPageSize = 200
 
 func (h *handlers) ListAuditLogs(c *gin.Context, params api.ListAuditLogsParams) {
 	err := cmp.Or(
-		validateParameter("entity", "TableName", params.Entity),
-		validateParameter("user_id", "Id", params.UserID),
-		validateParameter("action", "AuditAction", params.Action),
+		normalizeParameter("entity", "TableName", params.Entity),
+		normalizeParameter("user_id", "Id", params.UserID),
+		normalizeParameter("action", "AuditAction", params.Action),
 		validateLimit(params.Limit, maxAuditPageSize),
 	)
 	if err != nil {

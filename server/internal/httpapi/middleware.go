@@ -3,6 +3,7 @@ package httpapi
 import (
 	"fmt"
 	"log/slog"
+	"maps"
 	"net/http"
 	"runtime/debug"
 	"slices"
@@ -75,4 +76,11 @@ func recoverPanic(c *gin.Context) {
 		}
 	}()
 	c.Next()
+}
+
+// removeEmptyParameters makes a query parameter with no value, as in "?since=&limit=", equal to an omitted one.
+func removeEmptyParameters(c *gin.Context) {
+	query := c.Request.URL.Query()
+	maps.DeleteFunc(query, func(_ string, values []string) bool { return slices.Equal(values, []string{""}) })
+	c.Request.URL.RawQuery = query.Encode()
 }

@@ -37,11 +37,12 @@ func decodeUpload(c *gin.Context) (photos.Upload, error) {
 		Content: content,
 	}
 	if upload.PhotoID != "" {
-		err = validateParameter("id", "Id", &upload.PhotoID)
+		err = normalizeParameter("id", "Id", &upload.PhotoID)
 	}
-	return upload, cmp.Or(err,
-		validateParameter("owner_type", "PhotoOwnerType", &upload.OwnerType),
-		validateParameter("owner_id", "Id", &upload.OwnerID))
+	err = cmp.Or(err,
+		normalizeParameter("owner_type", "PhotoOwnerType", &upload.OwnerType),
+		normalizeParameter("owner_id", "Id", &upload.OwnerID))
+	return upload, err
 }
 
 // readFormFile reads the whole body before it parses the form, to tell an interrupted transfer from a malformed one.
@@ -73,7 +74,7 @@ func (h *handlers) GetPhoto(c *gin.Context, key string, params api.GetPhotoParam
 }
 
 func (h *handlers) readPhoto(c *gin.Context, objectKey string, size *api.PhotoSize) ([]byte, error) {
-	if err := validateParameter("size", "PhotoSize", size); err != nil {
+	if err := normalizeParameter("size", "PhotoSize", size); err != nil {
 		return nil, err
 	}
 	photo, err := h.Photos.GetByObjectKey(c.Request.Context(), getActor(c), objectKey)

@@ -67,12 +67,14 @@ func decodeRequest[T any](c *gin.Context) (request T, err error) {
 	return request, err
 }
 
-// validateParameter checks an optional text parameter against the schema called schemaName.
-func validateParameter[T ~string](name, schemaName string, value *T) error {
+// normalizeParameter checks an optional text parameter against the schema called schemaName, and normalizes it in place.
+func normalizeParameter[T ~string](name, schemaName string, value *T) error {
 	if value == nil {
 		return nil
 	}
-	return validation.Check(api.GetSchema(schemaName), string(*value), name)
+	text, err := validation.NormalizeString(schemaName, string(*value), name)
+	*value = T(text)
+	return err
 }
 
 func validateLimit(limit *int, maxLimit int) error {

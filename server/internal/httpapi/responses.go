@@ -24,7 +24,7 @@ const shutdownCodePrefix = "57P"
 
 var errDatabaseUnavailable = apperror.New(api.ErrorCodeUnavailable, "The database is unavailable")
 
-// statusesByCode omits the refusals of business rules, whose status is 409.
+// statusesByCode omits the rejections of business rules, whose status is 409.
 var statusesByCode = map[api.ErrorCode]int{
 	api.ErrorCodeValidationFailed:   http.StatusBadRequest,
 	api.ErrorCodeInvalidCode:        http.StatusBadRequest,
@@ -65,17 +65,17 @@ func writeError(c *gin.Context) {
 	if exceeded, isRateLimited := errors.AsType[*ratelimit.ExceededError](err); isRateLimited {
 		c.Header("Retry-After", strconv.Itoa(int(math.Ceil(exceeded.RetryAfter.Seconds()))))
 	}
-	refusal := convertToRefusal(err)
-	body := api.APIError{Code: refusal.Code, Message: refusal.Message}
-	if refusal.Field != "" {
-		body.Field = &refusal.Field
+	rejection := convertToAppError(err)
+	body := api.APIError{Code: rejection.Code, Message: rejection.Message}
+	if rejection.Field != "" {
+		body.Field = &rejection.Field
 	}
-	c.JSON(cmp.Or(statusesByCode[refusal.Code], http.StatusConflict), body)
+	c.JSON(cmp.Or(statusesByCode[rejection.Code], http.StatusConflict), body)
 }
 
-func convertToRefusal(err error) *apperror.Error {
-	if refusal, isRefusal := errors.AsType[*apperror.Error](err); isRefusal {
-		return refusal
+func convertToAppError(err error) *apperror.Error {
+	if rejection, isRefusal := errors.AsType[*apperror.Error](err); isRefusal {
+		return rejection
 	}
 	if isDatabaseOutage(err) {
 		return errDatabaseUnavailable
@@ -84,7 +84,7 @@ func convertToRefusal(err error) *apperror.Error {
 }
 
 // isDatabaseOutage reports whether err is a refused or lost connection. The errors of the object store
-// and of the request body are already refusals, so only PostgreSQL's reach it.
+// and of the request body are already rejections, so only PostgreSQL's reach it.
 func isDatabaseOutage(err error) bool {
 	_, isConnectErr := errors.AsType[*pgconn.ConnectError](err)
 	_, isNetworkErr := errors.AsType[*net.OpError](err)

@@ -47,7 +47,7 @@ func NewHandler(dependencies Dependencies, trustedProxies []string) (http.Handle
 		Dependencies: dependencies,
 		renderer:     &documents.Renderer{Store: dependencies.Store, ReadPhoto: dependencies.Photos.ReadImage},
 	}
-	router.Use(logRequest, setDefaultHeaders, writeError, recoverPanic, h.authenticate)
+	router.Use(logRequest, setDefaultHeaders, writeError, recoverPanic, removeEmptyParameters, h.authenticate)
 	router.NoRoute(func(c *gin.Context) { abortWithError(c, apperror.New(api.ErrorCodeNotFound, "Route not found")) })
 	api.RegisterHandlersWithOptions(router, h, api.GinServerOptions{ErrorHandler: rejectMalformedParameter})
 

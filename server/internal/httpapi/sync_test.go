@@ -34,6 +34,11 @@ func TestPullAppliesSinceAndLimit(t *testing.T) {
 	require.True(t, actual.HasMore)
 }
 
+func TestPullWithEmptyParametersIsAFirstPull(t *testing.T) {
+	admin := signInAsNewAdmin(t)
+	require.Equal(t, pullPage(admin, ""), pullPage(admin, "since=&limit="))
+}
+
 func TestPullRefusesInvalidParameters(t *testing.T) {
 	admin := signInAsNewAdmin(t)
 	for _, query := range []string{"limit=0", "limit=5001", "limit=x", "since=yesterday"} {

@@ -15,7 +15,7 @@ var Module = syncengine.Module{
 		newOwnerObserver[*model.Task](api.PhotoOwnerTypeTask),
 		newOwnerObserver[*model.Ticket](api.PhotoOwnerTypeTicket),
 		newOwnerObserver[*model.Project](api.PhotoOwnerTypeProject),
-		database.NewObserver(unlinkDeletedChecklistItem),
+		database.NewUnlinkObserver[*model.ChecklistItem]("checklist_item_id = ?", unlinkChecklistItem),
 		database.NewObserver(enqueueObjectDeletion),
 	},
 }

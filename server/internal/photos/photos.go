@@ -75,19 +75,5 @@ func newOwnerObserver[T model.Row](ownerType api.PhotoOwnerType) database.Observ
 	})
 }
 
-// unlinkDeletedChecklistItem keeps the photos of a deleted checklist item on their task.
-func unlinkDeletedChecklistItem(tx *database.Tx, previous, item *model.ChecklistItem) error {
-	if item != nil {
-		return nil
-	}
-	linkedPhotos, err := database.List[*model.Photo](tx, "checklist_item_id = ?", previous.ID)
-	if err != nil {
-		return err
-	}
-	for _, photo := range linkedPhotos {
-		if err := tx.Modify(photo, func() { photo.ChecklistItemID = nil }); err != nil {
-			return err
-		}
-	}
-	return nil
-}
+// unlinkChecklistItem keeps the photos of a deleted checklist item on their task.
+func unlinkChecklistItem(photo *model.Photo, _ string) { photo.ChecklistItemID = nil }

@@ -9,6 +9,7 @@ import (
 	"net/http"
 	"os"
 	"slices"
+	"strings"
 	"sync"
 	"testing"
 
@@ -33,6 +34,14 @@ func TestUploadWithoutAnIDCreatesTheRow(t *testing.T) {
 	delete(f.form, "id")
 	expected := testkit.Row{"object_key": f.uploadImage(f.image), "uploaded": true, "project_id": f.projectID, "user_id": f.technician.ID}
 	require.Subset(t, f.company.Admin.ListRows("photos")[1], expected)
+}
+
+func TestUploadAcceptsUpperCaseIDs(t *testing.T) {
+	f := newUploadFixture(t)
+	photoID := f.form["id"]
+	f.form["id"], f.form["owner_id"] = strings.ToUpper(photoID), strings.ToUpper(f.form["owner_id"])
+	expected := f.uploadImage(f.image)
+	require.Equal(t, expected, f.company.Admin.GetRow("photos", photoID)["object_key"])
 }
 
 func TestRepeatedUploadKeepsTheFirstImage(t *testing.T) {

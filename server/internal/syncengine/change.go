@@ -6,8 +6,6 @@ import (
 	"strings"
 	"time"
 
-	"github.com/getkin/kin-openapi/openapi3"
-
 	"sunwright/server/api"
 	"sunwright/server/internal/apperror"
 	"sunwright/server/internal/validation"
@@ -51,13 +49,7 @@ func decodeChange(source json.RawMessage) change {
 	return decoded
 }
 
-func parseRowID(value any) (string, error) {
-	id, err := new(validation.Validator).Normalize(&openapi3.SchemaRef{Value: api.GetSchema("Id")}, value, "id")
-	if err != nil {
-		return "", err
-	}
-	return id.(string), nil
-}
+func parseRowID(value any) (string, error) { return validation.NormalizeString("Id", value, "id") }
 
 func (c change) hasValidID() bool {
 	return c.ID != "" && len(c.ID) <= maxChangeIDLength && !strings.ContainsRune(c.ID, 0)

@@ -94,3 +94,12 @@ func TestChangeRejectedAfterItsWriteLeavesNoSyncEntry(t *testing.T) {
 	testkit.RequireRejected(t, api.ErrorCodeForbidden, result)
 	require.Equal(t, expected, company.Admin.PullReplica())
 }
+
+func TestRejectionNamesTheInvalidFieldOfALine(t *testing.T) {
+	company := testkit.NewCompany(t)
+	lines := []testkit.Row{{"desc": "Panels", "qty": "0", "price": "1"}}
+
+	result := company.Admin.Push(testkit.NewUpdate("invoices", addDraftInvoice(company), testkit.Row{"lines": lines}))
+
+	require.Equal(t, new("lines.0.qty"), result.Field)
+}

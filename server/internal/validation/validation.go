@@ -11,6 +11,7 @@ import (
 
 	"github.com/getkin/kin-openapi/openapi3"
 
+	"sunwright/server/api"
 	"sunwright/server/internal/apperror"
 )
 
@@ -49,6 +50,7 @@ func Check(schema *openapi3.Schema, value any, path ...string) error {
 
 // Normalize returns value with text other than passwords trimmed, blank optional text as null, IDs in lower case and
 // timestamps in UTC, or an error if it does not match property. path is the value's dotted field path.
+// Arrays and objects are normalized in place. An invalid element is left as it is, so a second call returns the same error.
 func (v *Validator) Normalize(property *openapi3.SchemaRef, value any, path string) (any, error) {
 	schema := property.Value
 	if text, isText := value.(string); isText && schema.Format != "password" {
@@ -79,6 +81,15 @@ func (v *Validator) Normalize(property *openapi3.SchemaRef, value any, path stri
 		v.References = append(v.References, Reference{Table: table, ID: value.(string), Field: path})
 	}
 	return value, nil
+}
+
+// NormalizeString applies Normalize to value with the string schema called schemaName.
+func NormalizeString(schemaName string, value any, field string) (string, error) {
+	text, err := new(Validator).Normalize(&openapi3.SchemaRef{Value: api.GetSchema(schemaName)}, value, field)
+	if err != nil {
+		return "", err
+	}
+	return text.(string), nil
 }
 
 // NormalizeBody applies Normalize to the fields of a request body, in place, and checks the whole against schema.
@@ -115,28 +126,35 @@ func normalizeText(schema *openapi3.Schema, text, path string) (string, error) {
 	return text, nil
 }
 
-func (v *Validator) normalizeItems(schema *openapi3.Schema, items []any, path string) (err error) {
+func (v *Validator) normalizeItems(schema *openapi3.Schema, items []any, path string) error {
 	if schema.Items == nil || (schema.MaxItems != nil && uint64(len(items)) > *schema.MaxItems) {
 		return nil // Check reports the type mismatch or the length.
 	}
 	for index, item := range items {
-		if items[index], err = v.Normalize(schema.Items, item, path+"."+strconv.Itoa(index)); err != nil {
+		normalizedItem, err := v.Normalize(schema.Items, item, path+"."+strconv.Itoa(index))
+		if err != nil {
 			return err
 		}
+		items[index] = normalizedItem
 	}
 	return nil
 }
 
-func (v *Validator) normalizeProperties(schema *openapi3.Schema, object map[string]any, path string) (err error) {
+// normalizeProperties treats null as omitted in a property that cannot hold it.
+func (v *Validator) normalizeProperties(schema *openapi3.Schema, object map[string]any, path string) error {
 	for _, name := range slices.Sorted(maps.Keys(schema.Properties)) {
 		property := schema.Properties[name]
-		value, isPresent := object[name]
-		if isPresent {
-			if object[name], err = v.Normalize(property, value, strings.TrimPrefix(path+"."+name, ".")); err != nil {
+		switch {
+		case object[name] != nil:
+			normalizedValue, err := v.Normalize(property, object[name], strings.TrimPrefix(path+"."+name, "."))
+			if err != nil {
 				return err
 			}
-		} else if property.Value.Default != nil {
+			object[name] = normalizedValue
+		case property.Value.Default != nil:
 			object[name] = property.Value.Default
+		case !IsNullable(property.Value):
+			delete(object, name)
 		}
 	}
 	return nil

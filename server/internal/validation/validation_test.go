@@ -36,10 +36,10 @@ func TestNestedReferenceIsCollectedInLowerCase(t *testing.T) {
 func TestErrorNamesTheNestedFieldWithoutItsValue(t *testing.T) {
 	_, err := normalizeLine(new(validation.Validator), map[string]any{"desc": "Rail", "qty": "1", "price": "confidential"})
 
-	var refusal *apperror.Error
-	require.ErrorAs(t, err, &refusal)
-	require.Equal(t, "lines.0.price", refusal.Field)
-	require.NotContains(t, refusal.Error(), "confidential")
+	var rejection *apperror.Error
+	require.ErrorAs(t, err, &rejection)
+	require.Equal(t, "lines.0.price", rejection.Field)
+	require.NotContains(t, rejection.Error(), "confidential")
 }
 
 func TestTimestampIsConvertedToUTCMicroseconds(t *testing.T) {
@@ -49,4 +49,20 @@ func TestTimestampIsConvertedToUTCMicroseconds(t *testing.T) {
 
 	require.NoError(t, err)
 	require.Equal(t, "2027-03-10T15:00:00.123456Z", actual)
+}
+
+func TestNestedNullTakesTheDefault(t *testing.T) {
+	line := map[string]any{"item_id": itemID, "qty": "1", "unit_cost": "2", "received_qty": nil}
+
+	_, err := new(validation.Validator).Normalize(api.GetRowSchema("purchase_orders").Properties["lines"], []any{line}, "lines")
+
+	require.NoError(t, err)
+	require.Equal(t, "0", line["received_qty"])
+}
+
+func TestNullForAnOptionalRequestFieldIsOmitted(t *testing.T) {
+	body := map[string]any{"name": "Ana", "email": "ana@example.com", "role": "hr", "employee_id": nil}
+
+	require.NoError(t, validation.NormalizeBody(api.GetSchema("InviteRequest"), body))
+	require.NotContains(t, body, "employee_id")
 }
