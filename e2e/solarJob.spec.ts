@@ -4,16 +4,6 @@ import { DEMO_PASSWORD, waitForMailedCode } from '../dev/demo/ApiCompany';
 import { getLocalDate } from '../src/domain/dates';
 import { expect, test } from './support/fixtures';
 
-async function setUpCompany(app: AppPage, email: string) {
-  await app.pressButton('Set up a company');
-  await app.fillField('Company name', 'Ridgeline Solar');
-  await app.fillField('Tax rate', '10');
-  await app.fillField('Your name', 'Maya Ortiz');
-  await app.fillField('Email', email);
-  await app.fillField('New password', DEMO_PASSWORD);
-  await app.pressButton('Create company');
-}
-
 async function inviteUser(
   app: AppPage,
   name: string,
@@ -74,7 +64,7 @@ test('a job runs from company setup to a task completed offline', async ({
   });
 
   await test.step('the owner sets up the company, its team and a customer', async () => {
-    await setUpCompany(ownerApp, `maya@${domain}`);
+    await ownerApp.setUpCompany(`maya@${domain}`);
     await ownerApp.openTab('More');
     await ownerApp.pressButton(/^Users/);
     await inviteUser(

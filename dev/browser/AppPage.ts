@@ -59,6 +59,16 @@ export class AppPage {
     await this.page.getByRole('navigation').waitFor();
   }
 
+  async setUpCompany(email: string) {
+    await this.pressButton('Set up a company');
+    await this.fillField('Company name', 'Ridgeline Solar');
+    await this.fillField('Tax rate', '10');
+    await this.fillField('Your name', 'Maya Ortiz');
+    await this.fillField('Email', email);
+    await this.fillField('New password', DEMO_PASSWORD);
+    await this.pressButton('Create company');
+  }
+
   setOffline(isOffline: boolean): Promise<void> {
     return this.page.context().setOffline(isOffline);
   }
