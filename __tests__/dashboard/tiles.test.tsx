@@ -166,7 +166,9 @@ describe('money counters', () => {
   const creditedInvoice = buildInvoice('1000', { credited: '110.00' });
   const rows = {
     customers: [customer],
-    credit_notes: [buildCreditNote(creditedInvoice, '100')],
+    credit_notes: [
+      buildCreditNote(creditedInvoice, '100', { date: '2027-03-05' }),
+    ],
     invoices: [
       creditedInvoice,
       buildInvoice('500', {

@@ -115,7 +115,8 @@ export const TILES = {
     icon: 'airplane-outline',
     tone: 'warning',
     useCount: () => useRows('leave_requests', PENDING_LEAVE).length,
-    openList: navigation => navigation.navigate('Hr', { tab: 'leave' }),
+    openList: navigation =>
+      navigation.navigate('Hr', { tab: 'leave', leaveStatus: 'pending' }),
   },
 } satisfies Record<string, TileDefinition>;
 

@@ -10,14 +10,20 @@ import { useEmployees } from '../hooks/useEmployees';
 import { LeaveList } from './LeaveList';
 import { Toolbar } from './Toolbar';
 
-export function LeaveTab() {
+interface LeaveTabProps {
+  initialStatus?: LeaveStatus;
+}
+
+export function LeaveTab({ initialStatus }: LeaveTabProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const statusOptions = useEnumOptions('LeaveStatus');
   const employees = useEmployees();
   const allRequests = useRows('leave_requests');
   const [query, setQuery] = useState('');
-  const [status, setStatus] = useState<LeaveStatus | 'all'>('all');
+  const [status, setStatus] = useState<LeaveStatus | 'all'>(
+    initialStatus ?? 'all',
+  );
   const requests = useMemo(() => {
     const employeeIds = new Set(
       searchRows(employees, query, getFoldedName).map(employee => employee.id),

@@ -7,12 +7,6 @@ import { EmployeesTab } from '../components/EmployeesTab';
 import { LeaveTab } from '../components/LeaveTab';
 import { usePendingLeaveCount } from '../hooks/usePendingLeaveCount';
 
-const TAB_COMPONENTS = {
-  employees: EmployeesTab,
-  attendance: AttendanceTab,
-  leave: LeaveTab,
-};
-
 export function HrScreen({ route }: ScreenProps<'Hr'>) {
   const { t } = useTranslation();
   const [tab, setTab] = useParamState(
@@ -20,7 +14,6 @@ export function HrScreen({ route }: ScreenProps<'Hr'>) {
     route.params?.tab ?? 'employees',
   );
   const pendingCount = usePendingLeaveCount();
-  const TabContent = TAB_COMPONENTS[tab];
   return (
     <Screen
       title={t('hr.title')}
@@ -42,7 +35,11 @@ export function HrScreen({ route }: ScreenProps<'Hr'>) {
         />
       }
     >
-      <TabContent />
+      {tab === 'employees' && <EmployeesTab />}
+      {tab === 'attendance' && <AttendanceTab />}
+      {tab === 'leave' && (
+        <LeaveTab initialStatus={route.params?.leaveStatus} />
+      )}
     </Screen>
   );
 }

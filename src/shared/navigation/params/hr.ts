@@ -1,5 +1,9 @@
+import type { LeaveStatus } from '../../../types';
+
 export type HrParams = {
-  Hr: { tab?: 'employees' | 'attendance' | 'leave' } | undefined;
+  Hr:
+    | { tab?: 'employees' | 'attendance' | 'leave'; leaveStatus?: LeaveStatus }
+    | undefined;
   EmployeeDetail: { employeeId: string };
   EmployeeForm: { employeeId?: string } | undefined;
   LeaveDetail: { leaveRequestId: string };
