@@ -15,7 +15,7 @@ import { seedTickets } from './modules/tickets';
 import { STAFF, STAFF_KEYS, type StaffKey } from './staff';
 import { Timeline } from './Timeline';
 
-const EMAIL_DOMAIN = 'ridgeline.example';
+export const EMAIL_DOMAIN = 'ridgeline.example';
 
 /** Inviting this user is the last step. Users are never deleted, so their row marks a complete demo. */
 const FINAL_INVITE = {

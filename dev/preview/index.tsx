@@ -1,7 +1,9 @@
+import './performanceTracks';
 import './reactNativeVersion';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
 import { SessionManager } from '../../src/services/session/SessionManager';
+import { createAutomation } from './automation';
 import { browserServices } from './browserServices';
 
 // The preview's dev server proxies the API, so the server's address is the page's own.
@@ -9,6 +11,8 @@ const sessionManager = new SessionManager(
   browserServices,
   window.location.origin,
 );
+
+window.automation = createAutomation(browserServices, sessionManager);
 
 createRoot(document.getElementById('root')!).render(
   <App services={browserServices} sessionManager={sessionManager} />,

@@ -6,11 +6,9 @@ import {
   type BrowserContextOptions,
 } from '@playwright/test';
 import { AppPage } from '../../dev/browser/AppPage';
+import { watchConsoleErrors } from '../../dev/browser/consoleErrors';
 import { ApiCompany } from '../../dev/demo/ApiCompany';
 import type { ApiUser } from '../../dev/demo/ApiUser';
-
-/** Chromium logs every refused or offline request, which tests cause on purpose. */
-const NETWORK_LOG = /^(Failed to load resource|WebSocket connection to)/;
 
 interface Fixtures {
   apiUrl: string;
@@ -38,14 +36,7 @@ export const test = base.extend<Fixtures>({
       const context = await browser.newContext(options);
       contexts.push(context);
       const page = await context.newPage();
-      page.on('pageerror', error =>
-        consoleErrors.push(error.stack ?? error.message),
-      );
-      page.on('console', message => {
-        if (message.type() === 'error' && !NETWORK_LOG.test(message.text())) {
-          consoleErrors.push(message.text());
-        }
-      });
+      watchConsoleErrors(page, message => consoleErrors.push(message));
       await page.goto(process.env.PREVIEW_URL!);
       const app = new AppPage(page);
       if (user) {
