@@ -25,6 +25,8 @@ export const lightColors = {
   violet: '#5b35b5',
   violetTint: '#eee8fc',
   brandPanel: '#4f8be3',
+  switchThumb: '#ffffff',
+  switchTrack: '#2f6fd0',
   backdrop: '#0e131b80',
   pressed: '#8690a033',
   /** Behind the camera and full-screen photos. */

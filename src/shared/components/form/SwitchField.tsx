@@ -1,7 +1,6 @@
 import { useController, type FieldValues } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
-import { MIN_TARGET_SIZE, spacing } from '../../../theme';
+import { StyleSheet, Switch, View } from 'react-native';
+import { MIN_TARGET_SIZE, spacing, useColors } from '../../../theme';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 import type { FieldLabelProps, FieldProps } from './FieldFrame';
@@ -13,6 +12,7 @@ interface SwitchRowProps extends FieldLabelProps {
 
 /** A switch whose label toggles it too. It is not bound to a form. */
 export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps) {
+  const colors = useColors();
   return (
     <View style={styles.row}>
       <Touchable
@@ -25,7 +25,13 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps) {
         <AppText variant="strong">{label}</AppText>
         {hint && <AppText variant="secondary">{hint}</AppText>}
       </Touchable>
-      <Switch aria-label={label} value={value} onValueChange={onChange} />
+      <Switch
+        aria-label={label}
+        value={value}
+        onValueChange={onChange}
+        thumbColor={colors.switchThumb}
+        trackColor={{ true: colors.switchTrack, false: colors.inputOutline }}
+      />
     </View>
   );
 }
