@@ -14,6 +14,8 @@ module.exports = {
   plugins: ['import'],
   ignorePatterns: ['src/types/generated/'],
   settings: {
+    'import/extensions': ['.js', '.ts', '.tsx'],
+    'import/ignore': ['node_modules'],
     'import/resolver': { node: { extensions: ['.js', '.ts', '.tsx'] } },
   },
   rules: {
@@ -58,7 +60,10 @@ module.exports = {
             property,
             message: HERMES_MESSAGE,
           })),
-          { property: 'formatToParts', message: HERMES_MESSAGE },
+          ...['formatToParts', 'toSorted', 'groupBy'].map(property => ({
+            property,
+            message: HERMES_MESSAGE,
+          })),
         ],
         'no-restricted-syntax': [
           'error',
@@ -66,7 +71,24 @@ module.exports = {
             selector: 'Property[key.name=/^(notation|signDisplay)$/]',
             message: HERMES_MESSAGE,
           },
+          {
+            selector:
+              'JSXElement > JSXExpressionContainer > LogicalExpression[operator="&&"] > :matches(Identifier[name=/(count|index)$/i], MemberExpression[property.name=/(length|size|count|index)$/i]).left',
+            message: 'A 0 would be rendered outside Text. Compare the number.',
+          },
+          {
+            selector:
+              'JSXOpeningElement[name.name=/^(ActivityIndicator|Picker|Switch)$/] > JSXAttribute[name.name="aria-label"]',
+            message:
+              'On a phone this component ignores aria-label. Use accessibilityLabel.',
+          },
         ],
+        'no-restricted-globals': [
+          'error',
+          { name: 'structuredClone', message: HERMES_MESSAGE },
+        ],
+        'react-native/no-raw-text': ['error', { skip: ['AppText'] }],
+        'import/no-cycle': ['error', { ignoreExternal: true }],
       },
     },
     {

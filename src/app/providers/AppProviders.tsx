@@ -1,9 +1,10 @@
 import { useEffect, useMemo } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
+  SafeAreaView,
   type Metrics,
 } from 'react-native-safe-area-context';
 import type { DeviceServices } from '../../services/device';
@@ -51,7 +52,10 @@ export function AppProviders({
           <ColorsContext value={colors}>
             <PaperThemeProvider theme={paperTheme}>
               <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-              <SessionGate />
+              {/* In landscape, Android's navigation bar and cutout are at the sides. */}
+              <SafeAreaView edges={['left', 'right']} style={styles.content}>
+                <SessionGate />
+              </SafeAreaView>
               <ToastHost />
             </PaperThemeProvider>
           </ColorsContext>
@@ -60,3 +64,5 @@ export function AppProviders({
     </DeviceServicesContext>
   );
 }
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -1,3 +1,4 @@
+import { AccessibilityInfo, Platform } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 export type ToastType = 'success' | 'info' | 'error';
@@ -19,4 +20,8 @@ export function showToast(
     visibilityTime: VISIBLE_DURATION_MS[type],
     props: { onPress },
   });
+  // iOS has no live regions.
+  if (Platform.OS === 'ios') {
+    AccessibilityInfo.announceForAccessibility(message);
+  }
 }

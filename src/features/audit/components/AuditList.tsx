@@ -59,7 +59,8 @@ export function AuditList({ filter, onClearFilters }: AuditListProps) {
         <View style={{ padding: spacing.lg, marginBottom: bottomInset }}>
           {isLoading ? (
             <ActivityIndicator
-              aria-label={t('common.loading')}
+              accessible
+              accessibilityLabel={t('common.loading')}
               color={colors.primary}
             />
           ) : (

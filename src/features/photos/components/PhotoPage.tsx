@@ -42,7 +42,8 @@ export function PhotoPage({ photo, size, isZoomed }: PhotoPageProps) {
       <View style={[size, styles.placeholder]}>
         {source.status === 'loading' && (
           <ActivityIndicator
-            aria-label={t('common.loading')}
+            accessible
+            accessibilityLabel={t('common.loading')}
             color={colors.onMedia}
           />
         )}

@@ -1,4 +1,3 @@
-import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { buildUpdate } from '../../../services/sync';
@@ -25,12 +24,6 @@ export function useQuoteSignature(quoteId: string) {
     signer_name: customer?.name ?? null,
     signature: null,
   });
-
-  // On iOS, a stroke to the right would otherwise start the back gesture.
-  useLayoutEffect(
-    () => navigation.setOptions({ gestureEnabled: false }),
-    [navigation],
-  );
 
   const signQuote = async (values: z.output<typeof signatureSchema>) => {
     const change =

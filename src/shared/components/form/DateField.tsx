@@ -1,8 +1,9 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { getInstant } from '../../../domain/dates';
 import { useDeviceServices, useFormatter } from '../../hooks/contexts';
 import type { FieldProps } from './FieldFrame';
@@ -28,6 +29,10 @@ export function DatePickerDialog({
   const { t } = useTranslation();
   const { DatePicker } = useDeviceServices();
   const { today } = useFormatter();
+
+  // On iOS, an open keyboard would cover the dialog's button.
+  useEffect(() => Keyboard.dismiss(), []);
+
   // The picker works in the device's time zone, so values pass through it as wall clock readings.
   const wallClock =
     mode === 'date'

@@ -36,7 +36,7 @@ export function SelectField<Draft extends FieldValues, Values>({
       : [];
   const picker = (
     <Picker<string>
-      aria-label={boxProps.label}
+      accessibilityLabel={boxProps.label}
       prompt={boxProps.label}
       selectedValue={field.value ?? ''}
       onValueChange={value => field.onChange(value || null)}
@@ -68,5 +68,11 @@ export function SelectField<Draft extends FieldValues, Values>({
 }
 
 const styles = StyleSheet.create({
-  cover: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  cover: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    // TalkBack skips a fully transparent view.
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
+  },
 });

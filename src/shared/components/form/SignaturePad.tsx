@@ -1,3 +1,5 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useLayoutEffect } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -35,6 +37,14 @@ export function SignaturePad({
   );
   const path = (value ?? '') + activeStroke;
   const { label, error } = frameProps;
+
+  // On iOS, a stroke to the right would otherwise start the back gesture. In a sheet there is no screen.
+  const navigation = useContext(NavigationContext);
+  useLayoutEffect(
+    () => navigation?.setOptions({ gestureEnabled: false }),
+    [navigation],
+  );
+
   return (
     <FieldFrame {...frameProps}>
       <View>

@@ -26,7 +26,7 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps) {
         {hint && <AppText variant="secondary">{hint}</AppText>}
       </Touchable>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         thumbColor={colors.switchThumb}

@@ -57,8 +57,9 @@ export function TextBox({
     () => ({ focus: () => inputRef.current?.focus() }),
     [],
   );
-  const returnKeyProps: TextInputProps = inputProps.multiline
-    ? {}
+  // iOS scrolls a multiline input above the keyboard only if the input itself cannot scroll.
+  const modeProps: TextInputProps = inputProps.multiline
+    ? { scrollEnabled: false }
     : {
         enterKeyHint: 'next',
         submitBehavior: 'submit',
@@ -72,7 +73,7 @@ export function TextBox({
           aria-label={label}
           placeholderTextColor={colors.secondaryText}
           cursorColor={colors.primary}
-          {...returnKeyProps}
+          {...modeProps}
           {...inputProps}
           onFocus={() => setIsFocused(true)}
           onBlur={() => {

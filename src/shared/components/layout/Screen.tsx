@@ -26,7 +26,11 @@ export function Screen({
   const bottomInset = useBottomInset();
   const isSignedIn = useContext(SyncClientContext) !== null;
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={footer ? -bottomInset : 0}
+      style={styles.screen}
+    >
       <ScreenHeader {...headerProps} />
       {isSignedIn && !hidesSyncBanner && <SyncBanner />}
       <View style={styles.body}>

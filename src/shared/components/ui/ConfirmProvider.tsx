@@ -1,7 +1,6 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { createStyles, radius, spacing } from '../../../theme';
 import { ConfirmContext, type Confirmation } from '../../hooks/useConfirm';
 import { Columns } from '../layout/Columns';
@@ -9,6 +8,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
 import { Overlay } from './Overlay';
+import { OverlayHost } from './OverlayHost';
 
 interface OpenConfirmation extends Confirmation {
   onAnswer(isConfirmed: boolean): void;
@@ -37,10 +37,10 @@ export function ConfirmProvider({ children }: ConfirmProviderProps) {
   );
   return (
     <ConfirmContext value={confirm}>
-      <Portal.Host>
+      <OverlayHost>
         {children}
         {openConfirmation && <ConfirmDialog {...openConfirmation} />}
-      </Portal.Host>
+      </OverlayHost>
     </ConfirmContext>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useContext, useEffect, useEffectEvent, type ReactNode } from 'react';
 import {
   BackHandler,
   Keyboard,
@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { createStyles } from '../../../theme';
+import { OverlayCountContext } from './OverlayHost';
 
 interface OverlayProps {
   alignment: 'center' | 'bottom';
@@ -20,7 +21,16 @@ interface OverlayProps {
 /** The backdrop of sheets and dialogs. It is a portal, because iOS cannot open one native modal while another closes. */
 export function Overlay({ alignment, onDismiss, children }: OverlayProps) {
   const styles = useStyles();
-  useEffect(() => Keyboard.dismiss(), []);
+  const addToCount = useContext(OverlayCountContext);
+  const dismissOverlay = useEffectEvent(onDismiss);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    addToCount(1);
+    return () => addToCount(-1);
+  }, [addToCount]);
+
+  // The latest subscriber handles the back button first, so subscribing once keeps the overlays' order.
   useEffect(() => {
     if (Platform.OS !== 'android') {
       return undefined;
@@ -28,12 +38,12 @@ export function Overlay({ alignment, onDismiss, children }: OverlayProps) {
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {
-        onDismiss();
+        dismissOverlay();
         return true;
       },
     );
     return () => subscription.remove();
-  }, [onDismiss]);
+  }, []);
   return (
     <Portal>
       <KeyboardAvoidingView

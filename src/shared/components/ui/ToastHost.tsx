@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { createStyles, radius, spacing } from '../../../theme';
@@ -54,17 +54,29 @@ function ToastCard({ type, text1, isVisible, props, hide }: ToastCardProps) {
 const renderToast = (params: ToastCardProps) => <ToastCard {...params} />;
 const config = { success: renderToast, info: renderToast, error: renderToast };
 
+/** The library avoids the keyboard on iOS only, and Android does not resize an edge-to-edge window. */
 export function ToastHost() {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
   return (
-    <Toast
-      config={config}
-      position="bottom"
-      bottomOffset={useSafeAreaInsets().bottom + BOTTOM_OFFSET}
-    />
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[StyleSheet.absoluteFill, styles.area]}
+    >
+      <View style={styles.area}>
+        <Toast
+          config={config}
+          position="bottom"
+          bottomOffset={bottom + BOTTOM_OFFSET}
+          avoidKeyboard={false}
+        />
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const useStyles = createStyles(colors => ({
+  area: { flex: 1, pointerEvents: 'box-none' },
   card: {
     flexDirection: 'row',
     alignItems: 'center',
