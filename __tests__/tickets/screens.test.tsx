@@ -84,3 +84,25 @@ test('a sales user reassigns a ticket from its detail', async () => {
     manager.id,
   );
 });
+
+test('a double tap moves a ticket by one status', async () => {
+  await renderApp({
+    role: 'sales',
+    rows: { users: [manager], customers: [customer], tickets },
+  });
+  await navigateTo('TicketDetail', { ticketId: tickets[0].id });
+
+  await pressButton('Start work');
+
+  expect(screen.getByRole('button', { name: 'Mark resolved' })).toBeDisabled();
+});
+
+test('an unposted comment does not follow a link to another ticket', async () => {
+  await renderAsManager();
+  await navigateTo('TicketDetail', { ticketId: tickets[0].id });
+  await fillField('Add a comment', 'Called twice');
+
+  await navigateTo('TicketDetail', { ticketId: tickets[1].id });
+
+  expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('');
+});

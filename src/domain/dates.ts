@@ -1,8 +1,12 @@
+import { addDays as addCalendarDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import type { LocalDate, Timestamp } from '../types';
 
 export const MILLISECONDS_PER_MINUTE = 60_000;
 export const MILLISECONDS_PER_HOUR = 3_600_000;
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 const wallClockFormats = new Map<string, Intl.DateTimeFormat>();
 
@@ -59,21 +63,22 @@ export function formatTimestamp(instant: Date | number): Timestamp {
   return new Date(instant).toISOString().replace('Z', '000Z');
 }
 
+/** Returns the day that date has in the device's time zone, in which date-fns calculates. It reverses parseISO. */
+export function formatIsoDate(date: Date): LocalDate {
+  return lightFormat(date, 'yyyy-MM-dd');
+}
+
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return new Date(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY)
-    .toISOString()
-    .slice(0, 10);
+  return formatIsoDate(addCalendarDays(parseISO(date), dayCount));
 }
 
 /** Returns the number of days from start to end, negative if end is earlier. */
 export function countDaysBetween(start: LocalDate, end: LocalDate): number {
-  return (Date.parse(end) - Date.parse(start)) / MILLISECONDS_PER_DAY;
+  return differenceInCalendarDays(parseISO(end), parseISO(start));
 }
 
 /** Returns the seven days of the week of date, from Monday. */
 export function listWeekDates(date: LocalDate): LocalDate[] {
-  const daysSinceMonday = (new Date(date).getUTCDay() + 6) % 7;
-  return Array.from({ length: 7 }, (_, index) =>
-    addDays(date, index - daysSinceMonday),
-  );
+  const monday = formatIsoDate(startOfISOWeek(parseISO(date)));
+  return Array.from({ length: 7 }, (_, index) => addDays(monday, index));
 }

@@ -1,5 +1,4 @@
 import { addMonths } from 'date-fns/addMonths';
-import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import {
   zEquipment,
@@ -10,6 +9,7 @@ import {
   type ProjectMaterial,
 } from '../types';
 import { cacheByIdentity } from './collections';
+import { formatIsoDate } from './dates';
 import { foldText, searchRows } from './search';
 
 /** The categories whose units carry a serial number, in installation order. */
@@ -82,10 +82,7 @@ export function calculateWarrantyEnd(
 ): LocalDate | null {
   return warrantyMonths === null
     ? null
-    : lightFormat(
-        addMonths(parseISO(installedOn), warrantyMonths),
-        'yyyy-MM-dd',
-      );
+    : formatIsoDate(addMonths(parseISO(installedOn), warrantyMonths));
 }
 
 /** Returns unit with its predecessors and successors among units, the original first. */

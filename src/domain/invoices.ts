@@ -65,7 +65,7 @@ export function calculateReceivables(
 }
 
 /** True if invoice counts toward revenue and tax, which an opening invoice does not. */
-export function isRevenueInvoice(invoice: Invoice): boolean {
+function isRevenueInvoice(invoice: Invoice): boolean {
   return isInvoicePosted(invoice) && invoice.opening_number === null;
 }
 

@@ -21,7 +21,7 @@ export function countLeaveDays(range: LeaveRange): number {
   return countDaysBetween(range.from, range.to) + 1;
 }
 
-export function listLeaveDates(range: LeaveRange): LocalDate[] {
+function listLeaveDates(range: LeaveRange): LocalDate[] {
   return Array.from({ length: countLeaveDays(range) }, (_, index) =>
     addDays(range.from, index),
   );

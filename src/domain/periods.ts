@@ -1,5 +1,7 @@
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { parseISO } from 'date-fns/parseISO';
 import type { LocalDate } from '../types';
-import { addDays } from './dates';
+import { addDays, formatIsoDate } from './dates';
 
 /** Both ends are included. */
 export interface DateRange {
@@ -16,9 +18,10 @@ function getMonthStart(date: LocalDate): LocalDate {
 }
 
 export function getMonthRange(date: LocalDate): DateRange {
-  const start = getMonthStart(date);
-  const nextMonthStart = getMonthStart(addDays(start, 31));
-  return { start, end: addDays(nextMonthStart, -1) };
+  return {
+    start: getMonthStart(date),
+    end: formatIsoDate(endOfMonth(parseISO(date))),
+  };
 }
 
 export function getPreviousMonthRange(date: LocalDate): DateRange {

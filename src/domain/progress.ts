@@ -33,12 +33,12 @@ export function calculatePercent({ done, total }: StageCount): number {
   return total === 0 ? 0 : Math.round((100 * done) / total);
 }
 
-export function calculateProgress(counts: StageCounts): number {
+function calculateProgress(counts: StageCounts): number {
   return calculatePercent(sumStageCounts(counts));
 }
 
 /** Returns the earliest stage with an open task, else the latest with a done task, else survey. */
-export function getCurrentStage(counts: StageCounts): Stage {
+function getCurrentStage(counts: StageCounts): Stage {
   const stages = STAGES.filter(stage => getStageCount(counts, stage).total > 0);
   return (
     stages.find(stage => counts[stage].done < counts[stage].total) ??

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import type { Expense, Project } from '../types';
-import { sumDecimals } from './decimals';
+import { clampToZero, sumDecimals } from './decimals';
 import {
   calculateNetPaid,
   calculateRevenue,
@@ -60,9 +60,7 @@ export function calculateProjectBilling(
     invoiced,
     paid: sumDecimals(documents.invoices, calculateNetPaid),
     expectedRevenue,
-    unbilled: expectedRevenue.gt(invoiced)
-      ? expectedRevenue.minus(invoiced)
-      : Big(0),
+    unbilled: clampToZero(expectedRevenue.minus(invoiced)),
   };
 }
 

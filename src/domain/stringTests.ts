@@ -20,7 +20,7 @@ export const FINDING_RESULTS = {
 } as const satisfies Record<string, TestResult>;
 
 /** A reason why a string test does not pass. */
-export type Finding = keyof typeof FINDING_RESULTS;
+type Finding = keyof typeof FINDING_RESULTS;
 
 export type StringTestInputs = Omit<
   StringTest,

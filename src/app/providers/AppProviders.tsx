@@ -1,5 +1,5 @@
 import { useEffect, useMemo } from 'react';
-import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme } from 'react-native';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import {
   initialWindowMetrics,
@@ -51,7 +51,6 @@ export function AppProviders({
         >
           <ColorsContext value={colors}>
             <PaperThemeProvider theme={paperTheme}>
-              <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
               {/* In landscape, Android's navigation bar and cutout are at the sides. */}
               <SafeAreaView edges={['left', 'right']} style={styles.content}>
                 <SessionGate />

@@ -3,4 +3,3 @@ export { ProjectBudgetCard } from './components/ProjectBudgetCard';
 export { ProjectCostsSection } from './components/ProjectCostsSection';
 export { useSearchedInvoices } from './hooks/useInvoiceList';
 export { accountingRoutes } from './routes';
-export { getInvoiceTitle } from './utils/invoiceLabels';

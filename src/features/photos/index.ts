@@ -12,5 +12,4 @@ export {
   getProjectPhotoOwner,
   getTaskPhotoOwner,
   getTicketPhotoOwner,
-  type PhotoOwner,
 } from './utils/photoOwners';

@@ -1,3 +1,4 @@
+import { isAdmin } from '../../domain/users';
 import type { RouteDefinition } from '../../shared/navigation';
 import { ProjectDetailScreen } from './screens/ProjectDetailScreen';
 import { ProjectFormScreen } from './screens/ProjectFormScreen';
@@ -24,7 +25,7 @@ export const projectRoutes: RouteDefinition[] = [
   {
     name: 'ProjectOverride',
     component: ProjectOverrideScreen,
-    isAllowed: permissions => permissions.role === 'admin',
+    isAllowed: isAdmin,
   },
   {
     name: 'TaskPlanning',

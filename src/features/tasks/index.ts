@@ -1,5 +1,5 @@
 export { AssigneeSheet } from './components/AssigneeSheet';
-export { ChecklistEditor, ChecklistField } from './components/ChecklistEditor';
+export { ChecklistField } from './components/ChecklistEditor';
 export { TaskCard } from './components/TaskCard';
 export { TaskRow } from './components/TaskRow';
 export { useLeaveLookup } from './hooks/useLeaveLookup';

@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { formatTimestamp } from '../../domain/dates';
 import { buildDelete, buildUpdate } from '../../services/sync';
 import type { Row } from '../../types';
-import { useAppNavigation } from '../navigation';
 import { useDeviceServices } from './contexts';
 import { useConfirm } from './useConfirm';
-import { useConfirmDelete } from './useConfirmDelete';
+import { useDeleteAndClose } from './useDeleteAndClose';
 import { useSaveChanges } from './useSaveChanges';
 
 type ArchivableTable = 'customers' | 'employees' | 'items';
@@ -17,9 +16,8 @@ export function useArchiving(
 ) {
   const { t } = useTranslation();
   const { getTime } = useDeviceServices();
-  const navigation = useAppNavigation();
   const confirm = useConfirm();
-  const confirmDelete = useConfirmDelete();
+  const deleteAndClose = useDeleteAndClose();
   const saveChanges = useSaveChanges();
 
   const archiveRow = () =>
@@ -39,16 +37,8 @@ export function useArchiving(
     saveChanges([buildUpdate(table, row, { archived_at: null })]);
 
   /** Asks for confirmation, deletes row and leaves the screen. */
-  const deleteRow = async (message?: string) => {
-    if (
-      (await confirmDelete(row.name, message)) &&
-      (await saveChanges([buildDelete(table, row)], {
-        successMessage: t('common.deleted'),
-      }))
-    ) {
-      navigation.goBack();
-    }
-  };
+  const deleteRow = (message?: string) =>
+    deleteAndClose(buildDelete(table, row), row.name, message);
 
   /** Refuses a delete with reason, and offers Archive unless row is archived already. */
   const refuseDelete = async (reason: string) => {

@@ -5,7 +5,7 @@ import type { Edit } from '../../services/sync/SyncClient';
 import { showToast } from '../utils/toasts';
 import { useSyncClient } from './contexts';
 
-interface SaveOptions extends Omit<Edit, 'changes'> {
+export interface SaveOptions extends Omit<Edit, 'changes'> {
   /** The toast to show once the changes are on disk. */
   successMessage?: string;
 }

@@ -1,5 +1,8 @@
 import { useRef, useState } from 'react';
 
+/** How long a button that appears where another was just pressed stays disabled. */
+export const DOUBLE_TAP_INTERVAL_MS = 600;
+
 /** Wraps action so that a call during a running one is ignored. A double tap then acts once. */
 export function useSingleFlight(action: (() => unknown) | undefined): {
   run(): Promise<void>;

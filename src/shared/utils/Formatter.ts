@@ -94,6 +94,12 @@ export class Formatter implements FormatSettings {
     return this.dateFormats[styleName].format(new Date(date));
   };
 
+  /** The day of instant in the company's time zone. */
+  readonly formatLocalDate = (
+    instant: Timestamp,
+    style?: keyof typeof DATE_STYLES,
+  ): string => this.formatDate(getLocalDate(instant, this.timeZone), style);
+
   /** 9:41 AM, in the company's time zone. */
   readonly formatTime = (instant: Timestamp): string => {
     this.dateFormats.time ??= new Intl.DateTimeFormat(this.locale, {

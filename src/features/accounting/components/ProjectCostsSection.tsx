@@ -1,13 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  AppText,
-  Badge,
-  Card,
-  RowGroup,
-  Section,
-} from '../../../shared/components';
+import { Badge, Card, RowGroup, Section } from '../../../shared/components';
 import { useFormatter, usePermissions } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
 import { spacing } from '../../../theme';
@@ -136,15 +130,9 @@ function ProjectRowsSection({ table, rows, onAdd }: ProjectRowsSectionProps) {
       title={t(`accounting.${table}.title`)}
       action={permissions.can('insert', table) ? addAction : undefined}
     >
-      {rows.length > 0 ? (
-        <RowGroup>{rows}</RowGroup>
-      ) : (
-        <Card>
-          <AppText color="secondaryText">
-            {t(`accounting.${table}.emptyInProject`)}
-          </AppText>
-        </Card>
-      )}
+      <RowGroup emptyMessage={t(`accounting.${table}.emptyInProject`)}>
+        {rows}
+      </RowGroup>
     </Section>
   );
 }

@@ -10,9 +10,9 @@ import {
   useConfirm,
   useFormatter,
   usePermissions,
+  useSaveAndClose,
 } from '../../../shared/hooks';
 import { zCompany, zLocalDate } from '../../../types';
-import { useSaveAndClose } from './useSaveAndClose';
 
 const booksSchema = zCompany.pick({
   books_locked_through: true,
@@ -68,10 +68,7 @@ export function useBooksForm() {
     }
     const isUnlocking = lockDate && (!newLockDate || newLockDate < lockDate);
     if (!isUnlocking || (await confirmUnlock())) {
-      await saveAndClose(
-        buildUpdate('companies', snapshot, values),
-        t('common.saved'),
-      );
+      await saveAndClose([buildUpdate('companies', snapshot, values)]);
     }
   };
 

@@ -7,8 +7,12 @@ import {
   calculateCreditTotals,
 } from '../../../domain/invoices';
 import { buildInsert } from '../../../services/sync';
-import { useAppForm, useFormatter, useRowsBy } from '../../../shared/hooks';
-import { useAppNavigation } from '../../../shared/navigation';
+import {
+  useAppForm,
+  useCloseScreen,
+  useFormatter,
+  useRowsBy,
+} from '../../../shared/hooks';
 import { zCreditNote, zPositiveAmount, type Invoice } from '../../../types';
 import { useConfirmedChange } from './useConfirmedChange';
 import { usePostingDateSchema } from './usePostingDateSchema';
@@ -22,7 +26,7 @@ const creditNoteSchema = zCreditNote.pick({
 export function useCreditNoteForm(invoice: Invoice) {
   const { t } = useTranslation();
   const { formatMoney, today } = useFormatter();
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const confirmChange = useConfirmedChange(invoice.id);
   const creditNotes = useRowsBy('credit_notes', 'invoice_id', invoice.id);
   const creditableSubtotal = calculateCreditableSubtotal(invoice, creditNotes);
@@ -69,7 +73,7 @@ export function useCreditNoteForm(invoice: Invoice) {
       successMessage: t('accounting.credit.success'),
     });
     if (isSaved) {
-      navigation.goBack();
+      closeScreen();
     }
   };
   return {

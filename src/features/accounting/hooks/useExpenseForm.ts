@@ -8,17 +8,17 @@ import { buildDelete, buildInsert, buildUpdate } from '../../../services/sync';
 import {
   useAppForm,
   useCompany,
-  useConfirmDelete,
+  useDeleteAndClose,
   useFormatter,
   useRow,
   useRows,
   useRowSnapshot,
+  useSaveAndClose,
   type Option,
 } from '../../../shared/hooks';
 import type { StackParams } from '../../../shared/navigation';
 import { zExpense } from '../../../types';
 import { usePostingDateSchema } from './usePostingDateSchema';
-import { useSaveAndClose } from './useSaveAndClose';
 
 const expenseSchema = zExpense.pick({
   category: true,
@@ -52,10 +52,9 @@ function useCategoryOptions(): Option[] {
 }
 
 export function useExpenseForm(params: StackParams['ExpenseForm']) {
-  const { t } = useTranslation();
   const company = useCompany();
   const saveAndClose = useSaveAndClose();
-  const confirmDelete = useConfirmDelete();
+  const deleteAndClose = useDeleteAndClose();
   const expense = useRow('expenses', params?.expenseId);
   const snapshot = useRowSnapshot('expenses', params?.expenseId);
   const form = useAppForm(
@@ -82,19 +81,13 @@ export function useExpenseForm(params: StackParams['ExpenseForm']) {
         shouldValidate: true,
       }),
     saveExpense: (values: z.output<typeof expenseSchema>) =>
-      saveAndClose(
+      saveAndClose([
         snapshot
           ? buildUpdate('expenses', snapshot, values)
           : buildInsert('expenses', values),
-        t('common.saved'),
-      ),
-    deleteExpense: async () => {
-      if (expense && (await confirmDelete(expense.category))) {
-        await saveAndClose(
-          buildDelete('expenses', expense),
-          t('common.deleted'),
-        );
-      }
-    },
+      ]),
+    deleteExpense: () =>
+      expense &&
+      deleteAndClose(buildDelete('expenses', expense), expense.category),
   };
 }

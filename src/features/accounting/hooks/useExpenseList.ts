@@ -1,9 +1,8 @@
 import { useCallback, useMemo } from 'react';
 import { sumDecimals } from '../../../domain/decimals';
-import { useRowLookup, useRows } from '../../../shared/hooks';
+import { useRowLookup, useRows, useSearchedRows } from '../../../shared/hooks';
 import type { Expense } from '../../../types';
 import { usePeriodQuery, type Period } from './usePeriodQuery';
-import { useSearchedRows } from './useSearchedRows';
 
 export function useExpenseList(period: Period, query: string) {
   const periodExpenses = useRows('expenses', usePeriodQuery(period));

@@ -11,22 +11,20 @@ import { buildDelete, buildUpdate } from '../../../services/sync';
 import type { Action, MenuAction } from '../../../shared/components';
 import {
   useCompany,
-  useConfirmDelete,
+  useDeleteAndClose,
   useFormatter,
   usePermissions,
 } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
 import type { Invoice } from '../../../types';
 import { useConfirmedChange } from './useConfirmedChange';
-import { useSaveAndClose } from './useSaveAndClose';
 
 function useStatusChanges(invoice: Invoice) {
   const { t } = useTranslation();
   const { formatDate, formatMoney, today } = useFormatter();
   const company = useCompany();
   const confirmChange = useConfirmedChange(invoice.id);
-  const confirmDelete = useConfirmDelete();
-  const saveAndClose = useSaveAndClose();
+  const deleteAndClose = useDeleteAndClose();
   const dates = calculateIssueDates(invoice, today, company.payment_terms_days);
   const amount = formatMoney(invoice.total);
   return {
@@ -66,14 +64,11 @@ function useStatusChanges(invoice: Invoice) {
         },
         successMessage: t('accounting.void.success'),
       }),
-    deleteDraft: async () => {
-      if (await confirmDelete(t('accounting.invoice.thisDraft'))) {
-        await saveAndClose(
-          buildDelete('invoices', invoice),
-          t('common.deleted'),
-        );
-      }
-    },
+    deleteDraft: () =>
+      deleteAndClose(
+        buildDelete('invoices', invoice),
+        t('accounting.invoice.thisDraft'),
+      ),
   };
 }
 

@@ -5,7 +5,11 @@ import {
   isPaymentReversed,
 } from '../../../domain/books';
 import { buildDelete } from '../../../services/sync';
-import type { IconName, MenuAction } from '../../../shared/components';
+import {
+  buildDeleteAction,
+  type IconName,
+  type MenuAction,
+} from '../../../shared/components';
 import {
   useCompany,
   useFormatter,
@@ -71,12 +75,10 @@ export function useInvoiceActivity(invoice: Invoice) {
   };
 
   const listActions = (transaction: Transaction): MenuAction[] => {
-    const deleteAction: MenuAction = {
-      label: t('common.delete'),
-      icon: 'trash-outline',
-      isDestructive: true,
-      onPress: () => deleteTransaction(transaction),
-    };
+    const deleteAction = buildDeleteAction(
+      () => deleteTransaction(transaction),
+      t,
+    );
     if (isRefund(transaction) || isPaymentReversed(transaction, refunds)) {
       return [deleteAction];
     }

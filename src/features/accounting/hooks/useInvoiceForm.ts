@@ -10,9 +10,9 @@ import {
   useRow,
   useRowLookup,
   useRowSnapshot,
-  useSaveChanges,
+  useSaveAndClose,
 } from '../../../shared/hooks';
-import { useAppNavigation, type StackParams } from '../../../shared/navigation';
+import type { StackParams } from '../../../shared/navigation';
 import { showToast } from '../../../shared/utils';
 import { zInvoice, type Project } from '../../../types';
 import { requireOrderedDates } from '../utils/invoiceSchemas';
@@ -29,8 +29,7 @@ const invoiceSchema = zInvoice.pick({
 
 export function useInvoiceForm(params: StackParams['InvoiceForm']) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const saveChanges = useSaveChanges();
+  const saveAndClose = useSaveAndClose();
   const company = useCompany();
   const getProject = useRowLookup('projects');
   const snapshot = useRowSnapshot('invoices', params?.invoiceId);
@@ -90,14 +89,12 @@ export function useInvoiceForm(params: StackParams['InvoiceForm']) {
       snapshot && currentInvoice
         ? buildUpdate('invoices', snapshot, values)
         : buildInsert('invoices', values);
-    if (!(await saveChanges([change], { successMessage: t('common.saved') }))) {
-      return;
-    }
-    if (change.op === 'update') {
-      navigation.goBack();
-    } else {
-      navigation.replace('InvoiceDetail', { invoiceId: change.row.id });
-    }
+    await saveAndClose([change], {
+      nextRoute:
+        change.op === 'update'
+          ? undefined
+          : { name: 'InvoiceDetail', params: { invoiceId: change.row.id } },
+    });
   };
 
   return {

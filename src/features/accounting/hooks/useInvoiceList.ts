@@ -1,7 +1,12 @@
 import { useCallback, useMemo } from 'react';
 import { calculateReceivables } from '../../../domain/invoices';
 import type { RowQuery } from '../../../services/sync';
-import { useFormatter, useRowLookup, useRows } from '../../../shared/hooks';
+import {
+  useFormatter,
+  useRowLookup,
+  useRows,
+  useSearchedRows,
+} from '../../../shared/hooks';
 import type { CreditNote, Invoice } from '../../../types';
 import {
   calculateListTotal,
@@ -9,7 +14,6 @@ import {
   type InvoiceFilter,
 } from '../utils/invoiceFilters';
 import { compareInvoices, compareLatestDateFirst } from '../utils/ordering';
-import { useSearchedRows } from './useSearchedRows';
 
 const INVOICE_QUERY: RowQuery<'invoices'> = { compare: compareInvoices };
 const CREDIT_NOTE_QUERY: RowQuery<'credit_notes'> = {

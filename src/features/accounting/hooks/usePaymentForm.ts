@@ -16,12 +16,12 @@ import {
   useFormatter,
   useRowLookup,
   useRows,
+  useSaveAndClose,
 } from '../../../shared/hooks';
 import { zPayment, type Invoice } from '../../../types';
 import { describeInvoice } from '../utils/invoiceLabels';
 import { compareInvoices } from '../utils/ordering';
 import { usePostingDateSchema } from './usePostingDateSchema';
-import { useSaveAndClose } from './useSaveAndClose';
 
 const paymentSchema = zPayment.pick({
   invoice_id: true,
@@ -90,11 +90,10 @@ export function usePaymentForm(initialInvoiceId: string | undefined) {
     if (errorCode) {
       return form.setError('amount', { message: t(`errors.${errorCode}`) });
     }
-    await saveAndClose(
-      buildInsert('payments', values),
-      t('accounting.payment.success'),
-      values.invoice_id,
-    );
+    await saveAndClose([buildInsert('payments', values)], {
+      group: { table: 'invoices', id: values.invoice_id },
+      successMessage: t('accounting.payment.success'),
+    });
   };
   return {
     form,

@@ -1,6 +1,6 @@
 import { useCallback, useMemo } from 'react';
 import { sumDecimals } from '../../../domain/decimals';
-import { useRowLookup, useRows } from '../../../shared/hooks';
+import { useRowLookup, useRows, useSearchedRows } from '../../../shared/hooks';
 import { mergeByDate } from '../utils/ordering';
 import {
   getSignedAmount,
@@ -8,7 +8,6 @@ import {
   type Transaction,
 } from '../utils/transactions';
 import { usePeriodQuery, type Period } from './usePeriodQuery';
-import { useSearchedRows } from './useSearchedRows';
 
 export function usePaymentList(period: Period, query: string) {
   const periodQuery = usePeriodQuery(period);

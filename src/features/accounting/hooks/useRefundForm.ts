@@ -3,10 +3,13 @@ import type { z } from 'zod';
 import { roundMoney } from '../../../domain/decimals';
 import { calculateBalance } from '../../../domain/invoices';
 import { buildInsert } from '../../../services/sync';
-import { useAppForm, useFormatter } from '../../../shared/hooks';
+import {
+  useAppForm,
+  useFormatter,
+  useSaveAndClose,
+} from '../../../shared/hooks';
 import { zRefund, type Invoice, type Payment } from '../../../types';
 import { usePostingDateSchema } from './usePostingDateSchema';
-import { useSaveAndClose } from './useSaveAndClose';
 
 const refundSchema = zRefund.pick({ amount: true, date: true, method: true });
 
@@ -32,19 +35,19 @@ export function useRefundForm(
         message: t('errors.refund_exceeds_overpayment'),
       });
     }
-    await saveAndClose(
-      buildInsert('refunds', {
-        ...values,
-        invoice_id: invoice.id,
-        payment_id: bouncedPayment?.id ?? null,
-      }),
-      t(
+    const change = buildInsert('refunds', {
+      ...values,
+      invoice_id: invoice.id,
+      payment_id: bouncedPayment?.id ?? null,
+    });
+    await saveAndClose([change], {
+      group: { table: 'invoices', id: invoice.id },
+      successMessage: t(
         bouncedPayment
           ? 'accounting.refund.reversalSuccess'
           : 'accounting.refund.success',
       ),
-      invoice.id,
-    );
+    });
   };
   return { form, saveRefund };
 }

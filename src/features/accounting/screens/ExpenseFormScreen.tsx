@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   ActionMenu,
+  buildDeleteAction,
   Card,
   ChipBar,
   DateField,
@@ -49,14 +50,7 @@ export function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>) {
         expense && (
           <ActionMenu
             title={expense.category}
-            actions={[
-              {
-                label: t('common.delete'),
-                icon: 'trash-outline',
-                isDestructive: true,
-                onPress: deleteExpense,
-              },
-            ]}
+            actions={[buildDeleteAction(deleteExpense, t)]}
           />
         )
       }

@@ -5,13 +5,13 @@ import {
   Columns,
   IconButton,
   Notice,
+  RecordGate,
   SalesLinesCard,
   Screen,
   ScrollBody,
   Section,
-  UnavailableScreen,
 } from '../../../shared/components';
-import { useRow, useSharePdf } from '../../../shared/hooks';
+import { useSharePdf } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation';
 import type { Invoice } from '../../../types';
 import { ActivitySection } from '../components/ActivitySection';
@@ -23,12 +23,10 @@ import { useInvoiceActivity } from '../hooks/useInvoiceActivity';
 import { getInvoiceTitle } from '../utils/invoiceLabels';
 
 export function InvoiceDetailScreen({ route }: ScreenProps<'InvoiceDetail'>) {
-  const { t } = useTranslation();
-  const invoice = useRow('invoices', route.params.invoiceId);
-  return invoice ? (
-    <InvoiceDetail invoice={invoice} />
-  ) : (
-    <UnavailableScreen title={t('enums.TableName.invoices')} />
+  return (
+    <RecordGate table="invoices" id={route.params.invoiceId}>
+      {invoice => <InvoiceDetail invoice={invoice} />}
+    </RecordGate>
   );
 }
 

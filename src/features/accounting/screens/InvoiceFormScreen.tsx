@@ -1,13 +1,12 @@
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
-  calculateDraftTotals,
   Card,
   DateField,
   FormScreen,
   NamedRecordField,
   SalesLinesField,
   Section,
+  useDraftTotals,
 } from '../../../shared/components';
 import type { ScreenProps } from '../../../shared/navigation';
 import { AmountRow } from '../components/AmountRow';
@@ -34,7 +33,7 @@ export function InvoiceFormScreen({ route }: ScreenProps<'InvoiceForm'>) {
       form={form}
       submitLabel={t('accounting.form.saveDraft')}
       onSubmit={saveDraft}
-      footer={<LiveTotalRow control={control} />}
+      footer={<LiveTotalRow form={form} />}
     >
       <Card>
         <NamedRecordField
@@ -84,14 +83,13 @@ export function InvoiceFormScreen({ route }: ScreenProps<'InvoiceForm'>) {
 }
 
 interface LiveTotalRowProps {
-  control: ReturnType<typeof useInvoiceForm>['form']['control'];
+  form: ReturnType<typeof useInvoiceForm>['form'];
 }
 
 /** Keeps the total in view above the keyboard. */
-function LiveTotalRow({ control }: LiveTotalRowProps) {
+function LiveTotalRow({ form }: LiveTotalRowProps) {
   const { t } = useTranslation();
-  const [lines, taxRate] = useWatch({ control, name: ['lines', 'tax_rate'] });
-  const { totals } = calculateDraftTotals(lines, taxRate);
+  const totals = useDraftTotals(form);
   return (
     <AmountRow
       isTotal

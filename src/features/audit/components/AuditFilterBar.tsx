@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { compareByName } from '../../../domain/ordering';
-import { ChipBar } from '../../../shared/components';
+import { ChipBar, MenuChip } from '../../../shared/components';
 import { useEnumOptions, useRows } from '../../../shared/hooks';
+import type { TableName } from '../../../types';
 import type { AuditFilter } from '../hooks/useAuditEntries';
-import { FilterChip } from './FilterChip';
 
 const BY_NAME = { compare: compareByName };
 const FILTERED_ACTIONS = ['delete', 'override', 'lock_books'] as const;
@@ -34,17 +34,25 @@ export function AuditFilterBar({ filter, onChange }: AuditFilterBarProps) {
         })
       }
     >
-      <FilterChip
-        label={t('audit.recordType')}
+      <MenuChip<TableName | ''>
+        isSearchable
+        title={t('audit.recordType')}
         options={tableOptions}
-        value={filter.entity}
-        onChange={entity => onChange({ ...filter, entity })}
+        value={filter.entity ?? ''}
+        defaultValue=""
+        onChange={entity =>
+          onChange({ ...filter, entity: entity || undefined })
+        }
       />
-      <FilterChip
-        label={t('fields.user_id')}
+      <MenuChip<string>
+        isSearchable
+        title={t('fields.user_id')}
         options={userOptions}
-        value={filter.user_id}
-        onChange={user_id => onChange({ ...filter, user_id })}
+        value={filter.user_id ?? ''}
+        defaultValue=""
+        onChange={userId =>
+          onChange({ ...filter, user_id: userId || undefined })
+        }
       />
     </ChipBar>
   );

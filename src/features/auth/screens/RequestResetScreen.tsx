@@ -20,7 +20,10 @@ export function RequestResetScreen({
   const form = useAppForm(emailSchema, route.params);
   const sendCode = async ({ email }: z.output<typeof emailSchema>) => {
     await requestReset(api, email);
-    navigation.replace('RedeemCode', { purpose: 'reset', email });
+    // If the user has gone back meanwhile, replace would remove Sign in.
+    if (navigation.isFocused()) {
+      navigation.replace('RedeemCode', { purpose: 'reset', email });
+    }
   };
   return (
     <OnlineFormScreen

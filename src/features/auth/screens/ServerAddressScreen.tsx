@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Card, FormScreen } from '../../../shared/components';
+import { useCloseScreen } from '../../../shared/hooks';
 import { ServerAddressField } from '../components/ServerAddressField';
 import { useServerAddressForm } from '../hooks/useServerAddressForm';
-import type { AuthScreenProps } from '../utils/authParams';
 
-export function ServerAddressScreen({
-  navigation,
-}: AuthScreenProps<'ServerAddress'>) {
+export function ServerAddressScreen() {
   const { t } = useTranslation();
-  const { form, connectToServer } = useServerAddressForm(navigation.goBack);
+  const { form, connectToServer } = useServerAddressForm(useCloseScreen());
   return (
     <FormScreen
       title={t('auth.server.title')}

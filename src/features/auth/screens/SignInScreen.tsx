@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
+  BrandedScreen,
   Button,
   Columns,
   Notice,
   PasswordField,
 } from '../../../shared/components';
 import { spacing } from '../../../theme';
-import { BrandedScreen } from '../components/BrandedScreen';
 import { AccountEmailField } from '../components/CredentialFields';
 import { ServerButton } from '../components/ServerButton';
 import { useAuthServer } from '../hooks/useAuthServer';

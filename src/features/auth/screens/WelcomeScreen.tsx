@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/components';
+import { BrandedScreen, Button } from '../../../shared/components';
 import { useSingleFlight } from '../../../shared/hooks';
-import { BrandedScreen } from '../components/BrandedScreen';
 import { ServerAddressField } from '../components/ServerAddressField';
 import { useServerAddressForm } from '../hooks/useServerAddressForm';
 

@@ -1,12 +1,10 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   IconButton,
   TextBox,
-  useConfirmDiscard,
+  useDiscardGuard,
 } from '../../../shared/components';
-import { useAppNavigation } from '../../../shared/navigation';
 import type { AddSerial, CaptureOutcome } from '../hooks/useSerialCapture';
 
 interface SerialEntryBoxProps {
@@ -16,16 +14,10 @@ interface SerialEntryBoxProps {
 /** Adds one typed serial number after another. A refused number stays in the box to be corrected. */
 export function SerialEntryBox({ onAdd }: SerialEntryBoxProps) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const confirmDiscard = useConfirmDiscard();
   const [text, setText] = useState('');
   const [outcome, setOutcome] = useState<CaptureOutcome | null>(null);
   const hasText = text.trim() !== '';
-  usePreventRemove(hasText, async ({ data }) => {
-    if (await confirmDiscard()) {
-      navigation.dispatch(data.action);
-    }
-  });
+  useDiscardGuard(hasText);
 
   const submitText = async () => {
     if (!hasText) {

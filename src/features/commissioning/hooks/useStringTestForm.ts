@@ -6,9 +6,9 @@ import { buildInsert, buildUpdate } from '../../../services/sync';
 import {
   useAppForm,
   usePartitionRows,
-  useSaveChanges,
+  useSaveAndClose,
 } from '../../../shared/hooks';
-import { useAppNavigation, type StackParams } from '../../../shared/navigation';
+import type { StackParams } from '../../../shared/navigation';
 import { getTaskGroup } from '../utils/getTaskGroup';
 import {
   buildNextTest,
@@ -23,8 +23,7 @@ export function useStringTestForm({
   stringTestId,
 }: StackParams['StringTestForm']) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const saveChanges = useSaveChanges();
+  const saveAndClose = useSaveAndClose();
   const [tests] = useState(usePartitionRows('string_tests', projectId));
   const test = tests.find(row => row.id === stringTestId);
   const form = useAppForm(buildTestSchema(t), test ?? buildNextTest(tests, t));
@@ -39,14 +38,7 @@ export function useStringTestForm({
     const change = test
       ? buildUpdate('string_tests', test, values)
       : buildInsert('string_tests', { ...values, project_id: projectId });
-    if (
-      await saveChanges([change], {
-        group: getTaskGroup(taskId),
-        successMessage: t('common.saved'),
-      })
-    ) {
-      navigation.goBack();
-    }
+    await saveAndClose([change], { group: getTaskGroup(taskId) });
   };
   return {
     form,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ActionMenu } from '../../../shared/components';
+import { ActionMenu, buildDeleteAction } from '../../../shared/components';
 import { useArchiving, usePermissions, useRowsBy } from '../../../shared/hooks';
 import { useAllowedRoutes, useAppNavigation } from '../../../shared/navigation';
 import type { CustomerProps } from '../utils/customerProps';
@@ -30,12 +30,8 @@ export function CustomerMenu({ customer }: CustomerProps) {
             navigation.navigate('CustomerForm', { customerId: customer.id }),
         },
         canUpdate && toggleAction,
-        permissions.can('delete', 'customers') && {
-          label: t('common.delete'),
-          icon: 'trash-outline',
-          isDestructive: true,
-          onPress: deleteCustomer,
-        },
+        permissions.can('delete', 'customers') &&
+          buildDeleteAction(deleteCustomer, t),
       ]}
     />
   );

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { getLocalDate } from '../../../domain/dates';
 import {
   DetailRow,
   Icon,
@@ -28,7 +27,7 @@ import { QuoteSection } from './QuoteSection';
 export function ProfileTab({ customer }: CustomerProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatDate, formatQuantity, timeZone } = useFormatter();
+  const { formatLocalDate, formatQuantity } = useFormatter();
   const { toggleAction } = useArchiving('customers', customer);
   const canUpdate = usePermissions().canAll('update', 'customers');
   const canEditBilling = useAllowedRoutes().has('CustomerForm');
@@ -108,10 +107,7 @@ export function ProfileTab({ customer }: CustomerProps) {
           />
           <DetailRow
             label={t('customers.profile.added')}
-            value={formatDate(
-              getLocalDate(customer.created_at, timeZone),
-              'full',
-            )}
+            value={formatLocalDate(customer.created_at, 'full')}
           />
         </RowGroup>
       </Section>

@@ -7,9 +7,8 @@ import {
   useAppForm,
   usePermissions,
   useRowSnapshot,
-  useSaveChanges,
+  useSaveAndClose,
 } from '../../../shared/hooks';
-import { useAppNavigation } from '../../../shared/navigation';
 import { zCustomer } from '../../../types';
 import { isBilledAtSite } from '../utils/addresses';
 
@@ -30,8 +29,7 @@ export type CustomerValues = z.output<typeof customerSchema>;
 
 export function useCustomerForm(customerId: string | undefined) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const saveChanges = useSaveChanges();
+  const saveAndClose = useSaveAndClose();
   const customer = useRowSnapshot('customers', customerId);
   const form = useAppForm(
     customerSchema.refine(values => values.phone || values.email, {
@@ -70,14 +68,11 @@ export function useCustomerForm(customerId: string | undefined) {
     const change = customer
       ? buildUpdate('customers', customer, values)
       : buildInsert('customers', values);
-    if (!(await saveChanges([change], { successMessage: t('common.saved') }))) {
-      return;
-    }
-    if (customer) {
-      navigation.goBack();
-    } else {
-      navigation.replace('CustomerDetail', { customerId: change.row.id });
-    }
+    await saveAndClose([change], {
+      nextRoute: customer
+        ? undefined
+        : { name: 'CustomerDetail', params: { customerId: change.row.id } },
+    });
   };
 
   return {

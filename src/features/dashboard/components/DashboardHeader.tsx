@@ -9,11 +9,10 @@ import {
   Touchable,
 } from '../../../shared/components';
 import {
-  useAppSelector,
   useCompany,
   useCurrentUser,
-  useFormatter,
   useIsOffline,
+  useLastSyncedLabel,
   useNow,
 } from '../../../shared/hooks';
 import { useAllowedRoutes, useAppNavigation } from '../../../shared/navigation';
@@ -94,13 +93,11 @@ function Greeting() {
 }
 
 function SyncStatus() {
-  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { formatDateTime } = useFormatter();
   const isOffline = useIsOffline();
-  const syncedAt = useAppSelector(state => state.replica.checkpoint?.syncedAt);
-  if (!syncedAt) {
+  const lastSyncedLabel = useLastSyncedLabel();
+  if (!lastSyncedLabel) {
     return null;
   }
   return (
@@ -118,7 +115,7 @@ function SyncStatus() {
         color="headerSecondaryText"
         style={styles.fill}
       >
-        {t('common.lastSynced', { time: formatDateTime(syncedAt) })}
+        {lastSyncedLabel}
       </AppText>
     </Touchable>
   );

@@ -1,6 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Card, RowGroup, Section } from '../../../shared/components';
+import { RowGroup, Section } from '../../../shared/components';
 
 interface PreviewSectionProps<Item> {
   title: string;
@@ -30,17 +30,11 @@ export function PreviewSection<Item extends { id: string }>({
       title={title}
       action={{ label: t('dashboard.seeAll'), onPress: onSeeAll }}
     >
-      {items.length === 0 ? (
-        <Card>
-          <AppText color="secondaryText">{emptyMessage}</AppText>
-        </Card>
-      ) : (
-        <RowGroup>
-          {items.slice(0, maxRowCount).map(item => (
-            <Fragment key={item.id}>{renderRow(item)}</Fragment>
-          ))}
-        </RowGroup>
-      )}
+      <RowGroup emptyMessage={emptyMessage}>
+        {items.slice(0, maxRowCount).map(item => (
+          <Fragment key={item.id}>{renderRow(item)}</Fragment>
+        ))}
+      </RowGroup>
     </Section>
   );
 }

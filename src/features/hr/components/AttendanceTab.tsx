@@ -1,14 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { buildRoster, canMarkAttendance } from '../../../domain/attendance';
-import { Button, RecordList, WeekStrip } from '../../../shared/components';
+import {
+  Button,
+  RecordList,
+  Toolbar,
+  WeekStrip,
+} from '../../../shared/components';
 import { useFormatter, useRowsBy } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useAttendanceActions } from '../hooks/useAttendanceActions';
 import { useEmployees } from '../hooks/useEmployees';
 import { AttendanceRow } from './AttendanceRow';
 import { AttendanceTotals } from './AttendanceTotals';
-import { Toolbar } from './Toolbar';
 
 export function AttendanceTab() {
   const { t } = useTranslation();

@@ -1,5 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ActionMenu } from '../../../shared/components';
+import {
+  ActionMenu,
+  buildDeleteAction,
+  buildEditAction,
+} from '../../../shared/components';
 import { useArchiving, useRowsBy } from '../../../shared/hooks';
 import { useAllowedRoutes, useAppNavigation } from '../../../shared/navigation';
 import type { Employee } from '../../../types';
@@ -26,12 +30,11 @@ export function EmployeeMenu({ employee }: EmployeeMenuProps) {
     <ActionMenu
       title={employee.name}
       actions={[
-        {
-          label: t('common.edit'),
-          icon: 'create-outline',
-          onPress: () =>
+        buildEditAction(
+          () =>
             navigation.navigate('EmployeeForm', { employeeId: employee.id }),
-        },
+          t,
+        ),
         canInvite && {
           label: t('hr.employees.invite'),
           icon: 'mail-outline',
@@ -39,13 +42,10 @@ export function EmployeeMenu({ employee }: EmployeeMenuProps) {
             navigation.navigate('InviteUser', { employeeId: employee.id }),
         },
         toggleAction,
-        {
-          label: t('common.delete'),
-          icon: 'trash-outline',
-          isDestructive: true,
-          onPress: () =>
-            isInUse ? refuseDelete(t('hr.employees.inUse')) : deleteRow(),
-        },
+        buildDeleteAction(
+          () => (isInUse ? refuseDelete(t('hr.employees.inUse')) : deleteRow()),
+          t,
+        ),
       ]}
     />
   );

@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import {
   Avatar,
+  CallButton,
   DetailRow,
-  IconButton,
   ListRow,
   Notice,
   RowGroup,
 } from '../../../shared/components';
 import { useArchiving, useFormatter, useRow } from '../../../shared/hooks';
-import { openDialer } from '../../../shared/utils';
 import type { Employee } from '../../../types';
 import { usePositionLabel } from '../hooks/useEmployees';
 
@@ -40,12 +39,7 @@ export function EmployeeProfile({ employee }: EmployeeProfileProps) {
           recordId={employee.id}
           action={
             phone && (
-              <IconButton
-                icon="call-outline"
-                color="primary"
-                label={t('customers.actions.call')}
-                onPress={() => openDialer(phone)}
-              />
+              <CallButton label={t('customers.actions.call')} phone={phone} />
             )
           }
         />

@@ -7,12 +7,12 @@ import {
   Fab,
   RecordList,
   SearchBar,
+  Toolbar,
 } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
 import type { Employee } from '../../../types';
 import { useEmployees } from '../hooks/useEmployees';
 import { EmployeeRow } from './EmployeeRow';
-import { Toolbar } from './Toolbar';
 
 type EmployeeFilter = 'current' | 'archived';
 

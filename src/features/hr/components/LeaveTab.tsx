@@ -2,13 +2,12 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getFoldedName } from '../../../domain/ordering';
 import { searchRows } from '../../../domain/search';
-import { ChipBar, Fab, SearchBar } from '../../../shared/components';
+import { ChipBar, Fab, SearchBar, Toolbar } from '../../../shared/components';
 import { useEnumOptions, useRows } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
 import type { LeaveStatus } from '../../../types';
 import { useEmployees } from '../hooks/useEmployees';
 import { LeaveList } from './LeaveList';
-import { Toolbar } from './Toolbar';
 
 interface LeaveTabProps {
   initialStatus?: LeaveStatus;

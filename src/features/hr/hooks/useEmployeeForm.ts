@@ -1,14 +1,12 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { buildInsert, buildUpdate } from '../../../services/sync';
 import {
   useAppForm,
   useFormatter,
   useRowSnapshot,
-  useSaveChanges,
+  useSaveAndClose,
 } from '../../../shared/hooks';
-import { useAppNavigation } from '../../../shared/navigation';
 import { zEmployee, type User } from '../../../types';
 import { useEmployees } from './useEmployees';
 
@@ -21,9 +19,7 @@ const employeeSchema = zEmployee.pick({
 });
 
 export function useEmployeeForm(employeeId: string | undefined) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const saveChanges = useSaveChanges();
+  const saveAndClose = useSaveAndClose();
   const employees = useEmployees();
   const employee = useRowSnapshot('employees', employeeId);
   const form = useAppForm(employeeSchema, {
@@ -46,9 +42,7 @@ export function useEmployeeForm(employeeId: string | undefined) {
     const change = employee
       ? buildUpdate('employees', employee, values)
       : buildInsert('employees', values);
-    if (await saveChanges([change], { successMessage: t('common.saved') })) {
-      navigation.goBack();
-    }
+    await saveAndClose([change]);
   };
 
   return {

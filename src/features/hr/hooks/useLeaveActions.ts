@@ -3,6 +3,7 @@ import { isLeavePending, overlapsRange } from '../../../domain/leave';
 import { isAdmin } from '../../../domain/users';
 import { buildDelete, buildUpdate } from '../../../services/sync';
 import {
+  useCloseScreen,
   useConfirm,
   useFormatter,
   usePermissions,
@@ -17,6 +18,7 @@ import { useOwnEmployee } from './useEmployees';
 export function useLeaveActions(request: LeaveRequest) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const permissions = usePermissions();
   const confirm = useConfirm();
   const saveChanges = useSaveChanges();
@@ -58,7 +60,7 @@ export function useLeaveActions(request: LeaveRequest) {
       (await confirmAction(canDecide ? 'delete' : 'withdraw')) &&
       (await saveChanges([buildDelete('leave_requests', request)]))
     ) {
-      navigation.goBack();
+      closeScreen();
     }
   };
 

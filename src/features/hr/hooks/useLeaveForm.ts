@@ -9,9 +9,9 @@ import {
   useRow,
   useRows,
   useRowSnapshot,
-  useSaveChanges,
+  useSaveAndClose,
 } from '../../../shared/hooks';
-import { useAppNavigation, type StackParams } from '../../../shared/navigation';
+import type { StackParams } from '../../../shared/navigation';
 import { zLeaveRequest } from '../../../types';
 import { useOwnEmployee } from './useEmployees';
 
@@ -24,8 +24,7 @@ const leaveSchema = zLeaveRequest.pick({
 
 export function useLeaveForm(params: StackParams['LeaveForm'] = {}) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const saveChanges = useSaveChanges();
+  const saveAndClose = useSaveAndClose();
   const allRequests = useRows('leave_requests');
   const request = useRowSnapshot('leave_requests', params.leaveRequestId);
   const employee = useRow(
@@ -73,14 +72,12 @@ export function useLeaveForm(params: StackParams['LeaveForm'] = {}) {
     const change = request
       ? buildUpdate('leave_requests', request, values)
       : buildInsert('leave_requests', values);
-    if (!(await saveChanges([change], { successMessage: t('common.saved') }))) {
-      return;
-    }
-    if (request || values.employee_id === ownEmployee?.id) {
-      navigation.goBack();
-    } else {
-      navigation.replace('LeaveDetail', { leaveRequestId: change.row.id });
-    }
+    await saveAndClose([change], {
+      nextRoute:
+        request || values.employee_id === ownEmployee?.id
+          ? undefined
+          : { name: 'LeaveDetail', params: { leaveRequestId: change.row.id } },
+    });
   };
 
   return {

@@ -2,14 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { isLeavePending } from '../../../domain/leave';
 import {
   ActionMenu,
+  buildDeleteAction,
+  buildEditAction,
   Button,
   Columns,
   Notice,
+  RecordGate,
   Screen,
   ScrollBody,
-  UnavailableScreen,
 } from '../../../shared/components';
-import { usePermissions, useRow } from '../../../shared/hooks';
+import { usePermissions } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation';
 import type { LeaveRequest } from '../../../types';
 import { ConcurrentLeaveSection } from '../components/ConcurrentLeaveSection';
@@ -17,24 +19,21 @@ import { LeaveSummary } from '../components/LeaveSummary';
 import { useLeaveActions } from '../hooks/useLeaveActions';
 
 export function LeaveDetailScreen({ route }: ScreenProps<'LeaveDetail'>) {
-  const { t } = useTranslation();
-  const request = useRow('leave_requests', route.params.leaveRequestId);
-  const title = t('enums.TableName.leave_requests');
-  return request ? (
-    <LeaveDetail title={title} request={request} />
-  ) : (
-    <UnavailableScreen title={title} />
+  return (
+    <RecordGate table="leave_requests" id={route.params.leaveRequestId}>
+      {request => <LeaveDetail request={request} />}
+    </RecordGate>
   );
 }
 
 interface LeaveDetailProps {
-  title: string;
   request: LeaveRequest;
 }
 
-function LeaveDetail({ title, request }: LeaveDetailProps) {
+function LeaveDetail({ request }: LeaveDetailProps) {
   const { t } = useTranslation();
   const leave = useLeaveActions(request);
+  const title = t('enums.TableName.leave_requests');
   const readsAllLeave = usePermissions().canAll('read', 'leave_requests');
   const decisionButtons = leave.canDecide && isLeavePending(request) && (
     <Columns>
@@ -58,11 +57,8 @@ function LeaveDetail({ title, request }: LeaveDetailProps) {
           <ActionMenu
             title={title}
             actions={[
-              request.status !== 'rejected' && {
-                label: t('common.edit'),
-                icon: 'create-outline',
-                onPress: leave.openForm,
-              },
+              request.status !== 'rejected' &&
+                buildEditAction(leave.openForm, t),
               request.status === 'approved' && {
                 label: t('hr.leave.cancel.confirm'),
                 icon: 'close-circle-outline',
@@ -73,12 +69,7 @@ function LeaveDetail({ title, request }: LeaveDetailProps) {
                 icon: 'checkmark',
                 onPress: () => leave.decideRequest('approved'),
               },
-              {
-                label: t('common.delete'),
-                icon: 'trash-outline',
-                isDestructive: true,
-                onPress: leave.deleteRequest,
-              },
+              buildDeleteAction(leave.deleteRequest, t),
             ]}
           />
         )

@@ -1,17 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import {
-  Card,
   ChipBar,
-  DetailRow,
   Fab,
+  ListTotalCard,
   RecordList,
   SearchBar,
+  Toolbar,
   type Action,
 } from '../../../shared/components';
-import { useFormatter } from '../../../shared/hooks';
 import { useAllowedRoutes, useAppNavigation } from '../../../shared/navigation';
-import { createStyles, spacing } from '../../../theme';
 import {
   ORDER_FILTERS,
   usePurchaseOrderList,
@@ -28,8 +25,6 @@ export function PurchaseOrderList({
   initialFilter = 'all',
 }: PurchaseOrderListProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { formatMoney } = useFormatter();
   const navigation = useAppNavigation();
   const list = usePurchaseOrderList(initialFilter);
   const canAdd = useAllowedRoutes().has('PurchaseOrderForm');
@@ -41,7 +36,7 @@ export function PurchaseOrderList({
   return (
     <>
       {list.hasOrders && (
-        <View style={styles.filters}>
+        <Toolbar>
           <SearchBar
             placeholder={t('inventory.orders.search')}
             value={list.query}
@@ -55,22 +50,20 @@ export function PurchaseOrderList({
             value={list.filter}
             onChange={list.setFilter}
           />
-        </View>
+        </Toolbar>
       )}
       <RecordList
         items={list.orders}
         renderItem={order => <PurchaseOrderRow order={order} />}
         header={
           list.orderCount > 0 && (
-            <Card>
-              <DetailRow
-                variant="total"
-                label={t('inventory.orders.orderCount', {
-                  count: list.orderCount,
-                })}
-                value={formatMoney(list.total)}
-              />
-            </Card>
+            <ListTotalCard
+              label={t('fields.total')}
+              total={list.total}
+              caption={t('inventory.orders.orderCount', {
+                count: list.orderCount,
+              })}
+            />
           )
         }
         onClearFilters={list.hasOrders ? list.clearFilters : undefined}
@@ -85,13 +78,3 @@ export function PurchaseOrderList({
     </>
   );
 }
-
-const useStyles = createStyles(colors => ({
-  filters: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    borderBottomWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-}));

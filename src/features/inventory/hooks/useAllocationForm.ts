@@ -7,10 +7,9 @@ import {
   buildInsert,
   buildNaturalId,
   buildUpdate,
-  type ChangeDraft,
 } from '../../../services/sync';
-import { useAppForm, useRow, useSaveChanges } from '../../../shared/hooks';
-import { useAppNavigation, type StackParams } from '../../../shared/navigation';
+import { useAppForm, useRow, useSaveAndClose } from '../../../shared/hooks';
+import type { StackParams } from '../../../shared/navigation';
 import { zPositiveQuantity, zProjectMaterial } from '../../../types';
 import { useConfirmRemove } from './useConfirmRemove';
 import { useMaterialLookup } from './useMaterialLookup';
@@ -24,8 +23,7 @@ export function useAllocationForm({
   itemId,
 }: StackParams['AllocationForm']) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const saveChanges = useSaveChanges();
+  const saveAndClose = useSaveAndClose();
   const confirmRemove = useConfirmRemove();
   const getMaterial = useMaterialLookup();
   const form = useAppForm(allocationSchema, {
@@ -38,13 +36,8 @@ export function useAllocationForm({
   );
   const material = getMaterial(projectId, item?.id);
 
-  const saveAndClose = async (change: ChangeDraft) => {
-    if (await saveChanges([change], { successMessage: t('common.saved') })) {
-      navigation.goBack();
-    }
-  };
   const saveAllocation = (values: z.output<typeof allocationSchema>) =>
-    saveAndClose(
+    saveAndClose([
       material
         ? buildUpdate('project_materials', material, values)
         : buildInsert('project_materials', {
@@ -52,7 +45,7 @@ export function useAllocationForm({
             id: buildNaturalId(projectId, values.item_id),
             project_id: projectId,
           }),
-    );
+    ]);
   const removeAllocation = async () => {
     const isConfirmed = await confirmRemove(
       item?.name ?? '',
@@ -60,11 +53,11 @@ export function useAllocationForm({
     );
     if (isConfirmed && material) {
       form.reset();
-      await saveAndClose(
+      await saveAndClose([
         Big(material.issued_qty).gt(0)
           ? buildUpdate('project_materials', material, { allocated_qty: '0' })
           : buildDelete('project_materials', material),
-      );
+      ]);
     }
   };
   return { form, item, material, saveAllocation, removeAllocation };

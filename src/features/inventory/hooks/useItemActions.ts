@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { isStockTracked } from '../../../domain/stockLevels';
-import type { MenuAction } from '../../../shared/components';
+import {
+  buildDeleteAction,
+  buildEditAction,
+  type MenuAction,
+} from '../../../shared/components';
 import { useArchiving, usePermissions } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
 import type { Item } from '../../../types';
@@ -17,11 +21,7 @@ export function useItemActions(item: Item): (MenuAction | false)[] {
     return [];
   }
   return [
-    {
-      label: t('common.edit'),
-      icon: 'create-outline',
-      onPress: () => navigation.navigate('ItemForm', { itemId }),
-    },
+    buildEditAction(() => navigation.navigate('ItemForm', { itemId }), t),
     item.is_stocked && {
       label: t('inventory.movement.submit.adjust'),
       icon: 'options-outline',
@@ -34,12 +34,9 @@ export function useItemActions(item: Item): (MenuAction | false)[] {
       onPress: () => navigation.navigate('PurchaseOrderForm', { itemId }),
     },
     toggleAction,
-    {
-      label: t('common.delete'),
-      icon: 'trash-outline',
-      isDestructive: true,
-      onPress: () =>
-        isInUse ? refuseDelete(t('inventory.detail.inUse')) : deleteRow(),
-    },
+    buildDeleteAction(
+      () => (isInUse ? refuseDelete(t('inventory.detail.inUse')) : deleteRow()),
+      t,
+    ),
   ];
 }

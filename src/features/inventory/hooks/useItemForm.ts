@@ -6,9 +6,9 @@ import {
   useAppForm,
   useRows,
   useRowSnapshot,
-  useSaveChanges,
+  useSaveAndClose,
 } from '../../../shared/hooks';
-import { useAppNavigation, type StackParams } from '../../../shared/navigation';
+import type { StackParams } from '../../../shared/navigation';
 import { zItem, zQuantity, zUnitCost } from '../../../types';
 import { isPositiveQuantity } from '../utils/formValidation';
 import { useIsItemInUse } from './useIsItemInUse';
@@ -33,8 +33,7 @@ const itemSchema = zItem
 
 export function useItemForm(params: StackParams['ItemForm']) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const saveChanges = useSaveChanges();
+  const saveAndClose = useSaveAndClose();
   const item = useRowSnapshot('items', params?.itemId);
   const items = useRows('items');
   const isInUse = useIsItemInUse(item?.id);
@@ -86,9 +85,7 @@ export function useItemForm(params: StackParams['ItemForm']) {
         }),
       );
     }
-    if (await saveChanges(changes, { successMessage: t('common.saved') })) {
-      navigation.goBack();
-    }
+    await saveAndClose(changes);
   };
   return {
     form,

@@ -11,9 +11,8 @@ import {
   useFormatter,
   useRowLookup,
   useRowsBy,
-  useSaveChanges,
+  useSaveAndClose,
 } from '../../../shared/hooks';
-import { useAppNavigation } from '../../../shared/navigation';
 import type { Item, Task } from '../../../types';
 import {
   buildQuantityLinesSchema,
@@ -25,8 +24,7 @@ import { useMaterialLookup } from './useMaterialLookup';
 export function useMaterialUsageForm(task: Task) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const navigation = useAppNavigation();
-  const saveChanges = useSaveChanges();
+  const saveAndClose = useSaveAndClose();
   const getItem = useRowLookup('items');
   const getMaterial = useMaterialLookup();
   const { project_id } = task;
@@ -71,14 +69,7 @@ export function useMaterialUsageForm(task: Task) {
     const changes = listEnteredLines(values).map(line =>
       buildInsert('material_usages', { ...line, task_id: task.id, project_id }),
     );
-    if (
-      await saveChanges(changes, {
-        group: { table: 'tasks', id: task.id },
-        successMessage: t('common.saved'),
-      })
-    ) {
-      navigation.goBack();
-    }
+    await saveAndClose(changes, { group: { table: 'tasks', id: task.id } });
   };
   return {
     form,

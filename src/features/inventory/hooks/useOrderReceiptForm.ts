@@ -5,8 +5,7 @@ import {
   sumOutstandingQuantity,
 } from '../../../domain/purchaseOrders';
 import { buildInsert, buildUpdate } from '../../../services/sync';
-import { useAppForm, useSaveChanges } from '../../../shared/hooks';
-import { useAppNavigation } from '../../../shared/navigation';
+import { useAppForm, useSaveAndClose } from '../../../shared/hooks';
 import type { PurchaseOrder } from '../../../types';
 import {
   buildQuantityLinesSchema,
@@ -27,8 +26,7 @@ function listOutstandingLines(order: PurchaseOrder) {
 
 export function useOrderReceiptForm(order: PurchaseOrder) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const saveChanges = useSaveChanges();
+  const saveAndClose = useSaveAndClose();
   const findLineError = (itemId: string, qty: string) => {
     if (!isOrderOpen(order)) {
       return 'order_not_open';
@@ -57,14 +55,10 @@ export function useOrderReceiptForm(order: PurchaseOrder) {
             purchase_order_id: order.id,
           }),
         );
-    if (
-      await saveChanges(changes, {
-        group: { table: 'purchase_orders', id: order.id },
-        successMessage: t('inventory.movement.saved'),
-      })
-    ) {
-      navigation.goBack();
-    }
+    await saveAndClose(changes, {
+      group: { table: 'purchase_orders', id: order.id },
+      successMessage: t('inventory.movement.saved'),
+    });
   };
   return { form, saveReceipt };
 }

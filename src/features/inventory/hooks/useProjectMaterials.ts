@@ -47,8 +47,8 @@ export function useProjectMaterials(project: Project) {
         return [];
       }
       const { allocated, onOrder } = getCommitments(item.id);
-      const isAwaited = isOpen && getUnissuedQuantity(material).gt(0);
-      const shortage = isAwaited ? getShortage(material, item) : Big(0);
+      const isOutstanding = isOpen && getUnissuedQuantity(material).gt(0);
+      const shortage = isOutstanding ? getShortage(material, item) : Big(0);
       return [
         {
           material,
@@ -56,7 +56,7 @@ export function useProjectMaterials(project: Project) {
           shortage,
           onOrder,
           isOverallocated:
-            isAwaited && shortage.eq(0) && allocated.gt(item.on_hand),
+            isOutstanding && shortage.eq(0) && allocated.gt(item.on_hand),
         },
       ];
     })

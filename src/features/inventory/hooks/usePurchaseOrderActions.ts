@@ -1,10 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { isOrderOpen } from '../../../domain/purchaseOrders';
 import { buildDelete, buildUpdate } from '../../../services/sync';
-import type { MenuAction } from '../../../shared/components';
+import {
+  buildDeleteAction,
+  buildEditAction,
+  type MenuAction,
+} from '../../../shared/components';
 import {
   useConfirm,
-  useConfirmDelete,
+  useDeleteAndClose,
   usePermissions,
   useSaveChanges,
   useSharePdf,
@@ -18,7 +22,7 @@ export function usePurchaseOrderActions(order: PurchaseOrder) {
   const saveChanges = useSaveChanges();
   const sharePdf = useSharePdf();
   const confirm = useConfirm();
-  const confirmDelete = useConfirmDelete();
+  const deleteAndClose = useDeleteAndClose();
   const canChange =
     usePermissions().can('update', 'purchase_orders') && isOrderOpen(order);
   const title = order.number ?? t('enums.TableName.purchase_orders');
@@ -40,29 +44,12 @@ export function usePurchaseOrderActions(order: PurchaseOrder) {
       await setStatus('cancelled');
     }
   };
-  const deleteOrder = async () => {
-    if (
-      (await confirmDelete(title)) &&
-      (await saveChanges([buildDelete('purchase_orders', order)], {
-        successMessage: t('common.deleted'),
-      }))
-    ) {
-      navigation.goBack();
-    }
-  };
+  const deleteOrder = () =>
+    deleteAndClose(buildDelete('purchase_orders', order), title);
   const menuActions: MenuAction[] = [
-    {
-      label: t('common.edit'),
-      icon: 'create-outline',
-      onPress: () => navigation.navigate('PurchaseOrderForm', params),
-    },
+    buildEditAction(() => navigation.navigate('PurchaseOrderForm', params), t),
     order.status === 'draft'
-      ? {
-          label: t('common.delete'),
-          icon: 'trash-outline',
-          isDestructive: true,
-          onPress: deleteOrder,
-        }
+      ? buildDeleteAction(deleteOrder, t)
       : {
           label: t('inventory.orders.cancel'),
           icon: 'close-circle-outline',

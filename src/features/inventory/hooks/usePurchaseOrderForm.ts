@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { buildOrderLine } from '../../../domain/reorder';
 import { buildInsert, buildUpdate } from '../../../services/sync';
@@ -6,9 +5,9 @@ import {
   useAppForm,
   useRowsBy,
   useRowSnapshot,
-  useSaveChanges,
+  useSaveAndClose,
 } from '../../../shared/hooks';
-import { useAppNavigation, type StackParams } from '../../../shared/navigation';
+import type { StackParams } from '../../../shared/navigation';
 import { zPurchaseOrder, type Item, type OrderLine } from '../../../types';
 import { isPositiveQuantity } from '../utils/formValidation';
 
@@ -29,9 +28,7 @@ export function buildDefaultLine(item: Item): OrderLine {
 }
 
 export function usePurchaseOrderForm(params: StackParams['PurchaseOrderForm']) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const saveChanges = useSaveChanges();
+  const saveAndClose = useSaveAndClose();
   const order = useRowSnapshot('purchase_orders', params?.purchaseOrderId);
   const initialItem = useRowSnapshot('items', params?.itemId);
   const receipts = useRowsBy('stock_movements', 'purchase_order_id', order?.id);
@@ -46,16 +43,14 @@ export function usePurchaseOrderForm(params: StackParams['PurchaseOrderForm']) {
     const change = order
       ? buildUpdate('purchase_orders', order, values)
       : buildInsert('purchase_orders', values);
-    if (!(await saveChanges([change], { successMessage: t('common.saved') }))) {
-      return;
-    }
-    if (order) {
-      navigation.goBack();
-    } else {
-      navigation.replace('PurchaseOrderDetail', {
-        purchaseOrderId: change.row.id,
-      });
-    }
+    await saveAndClose([change], {
+      nextRoute: order
+        ? undefined
+        : {
+            name: 'PurchaseOrderDetail',
+            params: { purchaseOrderId: change.row.id },
+          },
+    });
   };
   return {
     form,

@@ -11,9 +11,8 @@ import {
   useAppForm,
   useRow,
   useRowsBy,
-  useSaveChanges,
+  useSaveAndClose,
 } from '../../../shared/hooks';
-import { useAppNavigation } from '../../../shared/navigation';
 import {
   zReceiptCorrection,
   type ErrorCode,
@@ -29,8 +28,7 @@ const correctionSchema = zReceiptCorrection.pick({
 
 export function useReceiptCorrectionForm(movement: StockMovement, item: Item) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const saveChanges = useSaveChanges();
+  const saveAndClose = useSaveAndClose();
   const receipt = getCorrectedReceipt(
     movement,
     useRowsBy('receipt_corrections', 'stock_movement_id', movement.id),
@@ -64,13 +62,9 @@ export function useReceiptCorrectionForm(movement: StockMovement, item: Item) {
       ...values,
       stock_movement_id: movement.id,
     });
-    if (
-      await saveChanges([change], {
-        successMessage: t('inventory.correction.saved'),
-      })
-    ) {
-      navigation.goBack();
-    }
+    await saveAndClose([change], {
+      successMessage: t('inventory.correction.saved'),
+    });
   };
   return { form, saveCorrection, receipt };
 }

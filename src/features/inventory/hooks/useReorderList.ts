@@ -56,7 +56,7 @@ export function useReorderList() {
     Object.keys(typedQuantities).length > 0 || fallbackSupplier !== '',
   );
 
-  const validate = (
+  const validateValue = (
     schema: typeof zQuantity | typeof zName,
     value: string | null,
   ) => schema.safeParse(value, { error: issue => describeIssue(issue, t) });
@@ -66,7 +66,7 @@ export function useReorderList() {
     const text =
       typedQuantities[id] ??
       suggestion.suggestedQty.replace('.', decimalSeparator);
-    const { data, error } = validate(
+    const { data, error } = validateValue(
       zQuantity,
       parseTypedNumber(text || '0', decimalSeparator) ?? text,
     );
@@ -85,7 +85,8 @@ export function useReorderList() {
   );
   const orders = groupIntoOrders(requests);
   const supplierError = requests.some(({ item }) => !item.supplier)
-    ? validate(zName, fallbackSupplier.trim() || null).error?.issues[0].message
+    ? validateValue(zName, fallbackSupplier.trim() || null).error?.issues[0]
+        .message
     : undefined;
   const hasErrors =
     Boolean(supplierError) || entries.some(entry => entry.error);

@@ -12,9 +12,9 @@ import {
   useAppForm,
   useFormatter,
   useRowLookup,
-  useSaveChanges,
+  useSaveAndClose,
 } from '../../../shared/hooks';
-import { useAppNavigation, type StackParams } from '../../../shared/navigation';
+import type { StackParams } from '../../../shared/navigation';
 import {
   zDirection,
   zLocalDate,
@@ -41,8 +41,7 @@ type MovementValues = z.output<typeof movementSchema>;
 export function useStockMovementForm(params: StackParams['StockMovementForm']) {
   const { t } = useTranslation();
   const { today, timeZone } = useFormatter();
-  const navigation = useAppNavigation();
-  const saveChanges = useSaveChanges();
+  const saveAndClose = useSaveAndClose();
   const getItem = useRowLookup('items');
   const getMaterial = useMaterialLookup();
 
@@ -113,13 +112,9 @@ export function useStockMovementForm(params: StackParams['StockMovementForm']) {
   };
   const saveMovement = async (values: MovementValues) => {
     const change = buildInsert('stock_movements', buildMovement(values));
-    if (
-      await saveChanges([change], {
-        successMessage: t('inventory.movement.saved'),
-      })
-    ) {
-      navigation.goBack();
-    }
+    await saveAndClose([change], {
+      successMessage: t('inventory.movement.saved'),
+    });
   };
   return {
     form,

@@ -7,11 +7,11 @@ import {
   Button,
   Columns,
   PendingMark,
+  RecordGate,
   Screen,
   TabStrip,
-  UnavailableScreen,
 } from '../../../shared/components';
-import { usePermissions, useRow } from '../../../shared/hooks';
+import { usePermissions } from '../../../shared/hooks';
 import { useAppNavigation, type ScreenProps } from '../../../shared/navigation';
 import { joinLabels } from '../../../shared/utils';
 import { spacing } from '../../../theme';
@@ -22,12 +22,10 @@ import { ItemOverview } from '../components/ItemOverview';
 import { useItemActions } from '../hooks/useItemActions';
 
 export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>) {
-  const { t } = useTranslation();
-  const item = useRow('items', route.params.itemId);
-  return item ? (
-    <ItemDetail item={item} />
-  ) : (
-    <UnavailableScreen title={t('enums.TableName.items')} />
+  return (
+    <RecordGate table="items" id={route.params.itemId}>
+      {item => <ItemDetail item={item} />}
+    </RecordGate>
   );
 }
 

@@ -4,6 +4,7 @@ import {
   ChipBar,
   Fab,
   IconButton,
+  MenuChip,
   Notice,
   RecordList,
   Screen,
@@ -13,7 +14,6 @@ import {
 import { useAllowedRoutes, type ScreenProps } from '../../../shared/navigation';
 import { zItemCategory } from '../../../types';
 import { ItemRow } from '../components/ItemRow';
-import { StockFilterChip } from '../components/StockFilterChip';
 import { useItemList } from '../hooks/useItemList';
 
 export function ItemListScreen({
@@ -91,8 +91,13 @@ export function ItemListScreen({
               value={list.category}
               onChange={list.setCategory}
             >
-              <StockFilterChip
-                filters={list.stockFilters}
+              <MenuChip
+                title={t('inventory.list.stockFilter')}
+                options={list.stockFilters.map(value => ({
+                  value,
+                  label: t(`inventory.stockFilters.${value}`),
+                }))}
+                defaultValue="any"
                 value={list.stockFilter}
                 onChange={list.setStockFilter}
               />

@@ -3,10 +3,10 @@ import { sumOutstandingQuantity } from '../../../domain/purchaseOrders';
 import {
   FormScreen,
   ListRow,
+  RecordGate,
   RowGroup,
-  UnavailableScreen,
 } from '../../../shared/components';
-import { useFormatter, useRow } from '../../../shared/hooks';
+import { useFormatter } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation';
 import { joinLabels } from '../../../shared/utils';
 import type { Item, PurchaseOrder } from '../../../types';
@@ -17,11 +17,14 @@ export function OrderReceiptFormScreen({
   route,
 }: ScreenProps<'OrderReceiptForm'>) {
   const { t } = useTranslation();
-  const order = useRow('purchase_orders', route.params.purchaseOrderId);
-  return order ? (
-    <OrderReceiptForm order={order} />
-  ) : (
-    <UnavailableScreen title={t('inventory.receipt.title')} />
+  return (
+    <RecordGate
+      table="purchase_orders"
+      id={route.params.purchaseOrderId}
+      title={t('inventory.receipt.title')}
+    >
+      {order => <OrderReceiptForm order={order} />}
+    </RecordGate>
   );
 }
 

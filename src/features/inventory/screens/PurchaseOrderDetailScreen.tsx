@@ -5,11 +5,10 @@ import {
   Columns,
   IconButton,
   LoadingBoundary,
+  RecordGate,
   Screen,
   ScrollBody,
-  UnavailableScreen,
 } from '../../../shared/components';
-import { useRow } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation';
 import { spacing } from '../../../theme';
 import type { PurchaseOrder } from '../../../types';
@@ -21,12 +20,10 @@ import { usePurchaseOrderActions } from '../hooks/usePurchaseOrderActions';
 export function PurchaseOrderDetailScreen({
   route,
 }: ScreenProps<'PurchaseOrderDetail'>) {
-  const { t } = useTranslation();
-  const order = useRow('purchase_orders', route.params.purchaseOrderId);
-  return order ? (
-    <PurchaseOrderDetail order={order} />
-  ) : (
-    <UnavailableScreen title={t('enums.TableName.purchase_orders')} />
+  return (
+    <RecordGate table="purchase_orders" id={route.params.purchaseOrderId}>
+      {order => <PurchaseOrderDetail order={order} />}
+    </RecordGate>
   );
 }
 

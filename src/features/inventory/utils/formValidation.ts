@@ -17,7 +17,7 @@ export function isPositiveQuantity(qty: string | null): qty is string {
 }
 
 /** A form with one optional quantity per item. */
-export const quantityLinesSchema = z.object({
+const quantityLinesSchema = z.object({
   lines: z.array(z.object({ item_id: zId, qty: zQuantity.nullable() })),
 });
 

@@ -3,7 +3,9 @@ import type { PhotoOwner } from '../utils/photoOwners';
 import { PhotoCamera, type PhotoCameraProps } from './PhotoCamera';
 
 interface AddPhotosCameraProps
-  extends SavePhotoOptions, Omit<PhotoCameraProps, 'onAdd'> {
+  extends
+    Pick<SavePhotoOptions, 'checklistItemId'>,
+    Omit<PhotoCameraProps, 'onAdd'> {
   owner: PhotoOwner;
 }
 

@@ -2,13 +2,14 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { buildDelete } from '../../../services/sync';
 import {
+  useCloseScreen,
   useConfirmDelete,
   useCurrentUser,
   usePartitionRows,
   usePermissions,
   useSaveChanges,
 } from '../../../shared/hooks';
-import { useAppNavigation, type StackParams } from '../../../shared/navigation';
+import type { StackParams } from '../../../shared/navigation';
 import type { Photo } from '../../../types';
 import { canDeletePhoto, getOwnerKey } from '../utils/photoOwners';
 
@@ -18,7 +19,7 @@ export function usePhotoViewer({
   initialIndex,
 }: StackParams['PhotoViewer']) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const permissions = usePermissions();
   const user = useCurrentUser();
   const confirmDelete = useConfirmDelete();
@@ -39,7 +40,7 @@ export function usePhotoViewer({
         successMessage: t('common.deleted'),
       }));
     if (isDeleted && photos.length === 1) {
-      navigation.goBack();
+      closeScreen();
     }
   };
   const canDelete = (photo: Photo) =>

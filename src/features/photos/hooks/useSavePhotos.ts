@@ -7,16 +7,13 @@ import {
 } from '../../../services/sync';
 import { useDeviceServices, useSaveChanges } from '../../../shared/hooks';
 import { showToast } from '../../../shared/utils';
-import type { RecordKey } from '../../../types';
 import { getPhotoFileName, MAX_PHOTO_DIMENSION } from '../utils/photoFiles';
 import { getOwnerKey, type PhotoOwner } from '../utils/photoOwners';
 
 export interface SavePhotoOptions {
   checklistItemId?: string;
-  /** Defaults to the owner row. */
-  group?: RecordKey;
-  /** Returns changes to queue before the photo rows, in the same edit, such as the owner's insert. */
-  buildChanges?(photoIds: string[]): ChangeDraft[];
+  /** Queued before the photo rows, in the same edit, such as the owner's insert. */
+  precedingChanges?: ChangeDraft[];
   successMessage?: string;
 }
 
@@ -69,8 +66,8 @@ export function useSavePhotos() {
     );
     const isSaved =
       (await saveFiles(sourceUris, ids)) &&
-      (await saveChanges([...(options.buildChanges?.(ids) ?? []), ...inserts], {
-        group: options.group ?? getOwnerKey(owner),
+      (await saveChanges([...(options.precedingChanges ?? []), ...inserts], {
+        group: getOwnerKey(owner),
         successMessage: options.successMessage,
         uploads,
       }));

@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getLocalDate } from '../../../domain/dates';
 import { countDaysLate, isActiveProject } from '../../../domain/projects';
 import {
   AppText,
@@ -27,9 +26,9 @@ interface DateNote {
 
 function useDateNote(project: Project): DateNote {
   const { t } = useTranslation();
-  const { formatDate, today, timeZone } = useFormatter();
+  const { formatDate, formatLocalDate, today, timeZone } = useFormatter();
   if (project.completed_at) {
-    const date = formatDate(getLocalDate(project.completed_at, timeZone));
+    const date = formatLocalDate(project.completed_at);
     return {
       text: t('projects.completedOn', { date }),
       icon: 'checkmark-circle-outline',

@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { IconButton, ListRow } from '../../../shared/components';
+import {
+  CallButton,
+  DirectionsButton,
+  ListRow,
+} from '../../../shared/components';
 import { useRow } from '../../../shared/hooks';
 import { useAllowedRoutes, useAppNavigation } from '../../../shared/navigation';
-import { openDialer, openDirections } from '../../../shared/utils';
 import type { Project } from '../../../types';
 
 interface ProjectCustomerRowProps {
@@ -27,23 +30,12 @@ export function ProjectCustomerRow({ project }: ProjectCustomerRowProps) {
       action={
         <>
           {address && (
-            <IconButton
-              icon="navigate-outline"
-              size={22}
-              color="primary"
+            <DirectionsButton
               label={t('projects.directions')}
-              onPress={() => openDirections(address)}
+              address={address}
             />
           )}
-          {phone && (
-            <IconButton
-              icon="call-outline"
-              size={22}
-              color="primary"
-              label={t('projects.call')}
-              onPress={() => openDialer(phone)}
-            />
-          )}
+          {phone && <CallButton label={t('projects.call')} phone={phone} />}
         </>
       }
     />

@@ -27,11 +27,11 @@ export function ProjectFactsSection({ project }: ProjectFactsSectionProps) {
     <Section title={t('projects.details')}>
       <RowGroup>
         <DetailRow
-          label={t('projects.fields.system_kwp')}
+          label={t('fields.system_kwp')}
           value={formatKwp(project.system_kwp)}
         />
         <DetailRow
-          label={t('projects.fields.inverter_model')}
+          label={t('fields.inverter_model')}
           value={project.inverter_model}
         />
         <DetailRow
@@ -39,7 +39,7 @@ export function ProjectFactsSection({ project }: ProjectFactsSectionProps) {
           value={manager?.name}
         />
         <DetailRow
-          label={t('projects.fields.start_date')}
+          label={t('fields.start_date')}
           value={formatDay(project.start_date)}
         />
         <DetailRow

@@ -62,7 +62,7 @@ export function ProjectPlanFields({
         isOptional
         control={control}
         name="start_date"
-        label={t('projects.fields.start_date')}
+        label={t('fields.start_date')}
       />
       <DateField
         isOptional

@@ -51,7 +51,7 @@ export function ProjectSiteFields({
       {isCustomerLocked ? (
         <DetailRow
           variant="plain"
-          label={t('projects.fields.customer_id')}
+          label={t('fields.customer_id')}
           value={customer?.name}
         />
       ) : (
@@ -59,7 +59,7 @@ export function ProjectSiteFields({
           control={control}
           name="customer_id"
           table="customers"
-          label={t('projects.fields.customer_id')}
+          label={t('fields.customer_id')}
           onPick={copySiteAddress}
         />
       )}
@@ -75,7 +75,7 @@ export function ProjectSiteFields({
           control={control}
           name="system_kwp"
           suffix={t('projects.kwpUnit')}
-          label={t('projects.fields.system_kwp')}
+          label={t('fields.system_kwp')}
         />
         <NumberField
           control={control}
@@ -90,7 +90,7 @@ export function ProjectSiteFields({
         control={control}
         name="inverter_model"
         kind="name"
-        label={t('projects.fields.inverter_model')}
+        label={t('fields.inverter_model')}
       />
       <TextField
         isOptional

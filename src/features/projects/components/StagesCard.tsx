@@ -14,7 +14,7 @@ import type { Project, Stage } from '../../../types';
 const MARKERS = {
   finished: { name: 'checkmark-circle', color: 'success' },
   current: { name: 'radio-button-on', color: 'primary' },
-  waiting: { name: 'ellipse-outline', color: 'inputOutline' },
+  upcoming: { name: 'ellipse-outline', color: 'inputOutline' },
 } as const;
 
 function getStageState(project: Project, stage: Stage): keyof typeof MARKERS {
@@ -24,7 +24,7 @@ function getStageState(project: Project, stage: Stage): keyof typeof MARKERS {
   }
   return isOpenProject(project) && project.stage === stage
     ? 'current'
-    : 'waiting';
+    : 'upcoming';
 }
 
 interface StagesCardProps {

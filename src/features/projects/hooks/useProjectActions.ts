@@ -4,7 +4,7 @@ import { isOpenTask } from '../../../domain/tasks';
 import { buildDelete, buildUpdate } from '../../../services/sync';
 import {
   useConfirm,
-  useConfirmDelete,
+  useDeleteAndClose,
   useSaveChanges,
   useSyncClient,
 } from '../../../shared/hooks';
@@ -19,7 +19,7 @@ export function useProjectActions(project: Project) {
   const client = useSyncClient();
   const saveChanges = useSaveChanges();
   const confirm = useConfirm();
-  const confirmDelete = useConfirmDelete();
+  const deleteAndClose = useDeleteAndClose();
   const canOverride = useAllowedRoutes().has('ProjectOverride');
   const openTaskCount = useProjectTasks(project.id).filter(isOpenTask).length;
 
@@ -87,14 +87,11 @@ export function useProjectActions(project: Project) {
       await refuseDelete();
       return;
     }
-    const isDeleted =
-      (await confirmDelete(project.name, t('projects.delete.message'))) &&
-      (await saveChanges([buildDelete('projects', project)], {
-        successMessage: t('common.deleted'),
-      }));
-    if (isDeleted) {
-      navigation.goBack();
-    }
+    await deleteAndClose(
+      buildDelete('projects', project),
+      project.name,
+      t('projects.delete.message'),
+    );
   };
 
   return { setStatus, completeProject, cancelProject, deleteProject };

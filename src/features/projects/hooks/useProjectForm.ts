@@ -8,7 +8,7 @@ import {
   useRowLookup,
   useRowsBy,
   useRowSnapshot,
-  useSaveChanges,
+  useSaveAndClose,
 } from '../../../shared/hooks';
 import { useAppNavigation, type StackParams } from '../../../shared/navigation';
 import { showToast } from '../../../shared/utils';
@@ -27,7 +27,7 @@ import {
 export function useProjectForm(params: StackParams['ProjectForm'] = {}) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const saveChanges = useSaveChanges();
+  const saveAndClose = useSaveAndClose();
   const { today } = useFormatter();
   const user = useCurrentUser();
   const templates = useTemplates();
@@ -65,9 +65,7 @@ export function useProjectForm(params: StackParams['ProjectForm'] = {}) {
 
   const updateProject = async (row: Project, values: ProjectFormValues) => {
     const change = buildUpdate('projects', row, buildRowValues(values));
-    if (await saveChanges([change], { successMessage: t('common.saved') })) {
-      navigation.goBack();
-    }
+    await saveAndClose([change]);
   };
 
   const createProject = async (values: ProjectFormValues) => {
@@ -89,10 +87,10 @@ export function useProjectForm(params: StackParams['ProjectForm'] = {}) {
         ? buildTemplateChanges(template, id, values.start_date)
         : []),
     ];
-    const successMessage = t('projects.form.created');
-    if (await saveChanges(changes, { successMessage })) {
-      navigation.replace('ProjectDetail', { projectId: id });
-    }
+    await saveAndClose(changes, {
+      successMessage: t('projects.form.created'),
+      nextRoute: { name: 'ProjectDetail', params: { projectId: id } },
+    });
   };
 
   const saveProject = (values: ProjectFormValues) =>

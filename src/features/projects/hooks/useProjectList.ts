@@ -1,8 +1,12 @@
-import { useMemo } from 'react';
-import { cacheByIdentity, groupItems } from '../../../domain/collections';
-import { foldText, searchRows } from '../../../domain/search';
+import { useCallback, useMemo } from 'react';
+import { groupItems } from '../../../domain/collections';
 import type { RowQuery } from '../../../services/sync';
-import { useParamState, useRowLookup, useRows } from '../../../shared/hooks';
+import {
+  useParamState,
+  useRowLookup,
+  useRows,
+  useSearchedRows,
+} from '../../../shared/hooks';
 import type { TabParams } from '../../../shared/navigation';
 import type { Project } from '../../../types';
 import {
@@ -20,19 +24,15 @@ export type ProjectList = ReturnType<typeof useProjectList>;
 export function useProjectSearch(query: string): readonly Project[] {
   const projects = useRows('projects', ORDERED_PROJECTS);
   const getCustomer = useRowLookup('customers');
-  const getSearchText = useMemo(
-    () =>
-      cacheByIdentity(({ name, site_address, customer_id }: Project) =>
-        foldText(
-          [name, site_address, getCustomer(customer_id)?.name].join(' '),
-        ),
-      ),
+  const listTerms = useCallback(
+    ({ name, site_address, customer_id }: Project) => [
+      name,
+      site_address,
+      getCustomer(customer_id)?.name,
+    ],
     [getCustomer],
   );
-  return useMemo(
-    () => searchRows(projects, query, getSearchText),
-    [projects, query, getSearchText],
-  );
+  return useSearchedRows(projects, query, listTerms);
 }
 
 export function useProjectList(params: TabParams['Projects']) {

@@ -10,7 +10,7 @@ import {
   TextField,
   UnavailableScreen,
 } from '../../../shared/components';
-import { useAppForm, useRow, useSaveChanges } from '../../../shared/hooks';
+import { useAppForm, useRow, useSaveAndClose } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation';
 import { zText } from '../../../types';
 import { TaskRow } from '../../tasks';
@@ -21,25 +21,20 @@ const overrideSchema = z.object({ override_reason: zText });
 /** Lets an admin complete a project that has open tasks. */
 export function ProjectOverrideScreen({
   route: { params },
-  navigation,
 }: ScreenProps<'ProjectOverride'>) {
   const { t } = useTranslation();
-  const saveChanges = useSaveChanges();
+  const saveAndClose = useSaveAndClose();
   const project = useRow('projects', params.projectId);
   const openTasks = useProjectTasks(params.projectId).filter(isOpenTask);
   const form = useAppForm(overrideSchema, { override_reason: null });
   if (!project) {
     return <UnavailableScreen title={t('projects.override.title')} />;
   }
-  const completeProject = async (values: z.output<typeof overrideSchema>) => {
-    const isSaved = await saveChanges(
+  const completeProject = (values: z.output<typeof overrideSchema>) =>
+    saveAndClose(
       [buildUpdate('projects', project, { ...values, status: 'completed' })],
       { successMessage: t('projects.statusChanged.completed') },
     );
-    if (isSaved) {
-      navigation.goBack();
-    }
-  };
   return (
     <FormScreen
       title={t('projects.override.title')}

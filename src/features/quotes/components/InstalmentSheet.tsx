@@ -1,17 +1,16 @@
 import Big from 'big.js';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
   Button,
   FormSheet,
-  NumberField,
-  SegmentField,
+  PercentOrAmountFields,
+  percentOrAmountSchema,
   SelectField,
   TextField,
 } from '../../../shared/components';
-import { useAppForm, useFormatter } from '../../../shared/hooks';
-import { zName, zPositiveAmount, type Instalment } from '../../../types';
+import { useAppForm } from '../../../shared/hooks';
+import { zName, type Instalment } from '../../../types';
 import {
   getPaymentTrigger,
   getTriggerStage,
@@ -19,10 +18,8 @@ import {
   paymentTriggerSchema,
 } from '../utils/paymentTriggers';
 
-const instalmentSchema = z.object({
+const instalmentSchema = percentOrAmountSchema.extend({
   label: zName,
-  kind: z.enum(['percent', 'amount']),
-  value: zPositiveAmount,
   trigger: paymentTriggerSchema,
 });
 
@@ -41,7 +38,6 @@ export function InstalmentSheet({
   onClose,
 }: InstalmentSheetProps) {
   const { t } = useTranslation();
-  const { currency } = useFormatter();
   const form = useAppForm(instalmentSchema, {
     label: instalment?.label ?? null,
     kind: instalment?.amount ? 'amount' : 'percent',
@@ -49,12 +45,13 @@ export function InstalmentSheet({
     trigger: instalment ? getPaymentTrigger(instalment.stage) : 'commissioning',
   });
   const { control } = form;
-  const isPercent = useWatch({ control, name: 'kind' }) === 'percent';
   const saveInstalment = ({
     label,
+    kind,
     value,
     trigger,
   }: z.output<typeof instalmentSchema>) => {
+    const isPercent = kind === 'percent';
     if (isPercent && Big(value).gt(100)) {
       return form.setError('value', {
         message: t('validation.tooLarge', { limit: 100 }),
@@ -89,22 +86,12 @@ export function InstalmentSheet({
         name="label"
         label={t('quotes.fields.label')}
       />
-      <SegmentField
-        control={control}
-        name="kind"
-        label={t('accounting.lines.discountKind')}
-        options={[
-          { value: 'percent', label: t('accounting.lines.percentage') },
-          { value: 'amount', label: t('accounting.lines.fixedAmount') },
-        ]}
-      />
-      <NumberField
-        control={control}
-        name="value"
-        suffix={isPercent ? '%' : currency}
-        label={t(
-          isPercent ? 'accounting.lines.percentage' : 'quotes.fields.amount',
-        )}
+      <PercentOrAmountFields
+        form={form}
+        labels={{
+          percent: t('accounting.lines.percentage'),
+          amount: t('quotes.fields.amount'),
+        }}
       />
       <SelectField
         control={control}

@@ -52,11 +52,7 @@ export function LostReasonSheet({ onSave, onClose }: LostReasonSheetProps) {
           ),
         )}
       </View>
-      <TextField
-        control={control}
-        name="reason"
-        label={t('quotes.fields.lost_reason')}
-      />
+      <TextField control={control} name="reason" label={t('fields.reason')} />
     </FormSheet>
   );
 }

@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { groupItems } from '../../../domain/collections';
 import { sumDecimals } from '../../../domain/decimals';
-import { AppText, Badge, Card, Icon } from '../../../shared/components';
+import {
+  AppText,
+  Badge,
+  Card,
+  Icon,
+  LabelledFigure,
+} from '../../../shared/components';
 import { useFormatter } from '../../../shared/hooks';
 import { radius, spacing, useColors, type ColorName } from '../../../theme';
 import { zQuoteStatus, type Quote, type QuoteStatus } from '../../../types';
@@ -27,17 +33,14 @@ export function PipelineCard({ quotes }: PipelineCardProps) {
   const { segments, kwp } = useMemo(() => summarizeQuotes(quotes), [quotes]);
   return (
     <Card>
-      <View style={styles.row}>
-        <View style={styles.fill}>
-          <AppText variant="secondary">
-            {t('quotes.pipeline', { count: quotes.length })}
-          </AppText>
-          <AppText variant="figure">
-            {formatWholeMoney(sumDecimals(segments, segment => segment.value))}
-          </AppText>
-        </View>
+      <LabelledFigure
+        label={t('quotes.pipeline', { count: quotes.length })}
+        value={formatWholeMoney(
+          sumDecimals(segments, segment => segment.value),
+        )}
+      >
         {kwp.gt(0) && <Badge tone="primary" label={formatKwp(kwp.round(1))} />}
-      </View>
+      </LabelledFigure>
       {segments.length > 1 && (
         <>
           <View aria-hidden style={styles.bar}>
@@ -53,7 +56,7 @@ export function PipelineCard({ quotes }: PipelineCardProps) {
           </View>
           <View style={styles.legend}>
             {segments.map(({ status, value }) => (
-              <View key={status} style={[styles.row, styles.legendEntry]}>
+              <View key={status} style={styles.legendEntry}>
                 <Icon name="ellipse" size={10} color={STATUS_COLORS[status]} />
                 <AppText variant="secondary">
                   {t(`enums.QuoteStatus.${status}`)}
@@ -85,8 +88,6 @@ function summarizeQuotes(quotes: readonly Quote[]) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  fill: { flex: 1 },
   bar: {
     flexDirection: 'row',
     gap: 2,
@@ -100,5 +101,10 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
     columnGap: spacing.md,
   },
-  legendEntry: { minWidth: '45%' },
+  legendEntry: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minWidth: '45%',
+  },
 });

@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import {
-  AppText,
-  Card,
   Notice,
   RowGroup,
   Section,
@@ -53,29 +51,23 @@ export function ProjectMilestonesSection({
         title={t('quotes.milestones.title')}
         action={canEdit ? addMilestone : undefined}
       >
-        {milestones.length === 0 ? (
-          <Card>
-            <AppText color="secondaryText">
-              {t(
-                project.quote_id
-                  ? 'quotes.milestones.emptyWithQuote'
-                  : 'quotes.milestones.empty',
-              )}
-            </AppText>
-          </Card>
-        ) : (
-          <RowGroup>
-            {milestones.map(milestone => (
-              <MilestoneRow
-                key={milestone.id}
-                milestone={milestone}
-                invoice={getInvoice(milestone)}
-                canEdit={canEdit}
-                onRedraft={redraftInvoice}
-              />
-            ))}
-          </RowGroup>
-        )}
+        <RowGroup
+          emptyMessage={t(
+            project.quote_id
+              ? 'quotes.milestones.emptyWithQuote'
+              : 'quotes.milestones.empty',
+          )}
+        >
+          {milestones.map(milestone => (
+            <MilestoneRow
+              key={milestone.id}
+              milestone={milestone}
+              invoice={getInvoice(milestone)}
+              canEdit={canEdit}
+              onRedraft={redraftInvoice}
+            />
+          ))}
+        </RowGroup>
         {milestones.length > 0 &&
           unscheduledAmount &&
           !unscheduledAmount.eq(0) && (
@@ -94,19 +86,11 @@ export function ProjectMilestonesSection({
           title={t('quotes.title')}
           action={canAddVariation ? addVariation : undefined}
         >
-          {quotes.length === 0 ? (
-            <Card>
-              <AppText color="secondaryText">
-                {t('quotes.milestones.noQuotes')}
-              </AppText>
-            </Card>
-          ) : (
-            <RowGroup>
-              {quotes.map(quote => (
-                <QuoteRow key={quote.id} quote={quote} />
-              ))}
-            </RowGroup>
-          )}
+          <RowGroup emptyMessage={t('quotes.milestones.noQuotes')}>
+            {quotes.map(quote => (
+              <QuoteRow key={quote.id} quote={quote} />
+            ))}
+          </RowGroup>
         </Section>
       )}
     </>

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { isFollowUpDue, isQuoteOpen } from '../../../domain/quotes';
 import { buildUpdate } from '../../../services/sync';
 import {
+  CallButton,
+  ClearButton,
   DatePickerDialog,
-  IconButton,
   ListRow,
   RowGroup,
 } from '../../../shared/components';
@@ -15,7 +16,6 @@ import {
   useRow,
   useSaveChanges,
 } from '../../../shared/hooks';
-import { openDialer } from '../../../shared/utils';
 import type { Customer, LocalDate, Project, Quote } from '../../../types';
 
 interface QuoteLinksCardProps {
@@ -43,12 +43,9 @@ export function QuoteLinksCard({
           onPress={() => openRecord({ table: 'customers', id: customer.id })}
           action={
             phone && (
-              <IconButton
-                icon="call-outline"
-                size={22}
-                color="primary"
+              <CallButton
                 label={t('quotes.detail.call', { name: customer.name })}
-                onPress={() => openDialer(phone)}
+                phone={phone}
               />
             )
           }
@@ -88,7 +85,7 @@ function FollowUpRow({ quote }: Pick<QuoteLinksCardProps, 'quote'>) {
   const owner = useRow('users', quote.owner_id);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const date = quote.follow_up_date;
-  const label = t('quotes.fields.follow_up_date');
+  const label = t('fields.follow_up_date');
   const saveDate = (newDate: LocalDate | null) =>
     saveChanges([buildUpdate('quotes', quote, { follow_up_date: newDate })], {
       successMessage: t('common.saved'),
@@ -110,10 +107,7 @@ function FollowUpRow({ quote }: Pick<QuoteLinksCardProps, 'quote'>) {
         action={
           canEdit &&
           date !== null && (
-            <IconButton
-              icon="close-circle"
-              size={18}
-              color="secondaryText"
+            <ClearButton
               label={t('common.clearField', { label })}
               onPress={() => saveDate(null)}
             />

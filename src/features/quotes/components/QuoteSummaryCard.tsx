@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getLocalDate } from '../../../domain/dates';
 import { calculateEstimate, isQuoteExpired } from '../../../domain/quotes';
 import {
   AppText,
@@ -56,14 +55,14 @@ export function QuoteSummaryCard({ quote, monthlyKwh }: QuoteSummaryCardProps) {
 
 function describeStatus(
   quote: Quote,
-  { formatDate, timeZone, today }: Formatter,
+  { formatDate, formatLocalDate, today }: Formatter,
   t: TFunction,
 ): string | null {
   if (quote.decided_at) {
     const decision = t(
       quote.status === 'won' ? 'quotes.detail.wonOn' : 'quotes.detail.lostOn',
       {
-        date: formatDate(getLocalDate(quote.decided_at, timeZone)),
+        date: formatLocalDate(quote.decided_at),
       },
     );
     return quote.lost_reason ? `${decision} · ${quote.lost_reason}` : decision;

@@ -36,7 +36,7 @@ export function QuoteTermsSection({ quote }: QuoteTermsSectionProps) {
         <Section title={t('quotes.system')}>
           <RowGroup>
             <DetailRow
-              label={t('quotes.fields.system_kwp')}
+              label={t('fields.system_kwp')}
               value={quote.system_kwp && formatKwp(quote.system_kwp)}
             />
             <DetailRow
@@ -44,7 +44,7 @@ export function QuoteTermsSection({ quote }: QuoteTermsSectionProps) {
               value={quote.panel_count ? formatNumber(quote.panel_count) : null}
             />
             <DetailRow
-              label={t('quotes.fields.inverter_model')}
+              label={t('fields.inverter_model')}
               value={quote.inverter_model}
             />
             <DetailRow

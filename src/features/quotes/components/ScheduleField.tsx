@@ -2,11 +2,16 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Chip, FieldError, Section } from '../../../shared/components';
+import {
+  AppText,
+  Chip,
+  FieldError,
+  Section,
+  useDraftTotals,
+} from '../../../shared/components';
 import type { AppForm } from '../../../shared/hooks';
 import { spacing } from '../../../theme';
 import type { Instalment } from '../../../types';
-import { useDraftTotals } from '../hooks/useDraftTotals';
 import type { QuoteValues } from '../utils/quoteForm';
 import { formatSplit, listSchedulePresets } from '../utils/schedulePresets';
 import { InstalmentSheet } from './InstalmentSheet';

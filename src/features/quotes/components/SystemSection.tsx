@@ -8,10 +8,10 @@ import {
   NumberField,
   Section,
   TextField,
+  useDraftTotals,
 } from '../../../shared/components';
 import { useFormatter, type AppForm } from '../../../shared/hooks';
 import { zQuote } from '../../../types';
-import { useDraftTotals } from '../hooks/useDraftTotals';
 import type { QuoteValues } from '../utils/quoteForm';
 import { EstimateFigures } from './EstimateFigures';
 
@@ -43,8 +43,8 @@ export function SystemSection({ form, monthlyKwh }: SystemSectionProps) {
             <NumberField
               control={control}
               name="system_kwp"
-              suffix={t('quotes.units.kwp')}
-              label={t('quotes.fields.system_kwp')}
+              suffix={t('projects.kwpUnit')}
+              label={t('fields.system_kwp')}
             />
             <NumberField
               control={control}
@@ -57,7 +57,7 @@ export function SystemSection({ form, monthlyKwh }: SystemSectionProps) {
             control={control}
             name="inverter_model"
             isOptional
-            label={t('quotes.fields.inverter_model')}
+            label={t('fields.inverter_model')}
           />
         </Card>
       </Section>

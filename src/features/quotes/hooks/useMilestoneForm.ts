@@ -1,21 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { roundMoney } from '../../../domain/decimals';
-import {
-  buildDelete,
-  buildInsert,
-  buildUpdate,
-  type ChangeDraft,
-} from '../../../services/sync';
+import { buildDelete, buildInsert, buildUpdate } from '../../../services/sync';
 import {
   useAppForm,
   useConfirmDelete,
   useRow,
   useRowsBy,
   useRowSnapshot,
-  useSaveChanges,
+  useSaveAndClose,
 } from '../../../shared/hooks';
-import { useAppNavigation, type StackParams } from '../../../shared/navigation';
+import type { StackParams } from '../../../shared/navigation';
 import { zName, zPositiveAmount } from '../../../types';
 import { calculateUnscheduledAmount } from '../utils/milestones';
 import {
@@ -35,8 +30,7 @@ export function useMilestoneForm({
   milestoneId,
 }: StackParams['MilestoneForm']) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const saveChanges = useSaveChanges();
+  const saveAndClose = useSaveAndClose();
   const confirmDelete = useConfirmDelete();
   const project = useRow('projects', projectId);
   const milestones = useRowsBy('milestones', 'project_id', projectId);
@@ -51,12 +45,6 @@ export function useMilestoneForm({
     trigger: milestone ? getPaymentTrigger(milestone.stage) : 'commissioning',
   });
 
-  const saveAndClose = async (change: ChangeDraft, successMessage: string) => {
-    if (await saveChanges([change], { successMessage })) {
-      navigation.goBack();
-    }
-  };
-
   const saveMilestone = ({
     trigger,
     ...fields
@@ -64,7 +52,7 @@ export function useMilestoneForm({
     const values = { ...fields, stage: getTriggerStage(trigger) };
     const sortIndex =
       Math.max(-1, ...milestones.map(row => row.sort_index)) + 1;
-    return saveAndClose(
+    return saveAndClose([
       milestone
         ? buildUpdate('milestones', milestone, values)
         : buildInsert('milestones', {
@@ -72,17 +60,15 @@ export function useMilestoneForm({
             project_id: projectId,
             sort_index: sortIndex,
           }),
-      t('common.saved'),
-    );
+    ]);
   };
 
   const deleteMilestone = async () => {
     if (milestone && (await confirmDelete(milestone.label))) {
       form.reset();
-      await saveAndClose(
-        buildDelete('milestones', milestone),
-        t('common.deleted'),
-      );
+      await saveAndClose([buildDelete('milestones', milestone)], {
+        successMessage: t('common.deleted'),
+      });
     }
   };
 

@@ -4,7 +4,7 @@ import { buildDelete, buildUpdate } from '../../../services/sync';
 import type { MenuAction } from '../../../shared/components';
 import {
   useConfirm,
-  useConfirmDelete,
+  useDeleteAndClose,
   useIsOffline,
   usePermissions,
   useRow,
@@ -29,7 +29,7 @@ export function useQuoteActions(quote: Quote, project: Project | undefined) {
   const saveChanges = useSaveChanges();
   const sharePdf = useSharePdf();
   const confirm = useConfirm();
-  const confirmDelete = useConfirmDelete();
+  const deleteAndClose = useDeleteAndClose();
   const isOffline = useIsOffline();
   const customer = useRow('customers', quote.customer_id);
   const [isAskingLostReason, setIsAskingLostReason] = useState(false);
@@ -84,16 +84,7 @@ export function useQuoteActions(quote: Quote, project: Project | undefined) {
     }
   };
 
-  const deleteQuote = async () => {
-    if (
-      (await confirmDelete(title)) &&
-      (await saveChanges([buildDelete('quotes', quote)], {
-        successMessage: t('common.deleted'),
-      }))
-    ) {
-      navigation.goBack();
-    }
-  };
+  const deleteQuote = () => deleteAndClose(buildDelete('quotes', quote), title);
 
   const handlers: Record<QuoteActionName, () => unknown> = {
     edit: () => navigation.navigate('QuoteForm', { quoteId }),

@@ -16,10 +16,10 @@ import {
   useRowLookup,
   useRows,
   useRowSnapshot,
-  useSaveChanges,
+  useSaveAndClose,
   type AppForm,
 } from '../../../shared/hooks';
-import { useAppNavigation, type StackParams } from '../../../shared/navigation';
+import type { StackParams } from '../../../shared/navigation';
 import {
   buildQuoteDraft,
   buildQuoteSchema,
@@ -57,8 +57,7 @@ export function useQuoteForm({
   sourceQuoteId,
 }: StackParams['QuoteForm'] = {}) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const saveChanges = useSaveChanges();
+  const saveAndClose = useSaveAndClose();
   const getCustomer = useRowLookup('customers');
   const getItem = useRowLookup('items');
   const source = useRowSnapshot('quotes', quoteId ?? sourceQuoteId);
@@ -98,14 +97,11 @@ export function useQuoteForm({
       quoteId && source
         ? buildUpdate('quotes', source, values)
         : buildInsert('quotes', values);
-    if (!(await saveChanges([change], { successMessage: t('common.saved') }))) {
-      return;
-    }
-    if (quoteId) {
-      navigation.goBack();
-    } else {
-      navigation.replace('QuoteDetail', { quoteId: change.row.id });
-    }
+    await saveAndClose([change], {
+      nextRoute: quoteId
+        ? undefined
+        : { name: 'QuoteDetail', params: { quoteId: change.row.id } },
+    });
   };
 
   return {

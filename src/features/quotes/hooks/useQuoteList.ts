@@ -1,13 +1,11 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { cacheByIdentity } from '../../../domain/collections';
-import { compareNewestFirst, getFoldedName } from '../../../domain/ordering';
+import { compareNewestFirst } from '../../../domain/ordering';
 import {
   isFollowUpDue,
   isQuoteOpen,
   listQuotesAwaitingProject,
 } from '../../../domain/quotes';
-import { foldText, searchRows } from '../../../domain/search';
 import type { RowQuery } from '../../../services/sync';
 import {
   useFormatter,
@@ -15,6 +13,7 @@ import {
   usePermissions,
   useRowLookup,
   useRows,
+  useSearchedRows,
 } from '../../../shared/hooks';
 import type { StackParams } from '../../../shared/navigation';
 import type { Quote } from '../../../types';
@@ -31,10 +30,6 @@ const QUOTE_FILTERS = [
 type QuoteFilter = (typeof QUOTE_FILTERS)[number];
 
 const NEWEST_FIRST: RowQuery<'quotes'> = { compare: compareNewestFirst };
-
-const getSearchText = cacheByIdentity((quote: Quote) =>
-  foldText(`${quote.number ?? ''} ${quote.site_address ?? ''}`),
-);
 
 export function useQuoteList(params: StackParams['QuoteList']) {
   const { t } = useTranslation();
@@ -58,14 +53,15 @@ export function useQuoteList(params: StackParams['QuoteList']) {
     }),
     [allQuotes, projects, today],
   );
-  const quotes = useMemo(
-    () =>
-      searchRows(quotesByFilter[filter], query, quote => {
-        const customer = getCustomer(quote.customer_id);
-        return `${getSearchText(quote)} ${customer ? getFoldedName(customer) : ''}`;
-      }),
-    [quotesByFilter, filter, query, getCustomer],
+  const listTerms = useCallback(
+    (quote: Quote) => [
+      quote.number,
+      quote.site_address,
+      getCustomer(quote.customer_id)?.name,
+    ],
+    [getCustomer],
   );
+  const quotes = useSearchedRows(quotesByFilter[filter], query, listTerms);
   const filterOptions = QUOTE_FILTERS.filter(
     value => value === filter || quotesByFilter[value].length > 0,
   ).map(value => ({

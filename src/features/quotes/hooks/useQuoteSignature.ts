@@ -6,17 +6,15 @@ import {
   useCompany,
   useRow,
   useRowSnapshot,
-  useSaveChanges,
+  useSaveAndClose,
 } from '../../../shared/hooks';
-import { useAppNavigation } from '../../../shared/navigation';
 import { zName, zSignature } from '../../../types';
 
 const signatureSchema = z.object({ signer_name: zName, signature: zSignature });
 
 export function useQuoteSignature(quoteId: string) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const saveChanges = useSaveChanges();
+  const saveAndClose = useSaveAndClose();
   // The customer signs the version that they were shown. The server rejects the signature if its total has changed.
   const quote = useRowSnapshot('quotes', quoteId);
   const customer = useRow('customers', quote?.customer_id);
@@ -34,13 +32,10 @@ export function useQuoteSignature(quoteId: string) {
         { ...values, status: 'won' },
         { preconditions: ['total'] },
       );
-    if (
-      change &&
-      (await saveChanges([change], {
+    if (change) {
+      await saveAndClose([change], {
         successMessage: t('quotes.signing.saved'),
-      }))
-    ) {
-      navigation.goBack();
+      });
     }
   };
   return { quote, companyName: useCompany().name, form, signQuote };

@@ -6,11 +6,11 @@ import {
   Card,
   Columns,
   IconButton,
+  RecordGate,
   Screen,
   ScrollBody,
   Section,
   SignatureView,
-  UnavailableScreen,
 } from '../../../shared/components';
 import { useRow, useRowsBy } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation';
@@ -22,12 +22,10 @@ import { QuoteTermsSection } from '../components/QuoteTermsSection';
 import { useQuoteActions } from '../hooks/useQuoteActions';
 
 export function QuoteDetailScreen({ route }: ScreenProps<'QuoteDetail'>) {
-  const { t } = useTranslation();
-  const quote = useRow('quotes', route.params.quoteId);
-  return quote ? (
-    <QuoteDetail quote={quote} />
-  ) : (
-    <UnavailableScreen title={t('enums.TableName.quotes')} />
+  return (
+    <RecordGate table="quotes" id={route.params.quoteId}>
+      {quote => <QuoteDetail quote={quote} />}
+    </RecordGate>
   );
 }
 

@@ -52,13 +52,13 @@ export function QuoteFormScreen({ route }: ScreenProps<'QuoteForm'>) {
             control={control}
             name="customer_id"
             table="customers"
-            label={t('quotes.fields.customer_id')}
+            label={t('fields.customer_id')}
             onPick={fillSiteAddress}
           />
         ) : (
           <DetailRow
             variant="plain"
-            label={t('quotes.fields.customer_id')}
+            label={t('fields.customer_id')}
             value={customer?.name}
           />
         )}
@@ -66,7 +66,7 @@ export function QuoteFormScreen({ route }: ScreenProps<'QuoteForm'>) {
           control={control}
           name="site_address"
           isOptional
-          label={t('quotes.fields.site_address')}
+          label={t('fields.site_address')}
         />
       </Card>
       <SalesLinesField form={form} />
@@ -80,13 +80,13 @@ export function QuoteFormScreen({ route }: ScreenProps<'QuoteForm'>) {
             control={control}
             name="valid_until"
             isOptional
-            label={t('quotes.fields.valid_until')}
+            label={t('fields.valid_until')}
           />
           <DateField
             control={control}
             name="follow_up_date"
             isOptional
-            label={t('quotes.fields.follow_up_date')}
+            label={t('fields.follow_up_date')}
           />
           <NamedRecordField
             control={control}

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { formatServerUrl } from '../../../domain/serverUrls';
 import { Button, ListRow, RowGroup, Section } from '../../../shared/components';
 import {
-  useAppSelector,
-  useFormatter,
   useIsOffline,
+  useLastSyncedLabel,
   useSyncClient,
 } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
@@ -14,9 +13,8 @@ export function DeviceSection() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const client = useSyncClient();
-  const { formatDateTime } = useFormatter();
   const isOffline = useIsOffline();
-  const syncedAt = useAppSelector(state => state.replica.checkpoint?.syncedAt);
+  const lastSyncedLabel = useLastSyncedLabel();
   const syncNow = useSyncNow();
   return (
     <Section title={t('settings.device')}>
@@ -25,10 +23,7 @@ export function DeviceSection() {
           icon={isOffline ? 'cloud-offline-outline' : 'cloud-done-outline'}
           tone={isOffline ? 'warning' : 'success'}
           title={t('settings.sync.title')}
-          subtitle={
-            syncedAt &&
-            t('common.lastSynced', { time: formatDateTime(syncedAt) })
-          }
+          subtitle={lastSyncedLabel}
           onPress={() => navigation.navigate('Sync')}
         />
         <ListRow

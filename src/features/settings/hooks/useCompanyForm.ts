@@ -7,9 +7,8 @@ import {
   useAppForm,
   useCompany,
   useRows,
-  useSaveChanges,
+  useSaveAndClose,
 } from '../../../shared/hooks';
-import { useAppNavigation } from '../../../shared/navigation';
 import { zCompany } from '../../../types';
 
 const companySchema = zCompany
@@ -25,8 +24,7 @@ const companySchema = zCompany
 
 export function useCompanyForm() {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const saveChanges = useSaveChanges();
+  const saveAndClose = useSaveAndClose();
   const [company] = useState(useCompany());
   const isCurrencyLocked = useRows('invoices').some(
     invoice => invoice.status !== 'draft',
@@ -43,9 +41,7 @@ export function useCompanyForm() {
   );
   const saveCompany = async (values: z.output<typeof companySchema>) => {
     const change = buildUpdate('companies', company, values);
-    if (await saveChanges([change], { successMessage: t('common.saved') })) {
-      navigation.goBack();
-    }
+    await saveAndClose([change]);
   };
   return { form, saveCompany };
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, Button } from '../../../shared/components';
-import { useAppSelector, useFormatter } from '../../../shared/hooks';
+import { useLastSyncedLabel } from '../../../shared/hooks';
 import { useConnectionStatus } from '../hooks/useConnectionStatus';
 import { useSyncNow } from '../hooks/useSyncNow';
 import { IconCard } from './IconCard';
@@ -14,17 +14,14 @@ const APPEARANCES = {
 
 export function ConnectionCard() {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatter();
   const syncNow = useSyncNow();
   const status = useConnectionStatus();
-  const syncedAt = useAppSelector(state => state.replica.checkpoint?.syncedAt);
+  const lastSyncedLabel = useLastSyncedLabel();
   return (
     <IconCard
       {...APPEARANCES[status]}
       title={t(`sync.status.${status}`)}
-      subtitle={
-        syncedAt && t('common.lastSynced', { time: formatDateTime(syncedAt) })
-      }
+      subtitle={lastSyncedLabel}
       action={
         <Button variant="text" label={t('sync.syncNow')} onPress={syncNow} />
       }

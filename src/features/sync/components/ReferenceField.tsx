@@ -1,11 +1,10 @@
-import { useMemo, useState } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import { useMemo } from 'react';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { compareNewestFirst } from '../../../domain/ordering';
 import type { RowQuery } from '../../../services/sync';
 import {
-  OptionSheet,
-  PickerBox,
+  MultiRecordField,
   RecordField,
   type FieldProps,
 } from '../../../shared/components';
@@ -57,50 +56,8 @@ export function ReferenceField({ table, ...fieldProps }: ReferenceFieldProps) {
 
 /** Holds the IDs of several rows of table, such as a task's crew. */
 export function ReferenceListField({
-  control,
-  name,
-  label,
   table,
+  ...fieldProps
 }: ReferenceFieldProps) {
-  const { t } = useTranslation();
-  const { options, getLabel } = useReferenceOptions(table);
-  const { field, fieldState } = useController({ control, name });
-  const [isOpen, setIsOpen] = useState(false);
-  const ids: string[] = field.value ?? [];
-  const setIds = (newIds: string[]) => {
-    field.onChange(newIds);
-    field.onBlur();
-  };
-  const closeSheet = () => setIsOpen(false);
-  return (
-    <>
-      <PickerBox
-        label={label}
-        text={ids.map(getLabel).join(', ') || null}
-        error={
-          fieldState.error &&
-          (fieldState.error.message ?? t('validation.invalid'))
-        }
-        onPress={() => setIsOpen(true)}
-        onClear={() => setIds([])}
-      />
-      {isOpen && (
-        <OptionSheet
-          isSearchable
-          title={label}
-          options={options}
-          selectedValues={ids}
-          action={{ label: t('common.done'), onPress: closeSheet }}
-          onSelect={id =>
-            setIds(
-              ids.includes(id)
-                ? ids.filter(otherId => otherId !== id)
-                : [...ids, id],
-            )
-          }
-          onClose={closeSheet}
-        />
-      )}
-    </>
-  );
+  return <MultiRecordField {...fieldProps} {...useReferenceOptions(table)} />;
 }

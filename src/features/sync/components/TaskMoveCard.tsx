@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { compareNewestFirst } from '../../../domain/ordering';
+import { isTaskMember } from '../../../domain/tasks';
 import type { RowQuery } from '../../../services/sync';
 import { Card, RecordField } from '../../../shared/components';
 import {
@@ -25,9 +26,7 @@ export function TaskMoveCard({ control, deletedTitle }: TaskMoveCardProps) {
     (): RowQuery<'tasks'> => ({
       filter: task =>
         task.status !== 'cancelled' &&
-        (canWorkOnAll ||
-          task.assignee_id === userId ||
-          task.crew_ids.includes(userId)),
+        (canWorkOnAll || isTaskMember(task, userId)),
       compare: compareNewestFirst,
     }),
     [canWorkOnAll, userId],

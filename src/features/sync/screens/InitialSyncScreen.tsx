@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { AppState } from '../../../services/store/store';
 import {
   AppText,
+  BrandedScreen,
   Button,
   Notice,
   ProgressBar,
@@ -14,7 +15,6 @@ import {
   useSyncClient,
 } from '../../../shared/hooks';
 import { spacing } from '../../../theme';
-import { StartupFrame } from '../components/StartupFrame';
 import { useConnectionStatus } from '../hooks/useConnectionStatus';
 
 const FAILURE_KEYS = {
@@ -40,9 +40,8 @@ export function InitialSyncScreen() {
   const percent = useAppSelector(selectPercent);
   const hasFailed = status !== 'online';
   return (
-    <StartupFrame
+    <BrandedScreen
       title={t('sync.initial.title')}
-      message={t('sync.initial.message')}
       footer={
         <>
           {hasFailed && (
@@ -59,6 +58,7 @@ export function InitialSyncScreen() {
         </>
       }
     >
+      <AppText color="secondaryText">{t('sync.initial.message')}</AppText>
       <View style={styles.progress}>
         <ProgressBar
           percent={percent}
@@ -73,7 +73,7 @@ export function InitialSyncScreen() {
           message={t(FAILURE_KEYS[status])}
         />
       )}
-    </StartupFrame>
+    </BrandedScreen>
   );
 }
 

@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Notice } from '../../../shared/components';
-import { StartupFrame } from '../components/StartupFrame';
+import {
+  AppText,
+  BrandedScreen,
+  Button,
+  Notice,
+} from '../../../shared/components';
 
 interface UnreadableStorageScreenProps {
   onRetry(): unknown;
@@ -12,12 +16,12 @@ export function UnreadableStorageScreen({
 }: UnreadableStorageScreenProps) {
   const { t } = useTranslation();
   return (
-    <StartupFrame
+    <BrandedScreen
       title={t('sync.unreadable.title')}
-      message={t('sync.unreadable.message')}
       footer={<Button label={t('common.retry')} onPress={onRetry} />}
     >
+      <AppText color="secondaryText">{t('sync.unreadable.message')}</AppText>
       <Notice message={t('sync.unreadable.lastResort')} />
-    </StartupFrame>
+    </BrandedScreen>
   );
 }

@@ -22,7 +22,7 @@ export function AssigneeSheet({
     <OptionSheet
       {...sheetProps}
       isSearchable
-      title={t('tasks.form.assignee')}
+      title={t('fields.assignee_id')}
       options={useAssigneeOptions(date)}
       selectedValues={[selectedId]}
     />

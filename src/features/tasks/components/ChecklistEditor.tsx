@@ -23,10 +23,7 @@ interface ChecklistEditorProps {
 }
 
 /** Adds, edits, reorders and removes the steps of a task's or a template's checklist. It is not bound to a form. */
-export function ChecklistEditor({
-  value: steps,
-  onChange,
-}: ChecklistEditorProps) {
+function ChecklistEditor({ value: steps, onChange }: ChecklistEditorProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   // An index of steps.length edits a new step.
@@ -58,7 +55,7 @@ export function ChecklistEditor({
                 t(`enums.ChecklistKind.${step.kind}`),
                 t(
                   step.required
-                    ? 'tasks.step.required'
+                    ? 'fields.required'
                     : 'tasks.checklist.optional',
                 ),
                 describeRange(step, formatter, t),

@@ -114,7 +114,7 @@ export function ChecklistStepSheet({
           <TextField
             control={control}
             name="unit"
-            label={t('tasks.step.unit')}
+            label={t('fields.unit')}
             autoCapitalize="none"
             autoCorrect={false}
           />
@@ -125,14 +125,14 @@ export function ChecklistStepSheet({
           <NumberField
             control={control}
             name="min_value"
-            label={t('tasks.step.minimum')}
+            label={t('fields.min_value')}
             placeholder={t('common.none')}
             isSigned
           />
           <NumberField
             control={control}
             name="max_value"
-            label={t('tasks.step.maximum')}
+            label={t('fields.max_value')}
             placeholder={t('common.none')}
             isSigned
           />
@@ -141,7 +141,7 @@ export function ChecklistStepSheet({
       <SwitchField
         control={control}
         name="required"
-        label={t('tasks.step.required')}
+        label={t('fields.required')}
         hint={t('tasks.step.requiredHint')}
       />
     </FormSheet>

@@ -4,12 +4,12 @@ import { isOpenTask } from '../../../domain/tasks';
 import {
   Button,
   Columns,
-  IconButton,
+  DirectionsButton,
   ListRow,
   RowGroup,
 } from '../../../shared/components';
 import { useFormatter, useRow } from '../../../shared/hooks';
-import { openDialer, openDirections } from '../../../shared/utils';
+import { openDialer } from '../../../shared/utils';
 import { spacing } from '../../../theme';
 import type { Task } from '../../../types';
 import { useCheckIn } from '../hooks/useCheckIn';
@@ -41,11 +41,9 @@ export function SiteCard({ task }: SiteCardProps) {
         isUntruncated
         action={
           site && (
-            <IconButton
-              icon="navigate-outline"
-              color="primary"
+            <DirectionsButton
               label={t('tasks.detail.directions')}
-              onPress={() => openDirections(site)}
+              address={site}
             />
           )
         }

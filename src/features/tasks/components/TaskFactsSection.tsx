@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import {
   Avatar,
+  CallButton,
   DetailRow,
-  IconButton,
   ListRow,
+  ProjectLinkRow,
   RowGroup,
   Section,
 } from '../../../shared/components';
 import { useFormatter, useRow, useRowLookup } from '../../../shared/hooks';
 import { useAllowedRoutes, useAppNavigation } from '../../../shared/navigation';
-import { joinLabels, openDialer } from '../../../shared/utils';
 import type { Task } from '../../../types';
 
 interface TaskFactsSectionProps {
@@ -21,7 +21,7 @@ export function TaskFactsSection({ task }: TaskFactsSectionProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const allowedRoutes = useAllowedRoutes();
-  const { formatDate, formatDateTime, formatKwp } = useFormatter();
+  const { formatDate, formatDateTime } = useFormatter();
   const getUser = useRowLookup('users');
   const project = useRow('projects', task.project_id);
   const customer = useRow('customers', project?.customer_id);
@@ -30,9 +30,9 @@ export function TaskFactsSection({ task }: TaskFactsSectionProps) {
   return (
     <Section title={t('tasks.detail.title')}>
       <RowGroup>
-        <DetailRow label={t('tasks.form.title')} value={task.title} />
+        <DetailRow label={t('fields.title')} value={task.title} />
         <DetailRow
-          label={t('tasks.form.stage')}
+          label={t('fields.stage')}
           value={
             task.ticket_id
               ? t('tasks.siteVisit')
@@ -44,11 +44,11 @@ export function TaskFactsSection({ task }: TaskFactsSectionProps) {
           value={task.due_date && formatDate(task.due_date, 'full')}
         />
         <DetailRow
-          label={t('tasks.form.assignee')}
+          label={t('fields.assignee_id')}
           value={getUser(task.assignee_id)?.name ?? t('tasks.unassigned')}
         />
         <DetailRow
-          label={t('tasks.form.crew')}
+          label={t('fields.crew_ids')}
           value={task.crew_ids.map(id => getUser(id)?.name).join(', ')}
         />
         <DetailRow
@@ -62,18 +62,7 @@ export function TaskFactsSection({ task }: TaskFactsSectionProps) {
       </RowGroup>
       {project && (
         <RowGroup>
-          <ListRow
-            icon="sunny-outline"
-            tone="warning"
-            title={project.name}
-            subtitle={joinLabels(
-              formatKwp(project.system_kwp),
-              project.inverter_model,
-            )}
-            onPress={() =>
-              navigation.navigate('ProjectDetail', { projectId: project.id })
-            }
-          />
+          <ProjectLinkRow project={project} />
           {customer && (
             <ListRow
               leading={<Avatar name={customer.name} />}
@@ -81,11 +70,9 @@ export function TaskFactsSection({ task }: TaskFactsSectionProps) {
               subtitle={phone}
               action={
                 phone && (
-                  <IconButton
-                    icon="call-outline"
-                    color="primary"
+                  <CallButton
                     label={t('tasks.detail.callName', { name: customer.name })}
-                    onPress={() => openDialer(phone)}
+                    phone={phone}
                   />
                 )
               }

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isOverdueTask, listMemberIds } from '../../../domain/tasks';
 import { ListRow, StatusBadge } from '../../../shared/components';
@@ -11,13 +11,10 @@ interface TaskRowProps {
   task: Task;
   /** assignment is the members and the due date; project is the project's name. */
   subtitle?: 'assignment' | 'project' | 'both';
-  leading?: ReactNode;
-  /** Replaces opening the task. */
-  onPress?(): void;
 }
 
 export const TaskRow = memo(
-  ({ task, subtitle = 'assignment', leading, onPress }: TaskRowProps) => {
+  ({ task, subtitle = 'assignment' }: TaskRowProps) => {
     const { t } = useTranslation();
     const navigation = useAppNavigation();
     const { today, formatDate } = useFormatter();
@@ -38,7 +35,6 @@ export const TaskRow = memo(
     );
     return (
       <ListRow
-        leading={leading}
         title={task.title}
         subtitle={joinLabels(
           showsAssignment && assignment,
@@ -49,10 +45,7 @@ export const TaskRow = memo(
         }
         recordId={task.id}
         trailing={<StatusBadge enumName="TaskStatus" value={task.status} />}
-        onPress={
-          onPress ??
-          (() => navigation.navigate('TaskDetail', { taskId: task.id }))
-        }
+        onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
       />
     );
   },

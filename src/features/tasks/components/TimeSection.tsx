@@ -2,13 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { compareText } from '../../../domain/ordering';
 import { calculateDuration, sumDurations } from '../../../domain/timeEntries';
-import {
-  AppText,
-  Card,
-  ListRow,
-  RowGroup,
-  Section,
-} from '../../../shared/components';
+import { ListRow, RowGroup, Section } from '../../../shared/components';
 import {
   useCurrentUser,
   useFormatter,
@@ -72,19 +66,13 @@ export function TimeSection({ task }: TimeSectionProps) {
           : undefined
       }
     >
-      {entries.length > 0 ? (
-        <RowGroup>
-          {[...entries]
-            .sort((first, second) =>
-              compareText(first.started_at, second.started_at),
-            )
-            .map(renderEntry)}
-        </RowGroup>
-      ) : (
-        <Card>
-          <AppText color="secondaryText">{t('tasks.hours.empty')}</AppText>
-        </Card>
-      )}
+      <RowGroup emptyMessage={t('tasks.hours.empty')}>
+        {[...entries]
+          .sort((first, second) =>
+            compareText(first.started_at, second.started_at),
+          )
+          .map(renderEntry)}
+      </RowGroup>
       {editing && (
         <TimeEntrySheet
           task={task}

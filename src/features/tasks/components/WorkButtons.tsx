@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Columns, type Action } from '../../../shared/components';
-import { useCurrentUser, useDebouncedValue } from '../../../shared/hooks';
+import {
+  DOUBLE_TAP_INTERVAL_MS,
+  useCurrentUser,
+  useDebouncedValue,
+} from '../../../shared/hooks';
 import type { Task } from '../../../types';
 import { useCheckIn } from '../hooks/useCheckIn';
 import { useTaskWork } from '../hooks/useTaskWork';
 import { HoursSheet } from './HoursSheet';
 import { MissingStepsSheet } from './MissingStepsSheet';
-
-const DOUBLE_TAP_INTERVAL_MS = 600;
 
 interface WorkButtonsProps {
   task: Task;

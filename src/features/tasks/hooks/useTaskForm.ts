@@ -1,11 +1,15 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { listMemberIds } from '../../../domain/tasks';
 import { buildInsert, buildUpdate, createId } from '../../../services/sync';
-import { useAppForm, useRow, useRowSnapshot } from '../../../shared/hooks';
-import { useAppNavigation, type StackParams } from '../../../shared/navigation';
+import {
+  useAppForm,
+  useRow,
+  useRowSnapshot,
+  useSaveAndClose,
+} from '../../../shared/hooks';
+import type { StackParams } from '../../../shared/navigation';
 import { zTask, type Project } from '../../../types';
 import {
   buildChecklistChanges,
@@ -13,7 +17,6 @@ import {
   type ChecklistStep,
 } from '../utils/checklistChanges';
 import { useChecklist } from './useChecklist';
-import { useSaveTaskChanges } from './useSaveTaskChanges';
 
 const taskSchema = zTask
   .pick({
@@ -31,8 +34,6 @@ export function useTaskForm(
   project: Project,
   { taskId, ticketId }: StackParams['TaskForm'],
 ) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const task = useRowSnapshot('tasks', taskId);
   const ticket = useRow('tickets', ticketId);
   const [taskKey] = useState(() => ({
@@ -40,7 +41,7 @@ export function useTaskForm(
     project_id: project.id,
   }));
   const [storedItems] = useState(useChecklist(taskKey).map(({ item }) => item));
-  const saveChanges = useSaveTaskChanges(taskKey.id);
+  const saveAndClose = useSaveAndClose();
   const form = useAppForm(taskSchema, {
     title: ticket?.subject ?? null,
     stage: project.stage,
@@ -71,9 +72,7 @@ export function useTaskForm(
         : buildInsert('tasks', { ...values, ...taskKey, ticket_id: ticketId }),
       ...buildChecklistChanges(taskKey, storedItems, checklist),
     ];
-    if (await saveChanges(changes, t('common.saved'))) {
-      navigation.goBack();
-    }
+    await saveAndClose(changes, { group: { table: 'tasks', id: taskKey.id } });
   };
 
   return {

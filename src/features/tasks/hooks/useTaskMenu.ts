@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { isAnsweredOrSkipped } from '../../../domain/checklists';
 import { getReopenedStatus, isOpenTask } from '../../../domain/tasks';
 import { buildDelete } from '../../../services/sync';
-import type { MenuAction } from '../../../shared/components';
+import { buildDeleteAction, type MenuAction } from '../../../shared/components';
 import {
   useConfirm,
-  useConfirmDelete,
+  useDeleteAndClose,
   usePartitionRows,
   useRowsBy,
   type Confirmation,
@@ -35,7 +35,7 @@ export function useTaskMenu(task: Task): MenuAction[] {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
-  const confirmDelete = useConfirmDelete();
+  const deleteAndClose = useDeleteAndClose();
   const saveChanges = useSaveTaskChanges(task.id);
   const hasFieldWork = useHasFieldWork(task);
   const isOpen = isOpenTask(task);
@@ -75,14 +75,8 @@ export function useTaskMenu(task: Task): MenuAction[] {
       ...(isOpen && cancelLabels),
     });
 
-  const deleteTask = async () => {
-    if (
-      (await confirmDelete(task.title)) &&
-      (await saveChanges([buildDelete('tasks', task)], t('common.deleted')))
-    ) {
-      navigation.goBack();
-    }
-  };
+  const deleteTask = () =>
+    deleteAndClose(buildDelete('tasks', task), task.title);
 
   return [
     {
@@ -105,11 +99,6 @@ export function useTaskMenu(task: Task): MenuAction[] {
           icon: 'arrow-undo-outline',
           onPress: reopenTask,
         },
-    {
-      label: t('common.delete'),
-      icon: 'trash-outline',
-      isDestructive: true,
-      onPress: hasFieldWork ? refuseDelete : deleteTask,
-    },
+    buildDeleteAction(hasFieldWork ? refuseDelete : deleteTask, t),
   ];
 }

@@ -5,13 +5,12 @@ import {
   ActionMenu,
   AppText,
   Card,
+  RecordGate,
   Screen,
   ScrollBody,
   Section,
   StatusBadge,
-  UnavailableScreen,
 } from '../../../shared/components';
-import { useRow } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation';
 import { spacing } from '../../../theme';
 import type { Task } from '../../../types';
@@ -31,12 +30,10 @@ import { useTaskAccess } from '../hooks/useTaskAccess';
 import { useTaskMenu } from '../hooks/useTaskMenu';
 
 export function TaskDetailScreen({ route }: ScreenProps<'TaskDetail'>) {
-  const { t } = useTranslation();
-  const task = useRow('tasks', route.params.taskId);
-  return task ? (
-    <TaskDetail key={task.id} task={task} />
-  ) : (
-    <UnavailableScreen title={t('enums.TableName.tasks')} />
+  return (
+    <RecordGate table="tasks" id={route.params.taskId}>
+      {task => <TaskDetail task={task} />}
+    </RecordGate>
   );
 }
 
@@ -67,7 +64,7 @@ function TaskDetail({ task }: TaskDetailProps) {
         <SiteCard task={task} />
         {canWork && <CaptureTiles task={task} />}
         {task.instructions ? (
-          <Section title={t('tasks.form.instructions')}>
+          <Section title={t('fields.instructions')}>
             <Card>
               <AppText selectable>{task.instructions}</AppText>
             </Card>

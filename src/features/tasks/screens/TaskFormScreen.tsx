@@ -3,6 +3,7 @@ import {
   Card,
   DateField,
   FormScreen,
+  MultiRecordField,
   RecordField,
   Section,
   SelectField,
@@ -17,7 +18,6 @@ import {
 import type { ScreenProps, StackParams } from '../../../shared/navigation';
 import type { Project } from '../../../types';
 import { ChecklistField } from '../components/ChecklistEditor';
-import { CrewField } from '../components/CrewField';
 import { LeaveNotices } from '../components/LeaveNotices';
 import { useAssigneeOptions } from '../hooks/useAssigneeOptions';
 import { useTaskForm } from '../hooks/useTaskForm';
@@ -58,15 +58,11 @@ function TaskForm({ project, params }: TaskFormProps) {
     >
       <Section title={project.name}>
         <Card>
-          <TextField
-            control={control}
-            name="title"
-            label={t('tasks.form.title')}
-          />
+          <TextField control={control} name="title" label={t('fields.title')} />
           <SelectField
             control={control}
             name="stage"
-            label={t('tasks.form.stage')}
+            label={t('fields.stage')}
             options={stageOptions}
           />
           <DateField
@@ -78,17 +74,18 @@ function TaskForm({ project, params }: TaskFormProps) {
           <RecordField
             control={control}
             name="assignee_id"
-            label={t('tasks.form.assignee')}
+            label={t('fields.assignee_id')}
             placeholder={t('tasks.unassigned')}
             options={userOptions}
             getFallbackLabel={id => getUser(id)?.name}
             isOptional
           />
-          <CrewField
+          <MultiRecordField
             control={control}
             name="crew_ids"
-            label={t('tasks.form.crew')}
+            label={t('fields.crew_ids')}
             options={userOptions}
+            getLabel={id => getUser(id)?.name}
             excludedId={assigneeId}
             isOptional
           />
@@ -100,14 +97,14 @@ function TaskForm({ project, params }: TaskFormProps) {
           control={control}
           name="site"
           kind="name"
-          label={t('tasks.form.site')}
+          label={t('fields.site')}
           autoComplete="street-address"
           isOptional
         />
         <TextField
           control={control}
           name="instructions"
-          label={t('tasks.form.instructions')}
+          label={t('fields.instructions')}
           placeholder={t('tasks.form.instructionsPlaceholder')}
           multiline
           isOptional

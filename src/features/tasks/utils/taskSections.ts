@@ -16,7 +16,7 @@ const SECTION_NAMES = [
   'recentlyDone',
 ] as const;
 
-export type TaskSectionName = (typeof SECTION_NAMES)[number];
+type TaskSectionName = (typeof SECTION_NAMES)[number];
 
 export interface SectionedTask {
   id: string;

@@ -1,7 +1,12 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { buildDelete } from '../../../services/sync';
-import { ActionMenu, ListRow } from '../../../shared/components';
+import {
+  ActionMenu,
+  buildDeleteAction,
+  buildEditAction,
+  ListRow,
+} from '../../../shared/components';
 import { useConfirmDelete, useSaveChanges } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
 import type { ProjectTemplate } from '../../../types';
@@ -37,22 +42,13 @@ export const TemplateRow = memo(({ template }: TemplateRowProps) => {
           title={template.name}
           color="secondaryText"
           actions={[
-            {
-              label: t('common.edit'),
-              icon: 'create-outline',
-              onPress: () => openForm(false),
-            },
+            buildEditAction(() => openForm(false), t),
             {
               label: t('templates.copy'),
               icon: 'copy-outline',
               onPress: () => openForm(true),
             },
-            {
-              label: t('common.delete'),
-              icon: 'trash-outline',
-              isDestructive: true,
-              onPress: deleteTemplate,
-            },
+            buildDeleteAction(deleteTemplate, t),
           ]}
         />
       }

@@ -67,7 +67,7 @@ function TaskFields({ form: { control }, index, onRemove }: TaskFieldsProps) {
       <TextField
         control={control}
         name={`tasks.${index}.title`}
-        label={t('templates.fields.title')}
+        label={t('fields.title')}
       />
       <SelectField
         control={control}

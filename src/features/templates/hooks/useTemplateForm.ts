@@ -6,10 +6,10 @@ import { buildInsert, buildUpdate } from '../../../services/sync';
 import {
   useAppForm,
   useRowSnapshot,
-  useSaveChanges,
+  useSaveAndClose,
   type FormDraft,
 } from '../../../shared/hooks';
-import { useAppNavigation, type StackParams } from '../../../shared/navigation';
+import type { StackParams } from '../../../shared/navigation';
 import { zProjectTemplate } from '../../../types';
 import { compareTemplateTasks } from '../utils/templatePlans';
 
@@ -19,8 +19,7 @@ export type TemplateFormValues = z.output<typeof templateSchema>;
 
 export function useTemplateForm(params: StackParams['TemplateForm']) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const saveChanges = useSaveChanges();
+  const saveAndClose = useSaveAndClose();
   const source = useRowSnapshot('project_templates', params?.templateId);
   const template = params?.isCopy ? undefined : source;
   const copyName = source && t('templates.copyName', { name: source.name });
@@ -53,9 +52,7 @@ export function useTemplateForm(params: StackParams['TemplateForm']) {
     const change = template
       ? buildUpdate('project_templates', template, values)
       : buildInsert('project_templates', values);
-    if (await saveChanges([change], { successMessage: t('common.saved') })) {
-      navigation.goBack();
-    }
+    await saveAndClose([change]);
   };
   return {
     form,

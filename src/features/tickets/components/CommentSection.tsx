@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +11,7 @@ import {
   PendingMark,
   Section,
   TextBox,
-  useConfirmDiscard,
+  useDiscardGuard,
 } from '../../../shared/components';
 import {
   useConfirm,
@@ -23,7 +22,6 @@ import {
   useRowsBy,
   useSaveChanges,
 } from '../../../shared/hooks';
-import { useAppNavigation } from '../../../shared/navigation';
 import { spacing } from '../../../theme';
 import { zText, type TicketComment } from '../../../types';
 
@@ -50,15 +48,9 @@ export function CommentSection({ ticketId }: CommentSectionProps) {
 function CommentComposer({ ticketId }: CommentSectionProps) {
   const { t } = useTranslation();
   const saveChanges = useSaveChanges();
-  const navigation = useAppNavigation();
-  const confirmDiscard = useConfirmDiscard();
   const [text, setText] = useState('');
   const body = text.trim();
-  usePreventRemove(body !== '', async ({ data }) => {
-    if (await confirmDiscard()) {
-      navigation.dispatch(data.action);
-    }
-  });
+  useDiscardGuard(body !== '');
   const postComment = async () => {
     const change = buildInsert('ticket_comments', {
       ticket_id: ticketId,

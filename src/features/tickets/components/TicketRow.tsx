@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getLocalDate } from '../../../domain/dates';
 import { AppText, ListRow, StatusBadge } from '../../../shared/components';
 import { useFormatter, useRow } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
@@ -16,7 +15,7 @@ interface TicketRowProps {
 export const TicketRow = memo(({ ticket, hidesCustomer }: TicketRowProps) => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatDate, timeZone } = useFormatter();
+  const { formatLocalDate } = useFormatter();
   const customer = useRow('customers', ticket.customer_id);
   const assignee = useRow('users', ticket.assignee_id);
   const isHighPriority = ticket.priority === 'high';
@@ -27,7 +26,7 @@ export const TicketRow = memo(({ ticket, hidesCustomer }: TicketRowProps) => {
       title={ticket.subject}
       subtitle={joinLabels(
         (hidesCustomer ? assignee : customer)?.name,
-        formatDate(getLocalDate(ticket.created_at, timeZone)),
+        formatLocalDate(ticket.created_at),
       )}
       recordId={ticket.id}
       trailing={

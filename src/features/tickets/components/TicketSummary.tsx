@@ -3,15 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import {
   AppText,
   Badge,
+  CallButton,
   Card,
-  IconButton,
   ListRow,
   PendingMark,
+  ProjectLinkRow,
   RowGroup,
 } from '../../../shared/components';
 import { useFormatter, useRow } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
-import { joinLabels, openDialer } from '../../../shared/utils';
 import { spacing } from '../../../theme';
 import type { Ticket } from '../../../types';
 import { AssigneeRow } from './AssigneeRow';
@@ -25,7 +25,7 @@ interface TicketSummaryProps {
 export function TicketSummary({ ticket, onAssign }: TicketSummaryProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatDateTime, formatKwp } = useFormatter();
+  const { formatDateTime } = useFormatter();
   const customer = useRow('customers', ticket.customer_id);
   const project = useRow('projects', ticket.project_id);
   const phone = customer?.phone;
@@ -58,12 +58,7 @@ export function TicketSummary({ ticket, onAssign }: TicketSummaryProps) {
             subtitle={customer.site_address ?? phone ?? customer.email}
             action={
               phone && (
-                <IconButton
-                  icon="call-outline"
-                  color="primary"
-                  label={t('customers.actions.call')}
-                  onPress={() => openDialer(phone)}
-                />
+                <CallButton label={t('customers.actions.call')} phone={phone} />
               )
             }
             onPress={() =>
@@ -71,20 +66,7 @@ export function TicketSummary({ ticket, onAssign }: TicketSummaryProps) {
             }
           />
         )}
-        {project && (
-          <ListRow
-            icon="sunny-outline"
-            tone="warning"
-            title={project.name}
-            subtitle={joinLabels(
-              formatKwp(project.system_kwp),
-              project.inverter_model,
-            )}
-            onPress={() =>
-              navigation.navigate('ProjectDetail', { projectId: project.id })
-            }
-          />
-        )}
+        {project && <ProjectLinkRow project={project} />}
         <AssigneeRow assigneeId={ticket.assignee_id} onAssign={onAssign} />
       </RowGroup>
     </>

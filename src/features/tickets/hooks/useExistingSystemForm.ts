@@ -2,10 +2,11 @@ import type { z } from 'zod';
 import { buildInsert } from '../../../services/sync';
 import {
   useAppForm,
+  useCloseScreen,
   useCurrentUser,
   useSaveChanges,
 } from '../../../shared/hooks';
-import { useAppNavigation, type StackParams } from '../../../shared/navigation';
+import type { StackParams } from '../../../shared/navigation';
 import { zProject } from '../../../types';
 
 const systemSchema = zProject.pick({
@@ -20,7 +21,7 @@ export function useExistingSystemForm({
   ticketId,
   customerId,
 }: StackParams['ExistingSystemForm']) {
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const saveChanges = useSaveChanges();
   const managerId = useCurrentUser().id;
   const form = useAppForm(systemSchema, {
@@ -37,7 +38,10 @@ export function useExistingSystemForm({
       status: 'completed',
     });
     if (await saveChanges([change])) {
-      navigation.replace('TaskForm', { projectId: change.row.id, ticketId });
+      closeScreen({
+        name: 'TaskForm',
+        params: { projectId: change.row.id, ticketId },
+      });
     }
   };
   return { form, saveSystem };

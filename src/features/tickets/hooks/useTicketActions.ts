@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { listNextTicketStatuses } from '../../../domain/tickets';
 import { buildDelete, buildUpdate } from '../../../services/sync';
 import {
-  useConfirmDelete,
   useCurrentUser,
+  useDeleteAndClose,
   usePermissions,
   useSaveChanges,
 } from '../../../shared/hooks';
@@ -15,20 +15,16 @@ export function useTicketActions(ticket: Ticket) {
   const navigation = useAppNavigation();
   const permissions = usePermissions();
   const saveChanges = useSaveChanges();
-  const confirmDelete = useConfirmDelete();
+  const deleteAndClose = useDeleteAndClose();
   const canEdit = permissions.canAll('update', 'tickets');
   const isAssignee = ticket.assignee_id === useCurrentUser().id;
 
-  const deleteTicket = async () => {
-    if (
-      (await confirmDelete(ticket.subject, t('tickets.deleteMessage'))) &&
-      (await saveChanges([buildDelete('tickets', ticket)], {
-        successMessage: t('common.deleted'),
-      }))
-    ) {
-      navigation.goBack();
-    }
-  };
+  const deleteTicket = () =>
+    deleteAndClose(
+      buildDelete('tickets', ticket),
+      ticket.subject,
+      t('tickets.deleteMessage'),
+    );
 
   return {
     canEdit,

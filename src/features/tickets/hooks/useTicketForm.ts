@@ -5,13 +5,14 @@ import { z } from 'zod';
 import { buildInsert, buildUpdate } from '../../../services/sync';
 import {
   useAppForm,
+  useCloseScreen,
   useCurrentUser,
   useRow,
   useRows,
   useRowsBy,
   useRowSnapshot,
 } from '../../../shared/hooks';
-import { useAppNavigation, type StackParams } from '../../../shared/navigation';
+import type { StackParams } from '../../../shared/navigation';
 import { zTicket, type Project } from '../../../types';
 import { getTicketPhotoOwner, useSavePhotos } from '../../photos';
 
@@ -40,7 +41,7 @@ function findOnlyProjectId(
 
 export function useTicketForm(params: StackParams['TicketForm'] = {}) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const savePhotos = useSavePhotos();
   const ticket = useRowSnapshot('tickets', params.ticketId);
   const projects = useRows('projects');
@@ -78,14 +79,16 @@ export function useTicketForm(params: StackParams['TicketForm'] = {}) {
       getTicketPhotoOwner(change.row.id),
       photoUris,
       {
-        buildChanges: () => [change],
+        precedingChanges: [change],
         successMessage: t('common.saved'),
       },
     );
-    if (isSaved && ticket) {
-      navigation.goBack();
-    } else if (isSaved) {
-      navigation.replace('TicketDetail', { ticketId: change.row.id });
+    if (isSaved) {
+      closeScreen(
+        ticket
+          ? undefined
+          : { name: 'TicketDetail', params: { ticketId: change.row.id } },
+      );
     }
   };
 

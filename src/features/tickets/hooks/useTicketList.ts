@@ -1,10 +1,8 @@
-import { useMemo, useState } from 'react';
-import { cacheByIdentity } from '../../../domain/collections';
+import { useCallback, useMemo, useState } from 'react';
 import {
   compareNewestFirst,
   compareOldestFirst,
 } from '../../../domain/ordering';
-import { foldText, searchRows } from '../../../domain/search';
 import { isTicketOpen } from '../../../domain/tickets';
 import type { RowQuery } from '../../../services/sync';
 import {
@@ -12,6 +10,7 @@ import {
   useParamState,
   useRowLookup,
   useRows,
+  useSearchedRows,
 } from '../../../shared/hooks';
 import type { StackParams } from '../../../shared/navigation';
 import type { Ticket, TicketPriority, TicketStatus } from '../../../types';
@@ -70,23 +69,19 @@ export function useTicketList(params: StackParams['TicketList']) {
   });
   const { status, priority, isMine } = filters;
   const ticketsWithStatus = useRows('tickets', QUERIES[status]);
-  const getSearchText = useMemo(
-    () =>
-      cacheByIdentity((ticket: Ticket) =>
-        foldText(
-          `${ticket.subject} ${getCustomer(ticket.customer_id)?.name ?? ''}`,
-        ),
-      ),
+  const listTerms = useCallback(
+    (ticket: Ticket) => [ticket.subject, getCustomer(ticket.customer_id)?.name],
     [getCustomer],
   );
+  const matches = useSearchedRows(ticketsWithStatus, query, listTerms);
   const tickets = useMemo(
     () =>
-      searchRows(ticketsWithStatus, query, getSearchText).filter(
+      matches.filter(
         ticket =>
           (priority === 'all' || ticket.priority === priority) &&
           (!isMine || ticket.assignee_id === userId),
       ),
-    [ticketsWithStatus, query, getSearchText, priority, isMine, userId],
+    [matches, priority, isMine, userId],
   );
   const clearFilters = () => {
     setQuery('');

@@ -1,16 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import {
   ActionMenu,
+  buildDeleteAction,
+  buildEditAction,
   Button,
   Columns,
   LoadingBoundary,
+  RecordGate,
   RowGroup,
   Screen,
   ScrollBody,
   Section,
-  UnavailableScreen,
 } from '../../../shared/components';
-import { useRow } from '../../../shared/hooks';
+import {
+  DOUBLE_TAP_INTERVAL_MS,
+  useDebouncedValue,
+} from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation';
 import type { Ticket } from '../../../types';
 import { ProjectEquipmentRows } from '../../commissioning';
@@ -21,12 +26,10 @@ import { TicketSummary } from '../components/TicketSummary';
 import { useTicketActions } from '../hooks/useTicketActions';
 
 export function TicketDetailScreen({ route }: ScreenProps<'TicketDetail'>) {
-  const { t } = useTranslation();
-  const ticket = useRow('tickets', route.params.ticketId);
-  return ticket ? (
-    <TicketDetail ticket={ticket} />
-  ) : (
-    <UnavailableScreen title={t('enums.TableName.tickets')} />
+  return (
+    <RecordGate table="tickets" id={route.params.ticketId}>
+      {ticket => <TicketDetail ticket={ticket} />}
+    </RecordGate>
   );
 }
 
@@ -45,6 +48,9 @@ function TicketDetail({ ticket }: TicketDetailProps) {
     openForm,
     deleteTicket,
   } = useTicketActions(ticket);
+  // The next status's button replaces the pressed one, so it waits out a double tap.
+  const isStatusLocked =
+    useDebouncedValue(ticket.status, DOUBLE_TAP_INTERVAL_MS) !== ticket.status;
   return (
     <Screen
       title={t('enums.TableName.tickets')}
@@ -52,17 +58,8 @@ function TicketDetail({ ticket }: TicketDetailProps) {
         <ActionMenu
           title={ticket.subject}
           actions={[
-            canEdit && {
-              label: t('common.edit'),
-              icon: 'create-outline',
-              onPress: openForm,
-            },
-            canDelete && {
-              label: t('common.delete'),
-              icon: 'trash-outline',
-              isDestructive: true,
-              onPress: deleteTicket,
-            },
+            canEdit && buildEditAction(openForm, t),
+            canDelete && buildDeleteAction(deleteTicket, t),
           ]}
         />
       }
@@ -74,6 +71,7 @@ function TicketDetail({ ticket }: TicketDetailProps) {
                 key={status}
                 variant={status === 'open' ? 'secondary' : 'primary'}
                 label={t(`tickets.moveTo.${status}`)}
+                disabled={isStatusLocked}
                 onPress={() => setStatus(status)}
               />
             ))}

@@ -1,6 +1,10 @@
 import type { z } from 'zod';
-import { useAppForm, useRowLookup, useRows } from '../../../shared/hooks';
-import { useAppNavigation } from '../../../shared/navigation';
+import {
+  useAppForm,
+  useCloseScreen,
+  useRowLookup,
+  useRows,
+} from '../../../shared/hooks';
 import { zId, zInviteRequest, type Employee } from '../../../types';
 import { useSendInvite } from './useSendInvite';
 
@@ -11,7 +15,7 @@ export function isLinkableEmployee(employee: Employee): boolean {
 }
 
 export function useInviteForm(employeeId: string | undefined) {
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const sendInvite = useSendInvite();
   const getEmployee = useRowLookup('employees');
   const hasLinkableEmployees = useRows('employees').some(isLinkableEmployee);
@@ -32,7 +36,7 @@ export function useInviteForm(employeeId: string | undefined) {
       ...values,
       employee_id: values.employee_id ?? undefined,
     });
-    navigation.goBack();
+    closeScreen();
   };
   return { form, hasLinkableEmployees, copyEmployeeName, submitInvite };
 }

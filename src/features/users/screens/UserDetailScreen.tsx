@@ -4,12 +4,11 @@ import {
   Button,
   ListRow,
   Notice,
+  RecordGate,
   RowGroup,
   Screen,
   ScrollBody,
-  UnavailableScreen,
 } from '../../../shared/components';
-import { useRow } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation';
 import type { User } from '../../../types';
 import { OpenTasksSection } from '../components/OpenTasksSection';
@@ -19,12 +18,10 @@ import { useUserActions } from '../hooks/useUserActions';
 import { useUserActivity } from '../hooks/useUserActivity';
 
 export function UserDetailScreen({ route }: ScreenProps<'UserDetail'>) {
-  const { t } = useTranslation();
-  const user = useRow('users', route.params.userId);
-  return user ? (
-    <UserDetail user={user} />
-  ) : (
-    <UnavailableScreen title={t('enums.TableName.users')} />
+  return (
+    <RecordGate table="users" id={route.params.userId}>
+      {user => <UserDetail user={user} />}
+    </RecordGate>
   );
 }
 

@@ -145,13 +145,9 @@ export const projects = {
     startRequired: 'The template’s tasks need a start date',
   },
   fields: {
-    customer_id: 'Customer',
     name: 'Project name',
     site_address: 'Site address',
-    system_kwp: 'System size',
     panel_count: 'Panel count',
-    inverter_model: 'Inverter model',
-    start_date: 'Start date',
     target_date: 'Target date',
     budget: 'Budget',
     manager_id: 'Manager',

@@ -9,7 +9,6 @@ export const quotes = {
   pipeline_one: '{{count}} quote, with tax',
   pipeline_other: '{{count}} quotes, with tax',
   units: {
-    kwp: 'kWp',
     yield: 'kWh/kWp',
   },
   filters: {
@@ -27,17 +26,10 @@ export const quotes = {
     readOnlyMessage: 'Quotes appear here as your sales team writes them.',
   },
   fields: {
-    customer_id: 'Customer',
-    site_address: 'Site address',
-    system_kwp: 'System size',
     panel_count: 'Panel count',
-    inverter_model: 'Inverter model',
     specific_yield: 'Yearly yield',
     price_per_kwh: 'Electricity price',
-    valid_until: 'Valid until',
-    follow_up_date: 'Follow-up date',
     owner_id: 'Salesperson',
-    lost_reason: 'Reason',
     signer_name: 'Full name',
     label: 'Name',
     amount: 'Amount before tax',

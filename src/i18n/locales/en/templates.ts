@@ -22,7 +22,6 @@ export const templates = {
   untitledTask: 'New task',
   fields: {
     name: 'Template name',
-    title: 'Title',
     stage: 'Stage',
     due_offset_days: 'Due',
   },

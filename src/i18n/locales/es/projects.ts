@@ -149,13 +149,9 @@ export const projects: typeof english = {
     startRequired: 'Las tareas de la plantilla necesitan una fecha de inicio',
   },
   fields: {
-    customer_id: 'Cliente',
     name: 'Nombre del proyecto',
     site_address: 'Dirección de la obra',
-    system_kwp: 'Potencia',
     panel_count: 'Paneles',
-    inverter_model: 'Modelo de inversor',
-    start_date: 'Fecha de inicio',
     target_date: 'Fecha prevista',
     budget: 'Presupuesto de costes',
     manager_id: 'Responsable',

@@ -11,7 +11,6 @@ export const quotes: typeof english = {
   pipeline_one: '{{count}} presupuesto, con impuestos',
   pipeline_other: '{{count}} presupuestos, con impuestos',
   units: {
-    kwp: 'kWp',
     yield: 'kWh/kWp',
   },
   filters: {
@@ -30,17 +29,10 @@ export const quotes: typeof english = {
       'Los presupuestos aparecerán aquí cuando el equipo comercial los cree.',
   },
   fields: {
-    customer_id: 'Cliente',
-    site_address: 'Dirección de la instalación',
-    system_kwp: 'Potencia',
     panel_count: 'Paneles',
-    inverter_model: 'Modelo de inversor',
     specific_yield: 'Rendimiento anual',
     price_per_kwh: 'Precio de la electricidad',
-    valid_until: 'Válido hasta',
-    follow_up_date: 'Fecha de seguimiento',
     owner_id: 'Comercial',
-    lost_reason: 'Motivo',
     signer_name: 'Nombre completo',
     label: 'Nombre',
     amount: 'Importe sin impuestos',

@@ -24,7 +24,6 @@ export const templates: typeof english = {
   untitledTask: 'Nueva tarea',
   fields: {
     name: 'Nombre de la plantilla',
-    title: 'Título',
     stage: 'Fase',
     due_offset_days: 'Vence',
   },

@@ -1,7 +1,6 @@
 import type { common as english } from '../en/common';
 
 export const common: typeof english = {
-  add: 'Ajouter',
   all: 'Tous',
   archive: 'Archiver',
   archived: 'Archivé',

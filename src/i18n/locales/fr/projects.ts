@@ -149,13 +149,9 @@ export const projects: typeof english = {
     startRequired: 'Les tâches du modèle ont besoin d’une date de début',
   },
   fields: {
-    customer_id: 'Client',
     name: 'Nom du projet',
     site_address: 'Adresse du chantier',
-    system_kwp: 'Puissance',
     panel_count: 'Panneaux',
-    inverter_model: 'Modèle d’onduleur',
-    start_date: 'Date de début',
     target_date: 'Date prévue',
     budget: 'Budget',
     manager_id: 'Responsable',

@@ -11,7 +11,6 @@ export const quotes: typeof english = {
   pipeline_one: '{{count}} devis, TTC',
   pipeline_other: '{{count}} devis, TTC',
   units: {
-    kwp: 'kWc',
     yield: 'kWh/kWc',
   },
   filters: {
@@ -29,17 +28,10 @@ export const quotes: typeof english = {
     readOnlyMessage: 'Les devis de l’équipe commerciale apparaîtront ici.',
   },
   fields: {
-    customer_id: 'Client',
-    site_address: 'Adresse du chantier',
-    system_kwp: 'Puissance',
     panel_count: 'Panneaux',
-    inverter_model: 'Modèle d’onduleur',
     specific_yield: 'Productible annuel',
     price_per_kwh: 'Prix de l’électricité',
-    valid_until: 'Valable jusqu’au',
-    follow_up_date: 'Date de relance',
     owner_id: 'Commercial',
-    lost_reason: 'Motif',
     signer_name: 'Nom complet',
     label: 'Libellé',
     amount: 'Montant hors taxes',

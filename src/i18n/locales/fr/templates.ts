@@ -24,7 +24,6 @@ export const templates: typeof english = {
   untitledTask: 'Nouvelle tâche',
   fields: {
     name: 'Nom du modèle',
-    title: 'Titre',
     stage: 'Étape',
     due_offset_days: 'Échéance',
   },

@@ -1,24 +1,16 @@
 import Big from 'big.js';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { z } from 'zod';
 import { roundMoney } from '../../../domain/decimals';
 import { calculatePercentOf } from '../../../domain/totals';
-import { spacing } from '../../../theme';
-import { zPositiveAmount } from '../../../types';
 import { useFormatter } from '../../hooks/contexts';
 import { useAppForm } from '../../hooks/useAppForm';
-import { Button } from '../ui/Button';
-import { Sheet } from '../ui/Sheet';
-import { NumberField } from './NumberField';
+import { FormSheet } from './FormSheet';
+import {
+  PercentOrAmountFields,
+  percentOrAmountSchema,
+  type PercentOrAmount,
+} from './PercentOrAmountFields';
 import { BLANK_LINE, type LineDraft } from './salesForm';
-import { SegmentField } from './SegmentField';
-
-const discountSchema = z.object({
-  kind: z.enum(['percent', 'amount']),
-  value: zPositiveAmount,
-});
 
 interface DiscountSheetProps {
   /** The sum of the existing lines, which a percentage applies to. */
@@ -34,58 +26,41 @@ export function DiscountSheet({
   onClose,
 }: DiscountSheetProps) {
   const { t } = useTranslation();
-  const { currency, formatMoney, formatPercent } = useFormatter();
-  const { control, handleSubmit, setError } = useAppForm(discountSchema, {
+  const { formatMoney, formatPercent } = useFormatter();
+  const form = useAppForm(percentOrAmountSchema, {
     kind: 'percent',
     value: null,
   });
-  const isPercent = useWatch({ control, name: 'kind' }) === 'percent';
   const title = t('accounting.lines.discount');
-  const addDiscount = handleSubmit(({ value }) => {
+
+  const addDiscount = ({ kind, value }: PercentOrAmount) => {
+    const isPercent = kind === 'percent';
     const amount = Big(isPercent ? calculatePercentOf(subtotal, value) : value);
     if (amount.gt(subtotal)) {
-      return setError('value', { message: t('errors.negative_total') });
+      return form.setError('value', { message: t('errors.negative_total') });
     }
     onAdd({
       ...BLANK_LINE,
       desc: isPercent ? `${title} ${formatPercent(value)}` : title,
       price: roundMoney(amount.neg()),
     });
-  });
+  };
+
   return (
-    <Sheet title={title} onClose={onClose}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        <SegmentField
-          control={control}
-          name="kind"
-          label={t('accounting.lines.discountKind')}
-          options={[
-            { value: 'percent', label: t('accounting.lines.percentage') },
-            { value: 'amount', label: t('accounting.lines.fixedAmount') },
-          ]}
-        />
-        <NumberField
-          control={control}
-          name="value"
-          label={title}
-          suffix={isPercent ? '%' : currency}
-          hint={t('accounting.lines.discountHint', {
-            amount: formatMoney(subtotal),
-          })}
-        />
-        <Button
-          label={t('accounting.lines.applyDiscount')}
-          onPress={() => addDiscount()}
-        />
-      </ScrollView>
-    </Sheet>
+    <FormSheet
+      title={title}
+      form={form}
+      submitLabel={t('accounting.lines.applyDiscount')}
+      onSubmit={addDiscount}
+      onClose={onClose}
+    >
+      <PercentOrAmountFields
+        form={form}
+        labels={{ percent: title, amount: title }}
+        hint={t('accounting.lines.discountHint', {
+          amount: formatMoney(subtotal),
+        })}
+      />
+    </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  // The horizontal padding keeps a focused field's outline inside the scroll view.
-  content: { gap: spacing.lg, paddingHorizontal: 1, paddingBottom: spacing.sm },
-});

@@ -4,7 +4,6 @@ import { compareByName } from '../../../domain/ordering';
 import type { RowQuery } from '../../../services/sync';
 import type { Row } from '../../../types';
 import { useRowLookup, useRows } from '../../hooks/useRows';
-import type { Action } from '../ui/Button';
 import { RecordField, type RecordFieldOptions } from './RecordField';
 
 type NamedTable = 'customers' | 'projects' | 'items' | 'users' | 'employees';
@@ -49,7 +48,6 @@ interface NamedRecordFieldProps<
   table: Table;
   /** Narrows the choices. Keep its identity stable. */
   filter?(row: Row<Table>): boolean;
-  action?: Action;
 }
 
 /** Picks a customer, project, item, user or employee by name. Archived, cancelled and deactivated ones are not offered. */

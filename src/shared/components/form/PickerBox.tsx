@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../../theme';
 import { AppText } from '../ui/AppText';
+import { ClearButton } from '../ui/ClearButton';
 import { Icon, type IconName } from '../ui/Icon';
-import { IconButton } from '../ui/IconButton';
 import { Touchable } from '../ui/Touchable';
 import { FieldFrame, type FieldLabelProps } from './FieldFrame';
 import { InputBox } from './InputBox';
@@ -55,10 +55,7 @@ export function PickerBox({
           {!(text && onClear) && <Icon name={icon} size={18} />}
         </Touchable>
         {text && onClear ? (
-          <IconButton
-            icon="close-circle"
-            size={18}
-            color="secondaryText"
+          <ClearButton
             label={t('common.clearField', { label })}
             onPress={onClear}
           />

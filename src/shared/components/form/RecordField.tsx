@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import type { Action } from '../ui/Button';
 import { OptionSheet, type SheetOption } from '../ui/OptionSheet';
 import type { FieldProps } from './FieldFrame';
 import { PickerBox } from './PickerBox';
@@ -21,8 +20,6 @@ interface RecordFieldProps<
   options: readonly SheetOption[];
   /** Names a chosen record that is no longer among the options, such as an archived one. */
   getFallbackLabel?(id: string): string | undefined;
-  /** A button in the sheet, such as one that adds a record. */
-  action?: Action;
 }
 
 /** Holds the ID of a record chosen in a searchable sheet. */
@@ -31,7 +28,6 @@ export function RecordField<Draft extends FieldValues, Values>({
   name,
   options,
   getFallbackLabel,
-  action,
   onPick,
   ...boxProps
 }: RecordFieldProps<Draft, Values>) {
@@ -43,10 +39,6 @@ export function RecordField<Draft extends FieldValues, Values>({
     field.onChange(id);
     field.onBlur();
     onPick?.(id);
-  };
-  const runAction = () => {
-    setIsOpen(false);
-    action?.onPress();
   };
   return (
     <>
@@ -67,7 +59,6 @@ export function RecordField<Draft extends FieldValues, Values>({
           title={boxProps.label}
           options={options}
           selectedValues={[value]}
-          action={action && { ...action, onPress: runAction }}
           onSelect={pickRecord}
           onClose={() => setIsOpen(false)}
         />

@@ -1,5 +1,5 @@
 import { Suspense, useState } from 'react';
-import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
+import { useFieldArray, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
@@ -16,12 +16,12 @@ import { FieldError } from './FieldFrame';
 import { NumberField } from './NumberField';
 import {
   BLANK_LINE,
-  calculateDraftTotals,
+  getSalesControl,
   type LineDraft,
-  type SalesControl,
   type SalesValues,
 } from './salesForm';
 import { SalesLineEditor } from './SalesLineEditor';
+import { useDraftTotals } from './useDraftTotals';
 
 interface SalesLinesFieldProps<Values extends SalesValues> {
   form: AppForm<Values>;
@@ -32,19 +32,14 @@ export function SalesLinesField<Values extends SalesValues>({
   form,
 }: SalesLinesFieldProps<Values>) {
   const { t } = useTranslation();
-  // Control is invariant in its values, so a larger form's control needs a cast.
-  const control = form.control as unknown as SalesControl;
+  const control = getSalesControl(form);
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
-  const [lines, typedTaxRate] = useWatch({
-    control,
-    name: ['lines', 'tax_rate'],
-  });
   const { errors } = useFormState({ control });
   const [expandedIndex, setExpandedIndex] = useState<number | null>(null);
   const [openSheet, setOpenSheet] = useState<'catalog' | 'discount' | null>(
     null,
   );
-  const { taxRate, totals } = calculateDraftTotals(lines, typedTaxRate);
+  const { taxRate, ...totals } = useDraftTotals(form);
   const error = (errors.lines?.root ?? errors.lines)?.message;
 
   const closeSheet = () => setOpenSheet(null);

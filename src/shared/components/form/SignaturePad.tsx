@@ -25,11 +25,7 @@ interface SignaturePadProps extends FieldLabelProps {
 }
 
 /** A canvas to sign on with a finger. It is not bound to a form. A ScrollBody around it stays still during a stroke. */
-export function SignaturePad({
-  value,
-  onChange,
-  ...frameProps
-}: SignaturePadProps) {
+function SignaturePad({ value, onChange, ...frameProps }: SignaturePadProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { activeStroke, panHandlers } = useStrokeCapture(stroke =>

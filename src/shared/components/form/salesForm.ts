@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ZodType } from 'zod';
-import { calculateTotals, hasNegativeTotal } from '../../../domain/totals';
-import { zPercent, zSalesLine, type SalesLine } from '../../../types';
+import { hasNegativeTotal } from '../../../domain/totals';
+import { zSalesLine, type SalesLine } from '../../../types';
 import type { AppForm, FormDraft } from '../../hooks/useAppForm';
 
 /** The values that an invoice form and a quote form share. */
@@ -29,13 +29,11 @@ export function listPricedLines(
   return lines.flatMap(line => pricedLineSchema.safeParse(line).data ?? []);
 }
 
-/** Returns the totals of a form's valid lines. An invalid typedTaxRate counts as 0. */
-export function calculateDraftTotals(
-  lines: readonly LineDraft[],
-  typedTaxRate: string | null,
-) {
-  const taxRate = zPercent.safeParse(typedTaxRate).data ?? '0';
-  return { taxRate, totals: calculateTotals(listPricedLines(lines), taxRate) };
+/** Control is invariant in its values, so the control of a larger form needs a cast. */
+export function getSalesControl<Values extends SalesValues>(
+  form: AppForm<Values>,
+): SalesControl {
+  return form.control as unknown as SalesControl;
 }
 
 /** Adds to schema the check that the lines' total is zero or more. */

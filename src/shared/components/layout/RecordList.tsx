@@ -67,12 +67,14 @@ export function RecordList<Item extends { id: string }>({
     );
   }
 
+  const getLayout = (item: Item) =>
+    typeof layout === 'string' ? layout : layout(item);
+
   const renderCell = ({ item, index }: { item: Item; index: number }) => {
     const title = getSectionTitle?.(item);
     const isSectionEdge = (neighbor: Item | undefined) =>
       !neighbor || getSectionTitle?.(neighbor) !== title;
-    const isCard =
-      (typeof layout === 'string' ? layout : layout(item)) === 'cards';
+    const isCard = getLayout(item) === 'cards';
     const isFirst = isSectionEdge(items[index - 1]);
     const isLast = isSectionEdge(items[index + 1]);
     return (
@@ -100,6 +102,7 @@ export function RecordList<Item extends { id: string }>({
   return (
     <FlashList
       data={items}
+      getItemType={getLayout}
       keyExtractor={item => item.id}
       renderItem={renderCell}
       ListHeaderComponent={

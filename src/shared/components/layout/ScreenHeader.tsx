@@ -4,7 +4,13 @@ import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { contentColumn, createStyles, spacing } from '../../../theme';
+import {
+  contentColumn,
+  createStyles,
+  darkColors,
+  spacing,
+  useColors,
+} from '../../../theme';
 import { useAppNavigation } from '../../navigation';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
@@ -31,11 +37,16 @@ export function ScreenHeader({
   const navigation = useAppNavigation();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const isFocused = useIsFocused();
+  const isDark = useColors() === darkColors;
   const isBranded = brandContent !== undefined;
   const color = isBranded ? 'onHeader' : 'text';
   return (
     <View style={styles.header}>
-      {isFocused && isBranded && <StatusBar barStyle="light-content" />}
+      {isFocused && (
+        <StatusBar
+          barStyle={isBranded || isDark ? 'light-content' : 'dark-content'}
+        />
+      )}
       <View
         style={[
           { paddingTop: useSafeAreaInsets().top },

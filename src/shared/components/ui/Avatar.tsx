@@ -1,6 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { radius, useColors, type Tone } from '../../../theme';
-import { AppText } from './AppText';
+import { Avatar as PaperAvatar } from 'react-native-paper';
+import { typography, useColors, type Tone } from '../../../theme';
 
 const AVATAR_TONES: Tone[] = ['primary', 'violet', 'success', 'warning'];
 
@@ -26,34 +25,19 @@ export function Avatar({
   size = 40,
   tone = AVATAR_TONES[name.length % AVATAR_TONES.length],
 }: AvatarProps) {
+  const colors = useColors();
   return (
-    <View
+    <PaperAvatar.Text
       aria-hidden
-      style={[
-        styles.disc,
-        {
-          width: size,
-          height: size,
-          backgroundColor: useColors()[`${tone}Tint`],
-        },
+      label={getInitials(name)}
+      size={size}
+      color={colors[tone]}
+      maxFontSizeMultiplier={1}
+      style={{ backgroundColor: colors[`${tone}Tint`] }}
+      labelStyle={[
+        typography.amount,
+        { fontSize: size * 0.38, lineHeight: size * 0.5 },
       ]}
-    >
-      <AppText
-        variant="amount"
-        color={tone}
-        allowFontScaling={false}
-        style={{ fontSize: size * 0.38, lineHeight: size * 0.5 }}
-      >
-        {getInitials(name)}
-      </AppText>
-    </View>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  disc: {
-    borderRadius: radius.pill,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});

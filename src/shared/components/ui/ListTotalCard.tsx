@@ -1,10 +1,11 @@
 import type { BigSource } from 'big.js';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../../theme';
 import { useFormatter } from '../../hooks/contexts';
 import { AppText } from './AppText';
 import { Card } from './Card';
+import { LabelledFigure } from './LabelledFigure';
 
 interface ListTotalCardProps {
   label: string;
@@ -23,13 +24,9 @@ export function ListTotalCard({
   const totalText = useFormatter().formatMoney(total);
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
-        <View accessible role="group" aria-label={`${label}: ${totalText}`}>
-          <AppText variant="secondary">{label}</AppText>
-          <AppText variant="figure">{totalText}</AppText>
-        </View>
+      <LabelledFigure label={label} value={totalText}>
         {badge}
-      </View>
+      </LabelledFigure>
       <AppText variant="secondary">{caption}</AppText>
     </Card>
   );
@@ -37,11 +34,4 @@ export function ListTotalCard({
 
 const styles = StyleSheet.create({
   card: { gap: 2, paddingVertical: spacing.md },
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
-  },
 });

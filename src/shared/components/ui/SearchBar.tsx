@@ -7,8 +7,8 @@ import {
   spacing,
   useColors,
 } from '../../../theme';
+import { ClearButton } from './ClearButton';
 import { Icon } from './Icon';
-import { IconButton } from './IconButton';
 
 interface SearchBarProps {
   placeholder: string;
@@ -42,13 +42,7 @@ export function SearchBar({
         style={styles.input}
       />
       {value !== '' && (
-        <IconButton
-          icon="close-circle"
-          size={18}
-          color="secondaryText"
-          label={t('common.clear')}
-          onPress={() => onChange('')}
-        />
+        <ClearButton label={t('common.clear')} onPress={() => onChange('')} />
       )}
     </View>
   );

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -8,13 +7,14 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText, BrandMark } from '../../../shared/components';
 import {
   contentColumn,
   createStyles,
   MIN_TARGET_SIZE,
   spacing,
 } from '../../../theme';
+import { AppText } from '../ui/AppText';
+import { BrandMark } from '../ui/BrandMark';
 
 interface BrandedScreenProps {
   title: string;
@@ -25,7 +25,7 @@ interface BrandedScreenProps {
   children: ReactNode;
 }
 
-/** A form under the app's mark and name, which scroll away when the keyboard needs the room. */
+/** A sign-in or start-up screen, under the app's mark and name, which scroll away when the keyboard needs the room. */
 export function BrandedScreen({
   title,
   action,
@@ -35,10 +35,9 @@ export function BrandedScreen({
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      {isFocused && <StatusBar barStyle="light-content" />}
+      <StatusBar barStyle="light-content" />
       <View style={[styles.brand, { height: top }]} />
       <ScrollView
         bounces={false}
@@ -55,7 +54,7 @@ export function BrandedScreen({
             <AppText color="headerSecondaryText">{t('auth.tagline')}</AppText>
           </View>
         </View>
-        <View style={styles.form}>
+        <View style={styles.body}>
           <AppText role="heading" variant="title">
             {title}
           </AppText>
@@ -79,11 +78,11 @@ const useStyles = createStyles(colors => ({
   },
   action: { alignItems: 'flex-end', minHeight: MIN_TARGET_SIZE },
   name: { marginTop: spacing.xl },
-  form: {
+  body: {
     ...contentColumn,
     flexGrow: 1,
     gap: spacing.lg,
     padding: spacing.xxl,
   },
-  footer: { flexGrow: 1, justifyContent: 'flex-end' },
+  footer: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.sm },
 }));

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { cacheByIdentity } from '../../../domain/collections';
-import { foldText, searchRows } from '../../../domain/search';
+import { cacheByIdentity } from '../../domain/collections';
+import { foldText, searchRows } from '../../domain/search';
 
 /** Returns the rows that match query. listTerms must be memoized, because its results are cached by row. */
 export function useSearchedRows<Row extends object>(
