@@ -74,7 +74,8 @@ test('searching for a serial number finds its project and warranty end', async (
 test.each([
   ['project_manager', ['Overview', 'Tasks', 'Materials', 'Costs', 'Photos']],
   ['sales', ['Overview', 'Tasks', 'Costs', 'Photos']],
-  ['store', ['Overview', 'Materials', 'Photos']],
+  ['store', ['Overview', 'Materials']],
+  ['accountant', ['Overview', 'Tasks', 'Materials', 'Costs']],
 ] as const)(
   'the %s role sees the tabs that it can read',
   async (role, expected) => {

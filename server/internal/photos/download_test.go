@@ -58,7 +58,7 @@ func TestDownloadOfATaskPhotoByRole(t *testing.T) {
 	f := newUploadFixture(t)
 	path := "/photos/" + f.uploadImage(f.image)
 	expected := map[api.Role]int{
-		api.RoleAdmin: http.StatusOK, api.RoleProjectManager: http.StatusOK, api.RoleSales: http.StatusOK, api.RoleAccountant: http.StatusOK,
+		api.RoleAdmin: http.StatusOK, api.RoleProjectManager: http.StatusOK, api.RoleSales: http.StatusOK, api.RoleAccountant: http.StatusNotFound,
 		api.RoleTechnician: http.StatusNotFound, api.RoleStore: http.StatusNotFound, api.RoleHr: http.StatusNotFound,
 	}
 	actual := map[api.Role]int{}

@@ -18,6 +18,7 @@ const (
 const (
 	isSelf           Predicate = "id = @user_id"
 	isOwnRow         Predicate = "user_id = @user_id"
+	isAuthor         Predicate = "author_id = @user_id"
 	isAssignee       Predicate = "assignee_id = @user_id"
 	isOwnTask        Predicate = "id IN " + ownTaskIDs
 	isFormerTask     Predicate = "id IN " + formerTaskIDs

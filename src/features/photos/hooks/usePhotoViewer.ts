@@ -4,7 +4,6 @@ import { buildDelete } from '../../../services/sync';
 import {
   useCloseScreen,
   useConfirmDelete,
-  useCurrentUser,
   usePartitionRows,
   usePermissions,
   useSaveChanges,
@@ -21,7 +20,6 @@ export function usePhotoViewer({
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
   const permissions = usePermissions();
-  const user = useCurrentUser();
   const confirmDelete = useConfirmDelete();
   const saveChanges = useSaveChanges();
   const partition = usePartitionRows('photos', partitionId);
@@ -43,7 +41,6 @@ export function usePhotoViewer({
       closeScreen();
     }
   };
-  const canDelete = (photo: Photo) =>
-    canDeletePhoto(photo, permissions, user.id);
+  const canDelete = (photo: Photo) => canDeletePhoto(photo, permissions);
   return { photos, index, setIndex, canDelete, deletePhoto };
 }

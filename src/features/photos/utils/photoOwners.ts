@@ -32,15 +32,10 @@ export function getOwnerKey(owner: Pick<PhotoOwner, 'type' | 'id'>): RecordKey {
   return { table: OWNER_TABLES[owner.type], id: owner.id };
 }
 
-/** A photo is deleted by a role that edits its owner, or by the manager who attached it to a ticket. */
+/** A photo is deleted by a role that edits its owner. */
 export function canDeletePhoto(
   photo: Photo,
   permissions: Permissions,
-  userId: string,
 ): boolean {
-  return (
-    permissions.can('delete', 'photos') &&
-    (permissions.canAll('update', OWNER_TABLES[photo.owner_type]) ||
-      (photo.owner_type === 'ticket' && photo.user_id === userId))
-  );
+  return permissions.canAll('update', OWNER_TABLES[photo.owner_type]);
 }

@@ -20,7 +20,7 @@ export function listProjectTabs(
     canRead('tasks') && 'tasks',
     canRead('project_materials') && 'materials',
     permissions.canReadField('projects', 'contract_value') && 'costs',
-    'photos',
+    canRead('photos') && 'photos',
   ];
   return tabs.filter(tab => tab !== false);
 }
