@@ -16,11 +16,6 @@ const permissionsPath = "../../../testdata/vectors/role_permissions.json"
 
 var isUpdating = flag.Bool("update", false, "rewrite role_permissions.json from the matrix")
 
-var allRoles = []api.Role{
-	api.RoleAdmin, api.RoleProjectManager, api.RoleTechnician, api.RoleSales,
-	api.RoleStore, api.RoleAccountant, api.RoleHr,
-}
-
 // The app's fake server reads its permissions from the file.
 func TestPermissionsFileEqualsTheMatrix(t *testing.T) {
 	permissions := map[api.Role]map[string]api.TablePermission{}
