@@ -18,13 +18,18 @@ import (
 const (
 	// defaultMemoryLimit is the garbage collector's soft limit, unless GOMEMLIMIT sets another.
 	defaultMemoryLimit = 160 << 20
-	passwordCost       = 12
-	pollInterval       = 500 * time.Millisecond
+	// defaultGCPercent spares a small heap a collection for every page of a pull, unless GOGC sets another.
+	defaultGCPercent = 400
+	passwordCost     = 12
+	pollInterval     = 500 * time.Millisecond
 )
 
 func serveAPI(ctx context.Context, settings config.Config) error {
 	if os.Getenv("GOMEMLIMIT") == "" {
 		debug.SetMemoryLimit(defaultMemoryLimit)
+	}
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(defaultGCPercent)
 	}
 	options, err := buildOptions(ctx, settings)
 	if err != nil {

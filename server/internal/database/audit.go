@@ -2,7 +2,6 @@ package database
 
 import (
 	"encoding/json"
-	"fmt"
 	"time"
 
 	"sunwright/server/api"
@@ -24,7 +23,7 @@ func (tx *Tx) Audit(table, rowID string, action api.AuditAction, fields ...strin
 	})
 }
 
-func (tx *Tx) storeAuditRecords() error {
+func (tx *Tx) deferAuditRecords() error {
 	if len(tx.auditRecords) == 0 {
 		return nil
 	}
@@ -32,13 +31,10 @@ func (tx *Tx) storeAuditRecords() error {
 	if err != nil {
 		return err
 	}
-	err = tx.Execute(`
+	tx.ExecuteAtCommit(`
 		INSERT INTO audit_logs (company_id, user_id, entity, entity_id, action, at, fields)
 		SELECT ?, ?, entity, entity_id, action, at, coalesce(fields, '[]')
 		FROM json_to_recordset(?::json) AS record (entity text, entity_id uuid, action text, at timestamptz, fields jsonb)`,
 		tx.Actor.CompanyID, tx.Actor.UserID, string(records))
-	if err != nil {
-		return fmt.Errorf("store audit records: %w", err)
-	}
 	return nil
 }

@@ -3,6 +3,7 @@ package database
 import (
 	"database/sql/driver"
 	"fmt"
+	"sync"
 	"time"
 	_ "time/tzdata" // Company time zones must load on hosts without a zone database.
 
@@ -71,11 +72,25 @@ func (tx *Tx) GetLocalDate(instant time.Time) (model.Date, error) {
 	if err != nil {
 		return "", err
 	}
-	location, err := time.LoadLocation(company.TimeZone)
+	location, err := loadLocation(company.TimeZone)
 	if err != nil {
 		return "", err
 	}
 	return model.NewDate(instant.In(location)), nil
+}
+
+var locationsByName sync.Map
+
+// loadLocation caches time.LoadLocation, which reads and parses a file at every call.
+func loadLocation(name string) (*time.Location, error) {
+	if location, isCached := locationsByName.Load(name); isCached {
+		return location.(*time.Location), nil
+	}
+	location, err := time.LoadLocation(name)
+	if err == nil {
+		locationsByName.Store(name, location)
+	}
+	return location, err
 }
 
 // Array passes a slice as one PostgreSQL array parameter. GORM would expand a plain slice into a list.

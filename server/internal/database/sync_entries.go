@@ -2,7 +2,6 @@ package database
 
 import (
 	"context"
-	"fmt"
 	"slices"
 	"time"
 
@@ -61,10 +60,10 @@ func removeSupersededEntries(entries []SyncEntry) []SyncEntry {
 	return latest
 }
 
-// storeEntries gives each entry its own microsecond from tx.Now on, and advances the clock to the last.
-func (tx *Tx) storeEntries() error {
+// deferEntries gives each entry its own microsecond from tx.Now on, and advances the clock to the last.
+func (tx *Tx) deferEntries() {
 	if len(tx.entries) == 0 {
-		return nil
+		return
 	}
 	tx.entries = removeSupersededEntries(tx.entries)
 	var tables, rowIDs, userIDs, partitionIDs Array[string]
@@ -76,8 +75,9 @@ func (tx *Tx) storeEntries() error {
 		partitionIDs = append(partitionIDs, entry.PartitionID)
 		deletedFlags = append(deletedFlags, entry.Deleted)
 	}
-	err := tx.Execute(`
-		WITH clock AS (UPDATE sync_clocks SET synced_at = ? WHERE company_id = ?)
+	tx.ExecuteAtCommit("UPDATE sync_clocks SET synced_at = ? WHERE company_id = ?",
+		tx.getEntryTime(len(tx.entries)-1), tx.Actor.CompanyID)
+	tx.ExecuteAtCommit(`
 		INSERT INTO sync_entries (company_id, synced_at, table_name, row_id, user_id, partition_id, deleted)
 		SELECT ?, ?::timestamptz + (ordinal - 1) * interval '1 microsecond',
 			table_name, row_id::uuid, user_id::uuid, nullif(partition_id, '')::uuid, deleted
@@ -85,12 +85,7 @@ func (tx *Tx) storeEntries() error {
 			WITH ORDINALITY AS entry (table_name, row_id, user_id, partition_id, deleted, ordinal)
 		ON CONFLICT (company_id, row_id, table_name, user_id)
 		DO UPDATE SET synced_at = excluded.synced_at, partition_id = excluded.partition_id, deleted = excluded.deleted`,
-		tx.getEntryTime(len(tx.entries)-1), tx.Actor.CompanyID, tx.Actor.CompanyID, tx.Now,
-		tables, rowIDs, userIDs, partitionIDs, deletedFlags)
-	if err != nil {
-		return fmt.Errorf("store sync entries: %w", err)
-	}
-	return nil
+		tx.Actor.CompanyID, tx.Now, tables, rowIDs, userIDs, partitionIDs, deletedFlags)
 }
 
 func (tx *Tx) getEntryTime(index int) time.Time {

@@ -19,12 +19,13 @@ type Tx struct {
 	// Change describes the user's edit that is being applied. Outside a push, only its Time is set, to Now.
 	Change Change
 
-	store          *Store
-	db             *gorm.DB
-	company        *model.Company
-	pendingInserts []model.Row
-	entries        []SyncEntry
-	auditRecords   []auditRecord
+	store              *Store
+	db                 *gorm.DB
+	company            *model.Company
+	pendingInserts     []model.Row
+	entries            []SyncEntry
+	auditRecords       []auditRecord
+	deferredStatements []deferredStatement
 }
 
 // Change describes one pushed edit to the rules and observers that it triggers.
@@ -60,10 +61,11 @@ func (s *Store) Write(ctx context.Context, actor model.Actor, work func(tx *Tx) 
 		if err := tx.Flush(); err != nil {
 			return err
 		}
-		if err := tx.storeAuditRecords(); err != nil {
+		if err := tx.deferAuditRecords(); err != nil {
 			return err
 		}
-		return tx.storeEntries()
+		tx.deferEntries()
+		return tx.executeDeferredStatements()
 	})
 	if err == nil && len(tx.entries) > 0 && s.options.Publish != nil {
 		s.options.Publish(actor.CompanyID, tx.buildLiveMessages())

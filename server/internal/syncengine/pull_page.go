@@ -2,6 +2,7 @@ package syncengine
 
 import (
 	"encoding/json"
+	"slices"
 	"time"
 
 	"github.com/go-faster/jx"
@@ -10,6 +11,9 @@ import (
 	"sunwright/server/api"
 	"sunwright/server/internal/database"
 )
+
+// typicalRowSize is the number of bytes to reserve for the JSON of a row.
+const typicalRowSize = 512
 
 // pullPage builds a PullResponse. Its rows are encoded as they are read, and the exported fields follow them.
 type pullPage struct {
@@ -83,6 +87,7 @@ func (p *pullPage) readTable(tx *database.Tx, since time.Time, summary tableSumm
 			since, summary.LastSyncedAt, table, database.AllUsersID, tx.Actor.UserID)
 	}
 	rows := tx.Query(table).Where("id = ANY(ARRAY(?))", queryTableEntries().Select("row_id"))
+	p.output.Grow(summary.EntryCount * typicalRowSize)
 	sentIDs, err := getRoleView(tx.Actor.Role).encoders[table].encodeRows(tx, rows, &p.output)
 	if err != nil || !summary.MayRemove || since.IsZero() {
 		return err
@@ -90,8 +95,9 @@ func (p *pullPage) readTable(tx *database.Tx, since time.Time, summary tableSumm
 	var candidates []database.SyncEntry
 	err = queryTableEntries().Where("deleted OR user_id = ?", tx.Actor.UserID).
 		Distinct("row_id", "partition_id").Scan(&candidates).Error
+	slices.Sort(sentIDs)
 	for _, entry := range candidates {
-		if sentIDs[entry.RowID] {
+		if _, wasSent := slices.BinarySearch(sentIDs, entry.RowID); wasSent {
 			continue
 		}
 		p.Removed[table] = append(p.Removed[table], entry.RowID)

@@ -52,10 +52,11 @@ func storeResults(tx *database.Tx, results []api.ChangeResult) error {
 		}
 		ids, encodedResults = append(ids, result.ID), append(encodedResults, string(encodedResult))
 	}
-	return tx.Execute(`
+	tx.ExecuteAtCommit(`
 		INSERT INTO change_results (company_id, user_id, id, result)
 		SELECT ?, ?, * FROM unnest(?::text[], ?::text[])`,
 		tx.Actor.CompanyID, tx.Actor.UserID, ids, encodedResults)
+	return nil
 }
 
 func buildRejection(change change, cause error) api.ChangeResult {

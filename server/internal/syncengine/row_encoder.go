@@ -74,14 +74,14 @@ func EncodeRow(tx *database.Tx, table, id string) (json.RawMessage, error) {
 
 // encodeRows writes query's visible rows as an object field named after the table, or nothing
 // if there are none. It returns their IDs.
-func (e rowEncoder) encodeRows(tx *database.Tx, query *gorm.DB, output *jx.Encoder) (map[string]bool, error) {
-	ids := map[string]bool{}
+func (e rowEncoder) encodeRows(tx *database.Tx, query *gorm.DB, output *jx.Encoder) ([]string, error) {
+	var ids []string
 	err := e.encodeEach(tx, query, output, func(id string) {
 		if len(ids) == 0 {
 			output.FieldStart(e.table)
 			output.ArrStart()
 		}
-		ids[id] = true
+		ids = append(ids, id)
 	})
 	if len(ids) > 0 {
 		output.ArrEnd()
@@ -146,7 +146,8 @@ func encodeValue(output *jx.Encoder, cipher *encryption.Cipher, column *schema.F
 	case bool:
 		output.Bool(typedValue)
 	case time.Time:
-		output.Str(typedValue.Format(getTimeLayout(column)))
+		var buffer [len(time.RFC3339Nano)]byte
+		output.ByteStr(appendTime(buffer[:0], column, typedValue))
 	case []byte:
 		if !model.IsEncrypted(column) {
 			output.Raw(typedValue) // A jsonb column.
@@ -161,9 +162,12 @@ func encodeValue(output *jx.Encoder, cipher *encryption.Cipher, column *schema.F
 	return nil
 }
 
-func getTimeLayout(column *schema.Field) string {
+// appendTime formats instant, which is in UTC and has whole microseconds, as a date or in timestampLayout.
+func appendTime(buffer []byte, column *schema.Field, instant time.Time) []byte {
 	if column.IndirectFieldType == reflect.TypeFor[model.Date]() {
-		return time.DateOnly
+		return instant.AppendFormat(buffer, time.DateOnly)
 	}
-	return timestampLayout
+	// RFC3339Nano is several times faster than a custom layout. The added nanosecond keeps its trailing zeros.
+	buffer = instant.Add(time.Nanosecond).AppendFormat(buffer, time.RFC3339Nano)
+	return append(buffer[:len(buffer)-len("001Z")], 'Z')
 }
