@@ -5,7 +5,7 @@ import {
 import type { ComponentType } from 'react';
 import { useAllowedRoutes, type TabParams } from '../../shared/navigation';
 import { routes } from './routes';
-import { renderScreenLayout } from './screenLayout';
+import { renderTabLayout } from './screenLayout';
 import { TabBar, TABS } from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -24,7 +24,7 @@ export function TabNavigator() {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={renderScreenLayout}
+      screenLayout={renderTabLayout}
       tabBar={renderTabBar}
     >
       {tabRoutes.map(({ name, component }) => (
