@@ -47,7 +47,12 @@ export function isInvoiceOverdue(invoice: Invoice, today: LocalDate): boolean {
 
 /** True if invoice contributes to receivables, which a refund due reduces. */
 export function isReceivable(invoice: Invoice): boolean {
-  return isInvoicePosted(invoice) && !calculateBalance(invoice).eq(0);
+  // Most invoices are paid in full, which needs no arithmetic to tell.
+  const isSettled =
+    invoice.paid === invoice.total && invoice.refunded === invoice.credited;
+  return (
+    !isSettled && isInvoicePosted(invoice) && !calculateBalance(invoice).eq(0)
+  );
 }
 
 export function calculateReceivables(
@@ -69,6 +74,10 @@ function isRevenueInvoice(invoice: Invoice): boolean {
   return isInvoicePosted(invoice) && invoice.opening_number === null;
 }
 
+export function isRevenueInRange(invoice: Invoice, range: DateRange): boolean {
+  return isInRange(invoice.issue_date, range) && isRevenueInvoice(invoice);
+}
+
 export interface RevenueDocuments {
   invoices: readonly Invoice[];
   creditNotes: readonly CreditNote[];
@@ -80,10 +89,7 @@ export function filterRevenueDocuments(
   range: DateRange,
 ): RevenueDocuments {
   return {
-    invoices: invoices.filter(
-      invoice =>
-        isRevenueInvoice(invoice) && isInRange(invoice.issue_date, range),
-    ),
+    invoices: invoices.filter(invoice => isRevenueInRange(invoice, range)),
     creditNotes: creditNotes.filter(note => isInRange(note.date, range)),
   };
 }

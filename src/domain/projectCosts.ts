@@ -64,12 +64,20 @@ export function calculateProjectBilling(
   };
 }
 
+export function calculateMarginAmount(
+  billing: ProjectBilling,
+  costs: ProjectCosts,
+): Big {
+  return billing.expectedRevenue.minus(costs.total);
+}
+
 /** percent is null when no revenue is expected. */
 export function calculateMargin(
-  { expectedRevenue }: ProjectBilling,
+  billing: ProjectBilling,
   costs: ProjectCosts,
 ): { amount: Big; percent: Big | null } {
-  const amount = expectedRevenue.minus(costs.total);
+  const { expectedRevenue } = billing;
+  const amount = calculateMarginAmount(billing, costs);
   return {
     amount,
     percent: expectedRevenue.gt(0)

@@ -7,6 +7,7 @@ import {
   calculateProjectedStock,
   isLowStock,
   isStockTracked,
+  NO_COMMITMENTS,
   type CommitmentLookup,
   type StockCommitments,
 } from './stockLevels';
@@ -39,7 +40,10 @@ export function listReorderSuggestions(
   items: readonly Item[],
   getCommitments: CommitmentLookup,
 ): ReorderSuggestion[] {
-  const suggestions = items.filter(isStockTracked).map(item => {
+  const candidates = items.filter(
+    item => isLowStock(item) || getCommitments(item.id) !== NO_COMMITMENTS,
+  );
+  const suggestions = candidates.filter(isStockTracked).map(item => {
     const commitments = getCommitments(item.id);
     const projectedQty = calculateProjectedStock(item, commitments);
     return {

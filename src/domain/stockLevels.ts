@@ -12,14 +12,20 @@ export interface StockCommitments {
 
 export type CommitmentLookup = (itemId: string) => StockCommitments;
 
-const NO_COMMITMENTS: StockCommitments = { onOrder: Big(0), allocated: Big(0) };
+export const NO_COMMITMENTS: StockCommitments = {
+  onOrder: Big(0),
+  allocated: Big(0),
+};
 
 export function isStockTracked(item: Item): boolean {
   return item.is_stocked && !item.archived_at;
 }
 
+/** A quantity has at most 15 digits, so its number compares exactly. */
 export function isLowStock(item: Item): boolean {
-  return isStockTracked(item) && Big(item.on_hand).lte(item.reorder_level);
+  return (
+    isStockTracked(item) && Number(item.on_hand) <= Number(item.reorder_level)
+  );
 }
 
 export function isOverstocked(

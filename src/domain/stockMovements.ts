@@ -33,10 +33,15 @@ const NOTHING_ISSUED: MaterialQuantities = {
   automatic_qty: '0',
 };
 
+export function reducesStock(movement: MovementQuantity): boolean {
+  return movement.type === 'issue' || movement.direction === 'down';
+}
+
 /** Returns the effect on on_hand of a movement of any type. It is 0 for one that changes only value. */
 export function getSignedQuantity(movement: MovementQuantity): Big {
-  const isOutgoing = movement.type === 'issue' || movement.direction === 'down';
-  return isOutgoing ? Big(0).minus(movement.qty) : Big(movement.qty);
+  return reducesStock(movement)
+    ? Big(0).minus(movement.qty)
+    : Big(movement.qty);
 }
 
 /** True if the movement's negated value_delta counts as a stock loss. */

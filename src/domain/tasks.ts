@@ -28,6 +28,13 @@ export function isOpenTask({ status }: Pick<Task, 'status'>): boolean {
   return status !== 'done' && status !== 'cancelled';
 }
 
+export function isPastDue(
+  task: Pick<Task, 'status' | 'due_date'>,
+  today: LocalDate,
+): boolean {
+  return isOpenTask(task) && task.due_date !== null && task.due_date < today;
+}
+
 /** True if task is open and past its due date, in a project that is not on hold, cancelled or deleted. */
 export function isOverdueTask(
   task: Pick<Task, 'status' | 'due_date'>,
@@ -35,9 +42,7 @@ export function isOverdueTask(
   today: LocalDate,
 ): boolean {
   return (
-    isOpenTask(task) &&
-    task.due_date !== null &&
-    task.due_date < today &&
+    isPastDue(task, today) &&
     project !== undefined &&
     project.status !== 'on_hold' &&
     project.status !== 'cancelled'
@@ -52,6 +57,21 @@ export function isTaskMember(task: TaskMembers, userId: string): boolean {
 export function listMemberIds(task: TaskMembers): string[] {
   const userIds = new Set([task.assignee_id, ...task.crew_ids]);
   return [...userIds].filter(userId => userId !== null);
+}
+
+/** A task with several members is listed under each of them. */
+export function groupByMemberId<Item extends TaskMembers>(
+  tasks: readonly Item[],
+): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
+  for (const task of tasks) {
+    for (const userId of listMemberIds(task)) {
+      const group = groups.get(userId) ?? [];
+      group.push(task);
+      groups.set(userId, group);
+    }
+  }
+  return groups;
 }
 
 export function isAssignableUser(user: Pick<User, 'active' | 'role'>): boolean {

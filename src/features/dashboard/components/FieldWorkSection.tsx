@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isOpenTask } from '../../../domain/tasks';
 import {
@@ -28,7 +29,7 @@ export function FieldWorkSection() {
   );
 }
 
-function FieldWorkRow({ task, user, checkIn }: FieldAssignment) {
+const FieldWorkRow = memo(({ task, user, checkIn }: FieldAssignment) => {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const navigation = useAppNavigation();
@@ -58,4 +59,4 @@ function FieldWorkRow({ task, user, checkIn }: FieldAssignment) {
       onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
     />
   );
-}
+});

@@ -4,8 +4,10 @@ import {
   calculateReceivables,
   calculateRevenue,
   filterRevenueDocuments,
+  isRevenueInRange,
 } from '../../../domain/invoices';
 import { getMonthRange } from '../../../domain/periods';
+import type { RowQuery } from '../../../services/sync';
 import {
   AppText,
   Columns,
@@ -16,6 +18,7 @@ import { useFormatter, useRows } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
 import { createStyles, radius, spacing } from '../../../theme';
 import { useWidthClass } from '../hooks/useWidthClass';
+import { RECEIVABLE_INVOICES } from '../utils/queries';
 
 /** The longest figure, in characters, that fits at full size. */
 const MAX_FIGURE_LENGTHS = { narrow: 8, regular: 10, wide: 20 };
@@ -39,7 +42,11 @@ export function MoneyCounters() {
 function RevenueCounter() {
   const { t } = useTranslation();
   const { formatWholeMoney, today } = useFormatter();
-  const invoices = useRows('invoices');
+  const query = useMemo((): RowQuery<'invoices'> => {
+    const month = getMonthRange(today);
+    return { filter: invoice => isRevenueInRange(invoice, month) };
+  }, [today]);
+  const invoices = useRows('invoices', query);
   const creditNotes = useRows('credit_notes');
   const documents = useMemo(
     () =>
@@ -60,7 +67,7 @@ function RevenueCounter() {
 function ReceivablesCounter() {
   const { t } = useTranslation();
   const { formatWholeMoney, today } = useFormatter();
-  const invoices = useRows('invoices');
+  const invoices = useRows('invoices', RECEIVABLE_INVOICES);
   const { total, overdue } = useMemo(
     () => calculateReceivables(invoices, today),
     [invoices, today],

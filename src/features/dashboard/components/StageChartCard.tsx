@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sumDecimals } from '../../../domain/decimals';
@@ -62,48 +63,55 @@ interface StageBarProps {
   isHorizontal: boolean;
 }
 
-function StageBar({ stage, count, maxCount, isHorizontal }: StageBarProps) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const backgroundColor = useColors()[getBarColor(count, maxCount)];
-  const length = Math.max(MIN_BAR_LENGTH, (MAX_BAR_LENGTH * count) / maxCount);
-  const stageLabel = t(`enums.Stage.${stage}`);
-  return (
-    <Touchable
-      aria-label={t('dashboard.stageCount', { stage: stageLabel, count })}
-      style={isHorizontal ? styles.row : styles.column}
-      onPress={() =>
-        navigation.navigate('Tabs', { screen: 'Projects', params: { stage } })
-      }
-    >
-      {isHorizontal ? (
-        <>
-          <AppText style={styles.rowLabel}>{stageLabel}</AppText>
-          <AppText variant="amount">{count}</AppText>
-          <View style={styles.rowTrack}>
-            <View style={[styles.rowBar, { backgroundColor, width: length }]} />
-          </View>
-        </>
-      ) : (
-        <>
-          <AppText variant="amount" style={styles.columnCount}>
-            {count}
-          </AppText>
-          <View
-            style={[styles.columnBar, { backgroundColor, height: length }]}
-          />
-          <AppText
-            variant="secondary"
-            numberOfLines={1}
-            style={styles.columnLabel}
-          >
-            {t(`reports.projectStatus.axis.${stage}`)}
-          </AppText>
-        </>
-      )}
-    </Touchable>
-  );
-}
+const StageBar = memo(
+  ({ stage, count, maxCount, isHorizontal }: StageBarProps) => {
+    const { t } = useTranslation();
+    const navigation = useAppNavigation();
+    const backgroundColor = useColors()[getBarColor(count, maxCount)];
+    const length = Math.max(
+      MIN_BAR_LENGTH,
+      (MAX_BAR_LENGTH * count) / maxCount,
+    );
+    const stageLabel = t(`enums.Stage.${stage}`);
+    return (
+      <Touchable
+        aria-label={t('dashboard.stageCount', { stage: stageLabel, count })}
+        style={isHorizontal ? styles.row : styles.column}
+        onPress={() =>
+          navigation.navigate('Tabs', { screen: 'Projects', params: { stage } })
+        }
+      >
+        {isHorizontal ? (
+          <>
+            <AppText style={styles.rowLabel}>{stageLabel}</AppText>
+            <AppText variant="amount">{count}</AppText>
+            <View style={styles.rowTrack}>
+              <View
+                style={[styles.rowBar, { backgroundColor, width: length }]}
+              />
+            </View>
+          </>
+        ) : (
+          <>
+            <AppText variant="amount" style={styles.columnCount}>
+              {count}
+            </AppText>
+            <View
+              style={[styles.columnBar, { backgroundColor, height: length }]}
+            />
+            <AppText
+              variant="secondary"
+              numberOfLines={1}
+              style={styles.columnLabel}
+            >
+              {t(`reports.projectStatus.axis.${stage}`)}
+            </AppText>
+          </>
+        )}
+      </Touchable>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   columns: {

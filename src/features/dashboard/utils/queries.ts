@@ -1,4 +1,4 @@
-import { isInvoiceUnpaid } from '../../../domain/invoices';
+import { isInvoiceUnpaid, isReceivable } from '../../../domain/invoices';
 import { isLeavePending } from '../../../domain/leave';
 import {
   compareNewestFirst,
@@ -45,6 +45,10 @@ export const EXPECTED_ORDERS: RowQuery<'purchase_orders'> = {
 export const UNPAID_INVOICES: RowQuery<'invoices'> = {
   filter: isInvoiceUnpaid,
   compare: (first, second) => compareText(first.due_date, second.due_date),
+};
+
+export const RECEIVABLE_INVOICES: RowQuery<'invoices'> = {
+  filter: isReceivable,
 };
 
 export const DRAFT_INVOICES: RowQuery<'invoices'> = {

@@ -2,7 +2,7 @@ import type Big from 'big.js';
 import { groupItems } from '../../../domain/collections';
 import { sumDecimals } from '../../../domain/decimals';
 import { compareByName } from '../../../domain/ordering';
-import { getSignedQuantity } from '../../../domain/stockMovements';
+import { reducesStock } from '../../../domain/stockMovements';
 import {
   zItemCategory,
   type Item,
@@ -62,7 +62,9 @@ function isOutgoing(movement: StockMovement): boolean {
 }
 
 function sumQuantities(movements: readonly StockMovement[]): Big {
-  return sumDecimals(movements, getSignedQuantity);
+  return sumDecimals(movements, movement =>
+    reducesStock(movement) ? `-${movement.qty}` : movement.qty,
+  );
 }
 
 /** Returns undefined for an item with no opening stock and no movement from rangeStart. */

@@ -4,7 +4,7 @@ import { sumDecimals } from '../../../domain/decimals';
 import { compareByName } from '../../../domain/ordering';
 import { STAGES } from '../../../domain/progress';
 import {
-  calculateMargin,
+  calculateMarginAmount,
   calculateProjectBilling,
   calculateProjectCosts,
 } from '../../../domain/projectCosts';
@@ -134,7 +134,7 @@ export function calculateProjectStatus(
       cost: costs.total,
       isOverBudget: costs.remainingBudget?.lt(0) ?? false,
       expectedRevenue: billing.expectedRevenue,
-      margin: calculateMargin(billing, costs).amount,
+      margin: calculateMarginAmount(billing, costs),
     };
   };
   const projectLines = filterOverlappingProjects(rows.projects, period)

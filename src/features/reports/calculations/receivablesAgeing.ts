@@ -6,6 +6,7 @@ import {
   calculateBalance,
   filterRevenueDocuments,
   isInvoicePosted,
+  isReceivable,
 } from '../../../domain/invoices';
 import { isInRange, type DateRange } from '../../../domain/periods';
 import type { Invoice, LocalDate } from '../../../types';
@@ -91,7 +92,10 @@ function listReceivables(rows: InputRows, period: ReportPeriod): Receivable[] {
   const ageDate = getBalanceDate(period);
   const laterSettlements = sumSettlementsAfter(rows, rangeEnd);
   const receivables: Receivable[] = [];
-  for (const invoice of rows.invoices) {
+  const candidates = rows.invoices.filter(
+    invoice => isReceivable(invoice) || laterSettlements.has(invoice.id),
+  );
+  for (const invoice of candidates) {
     if (
       !isInvoicePosted(invoice) ||
       (invoice.issue_date ?? ageDate) > rangeEnd

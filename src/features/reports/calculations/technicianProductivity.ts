@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { groupItems } from '../../../domain/collections';
 import { MILLISECONDS_PER_HOUR } from '../../../domain/dates';
 import { compareByName } from '../../../domain/ordering';
-import { listMemberIds } from '../../../domain/tasks';
+import { groupByMemberId } from '../../../domain/tasks';
 import { calculateDuration } from '../../../domain/timeEntries';
 import type {
   LocalDate,
@@ -104,12 +104,7 @@ export function calculateTechnicianProductivity(
     );
   const timeEntries = groupByUserId(rows.time_entries);
   const checkIns = groupByUserId(rows.check_ins);
-  const assignments = groupItems(
-    completedTasks.flatMap(task =>
-      listMemberIds(task).map(userId => ({ userId, task })),
-    ),
-    assignment => assignment.userId,
-  );
+  const assignments = groupByMemberId(completedTasks);
   const calculateOnTimePercent = buildOnTimeCalculator(timeZone);
 
   const lines = rows.users
@@ -118,7 +113,7 @@ export function calculateTechnicianProductivity(
       user => (user.active && !user.invite_pending) || assignments.has(user.id),
     )
     .map(user => {
-      const tasks = (assignments.get(user.id) ?? []).map(({ task }) => task);
+      const tasks = assignments.get(user.id) ?? [];
       return {
         id: user.id,
         user,

@@ -1,5 +1,6 @@
+import { groupItems } from '../../../domain/collections';
 import { compareByName } from '../../../domain/ordering';
-import { isTaskMember } from '../../../domain/tasks';
+import { groupByMemberId } from '../../../domain/tasks';
 import type {
   CheckIn,
   LeaveRequest,
@@ -53,12 +54,14 @@ export function buildPersonSchedules({
   checkIns,
   findLeave,
 }: DayRecords): PersonSchedule[] {
+  const tasksByUserId = groupByMemberId(tasks);
+  const checkInsByUserId = groupItems(checkIns, checkIn => checkIn.user_id);
   return users
     .map(user => ({
       id: user.id,
       user,
-      tasks: tasks.filter(task => isTaskMember(task, user.id)),
-      latestCheckIn: checkIns.find(checkIn => checkIn.user_id === user.id),
+      tasks: tasksByUserId.get(user.id) ?? [],
+      latestCheckIn: checkInsByUserId.get(user.id)?.[0],
       leave: findLeave(user.id),
     }))
     .filter(isListed)
