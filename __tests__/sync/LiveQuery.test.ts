@@ -24,9 +24,9 @@ function applyWrites(buckets, writes) {
   const nextBuckets = { ...buckets };
   for (const row of writes) {
     const key = getIdBucketKey(row.id);
-    nextBuckets[key] = { ...nextBuckets[key], [row.id]: row };
+    nextBuckets[key] = new Map(nextBuckets[key]).set(row.id, row);
     if (row.rank === null) {
-      delete nextBuckets[key][row.id];
+      nextBuckets[key].delete(row.id);
     }
   }
   return nextBuckets;
@@ -40,7 +40,9 @@ function checkEachStep(query, check) {
       buckets = applyWrites(buckets, writes);
       check(
         liveQuery.getRows(buckets),
-        Object.values(buckets).flatMap(Object.values).sort(compareIds),
+        Object.values(buckets)
+          .flatMap(bucket => [...bucket.values()])
+          .sort(compareIds),
       );
     }
   });

@@ -1,6 +1,6 @@
 import { formatTimestamp } from '../../src/domain/dates';
 import type { PermissionTable } from '../../src/domain/permissions';
-import { getBucketKey, isPartitioned } from '../../src/services/store/buckets';
+import { getStorageKey, isPartitioned } from '../../src/services/store/buckets';
 import {
   getTableFields,
   type PendingChange,
@@ -127,8 +127,8 @@ export class FakeDatabase {
       const hiddenFields = permissions[table]?.hidden_fields;
       if (hiddenFields && isDeleted) {
         (page.removed[table] ??= []).push(row.id);
-        if (isPartitioned(table)) {
-          removedPartitions[row.id] = getBucketKey(table, row);
+        if (isPartitioned(table) || table === 'tasks') {
+          removedPartitions[row.id] = getStorageKey(table, row);
         }
       } else if (hiddenFields) {
         const visibleEntries = Object.entries(row).filter(

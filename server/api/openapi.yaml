@@ -848,7 +848,7 @@ components:
         removed_partitions:
           type: object
           additionalProperties: { $ref: '#/components/schemas/Id' }
-          description: 'For a removed row of a partitioned table, its project ID, or the ticket ID of a ticket photo.'
+          description: 'For a removed task or row of a partitioned table, its project ID, or the ticket ID of a ticket photo.'
         cursor: { type: string }
         has_more: { type: boolean }
         scope_key:

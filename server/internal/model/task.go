@@ -31,6 +31,9 @@ type Task struct {
 // TableName implements Row.
 func (*Task) TableName() string { return "tasks" }
 
+// PartitionID implements PartitionedRow.
+func (t *Task) PartitionID() string { return t.ProjectID }
+
 // MemberIDs returns the assignee and the crew, without repeats. A nil task has no members.
 func (t *Task) MemberIDs() []string {
 	if t == nil {

@@ -5,7 +5,7 @@ import {
   listStorageKeyPrefixes,
   type Account,
 } from '../sync/account';
-import { eraseStoredReplica } from '../sync/Replica';
+import { ReplicaStorage } from '../sync/ReplicaStorage';
 
 /**
  * Erases the replicas that an expired session or an interrupted sign-out left, except that of keptAccount.
@@ -19,7 +19,7 @@ export async function eraseStaleReplicas(
   try {
     for (const prefix of listStorageKeyPrefixes(await storage.getAllKeys())) {
       if (prefix !== keptPrefix) {
-        await eraseStoredReplica(new ListStorage(storage, prefix));
+        await new ReplicaStorage(new ListStorage(storage, prefix)).erase();
       }
     }
   } catch {

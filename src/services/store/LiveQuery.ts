@@ -39,11 +39,11 @@ export class LiveQuery {
       if (source[key] === otherBucket) {
         continue;
       }
-      for (const row of Object.values(source[key])) {
-        if (otherBucket?.[row.id] !== row && (!filter || filter(row))) {
+      source[key].forEach((row, id) => {
+        if (otherBucket?.get(id) !== row && (!filter || filter(row))) {
           rows.push(row);
         }
-      }
+      });
     }
     return rows;
   }

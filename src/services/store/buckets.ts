@@ -14,9 +14,15 @@ export type PartitionedTable = (typeof PARTITIONED_TABLES)[number];
 export type UnpartitionedTable = Exclude<TableName, PartitionedTable>;
 
 /** Rows by ID. An edit copies one bucket, never a whole table. */
-export type Bucket = Readonly<Record<string, Row>>;
+export type Bucket = ReadonlyMap<string, Row>;
 export type Buckets = Readonly<Record<string, Bucket>>;
 export type Tables = Readonly<Partial<Record<TableName, Buckets>>>;
+
+interface KeyFields {
+  id: string;
+  project_id?: string | null;
+  owner_id?: string | null;
+}
 
 export const ID_BUCKET_KEYS = Array.from({ length: 256 }, (_, index) =>
   index.toString(16).padStart(2, '0'),
@@ -30,13 +36,21 @@ export function getIdBucketKey(id: string): string {
   return id.slice(-2);
 }
 
-export function getBucketKey(
-  table: TableName,
-  row: { id: string; project_id?: string | null; owner_id?: string | null },
-): string {
-  if (!isPartitioned(table)) {
-    return getIdBucketKey(row.id);
-  }
+/** Returns the key of row's bucket in memory. */
+export function getBucketKey(table: TableName, row: KeyFields): string {
+  return isPartitioned(table)
+    ? getPartitionId(table, row)
+    : getIdBucketKey(row.id);
+}
+
+/** Returns the key of row's bucket on disk, where tasks too are partitioned. */
+export function getStorageKey(table: TableName, row: KeyFields): string {
+  return table === 'tasks'
+    ? getPartitionId(table, row)
+    : getBucketKey(table, row);
+}
+
+function getPartitionId(table: TableName, row: KeyFields): string {
   const partitionId = row.project_id ?? row.owner_id;
   if (!partitionId) {
     throw new Error(

@@ -70,7 +70,7 @@ export const replicaSlice = createSlice({
 
 export const { replicaUpdated, replicaErased } = replicaSlice.actions;
 
-/** True if table, or its one bucket bucketKey, is in memory. */
+/** True if table, or its one bucket bucketKey, is in memory. A bucket of tasks is complete only once its table is. */
 export function isLoaded(
   replica: ReplicaState,
   table: TableName,
@@ -79,6 +79,7 @@ export function isLoaded(
   return (
     replica.loadedTables[table] ??
     (bucketKey !== undefined &&
+      table !== 'tasks' &&
       replica.tables[table]?.[bucketKey] !== undefined)
   );
 }

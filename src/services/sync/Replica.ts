@@ -1,13 +1,6 @@
 import type { PullResponse, Row, TableName } from '../../types';
 import type { Lists, ListStorage } from '../storage/ListStorage';
-import {
-  getBucketKey,
-  getIdBucketKey,
-  ID_BUCKET_KEYS,
-  isPartitioned,
-  type Bucket,
-  type Tables,
-} from '../store/buckets';
+import { getIdBucketKey, type Buckets, type Tables } from '../store/buckets';
 import {
   isLoaded,
   replicaErased,
@@ -15,49 +8,58 @@ import {
   type Checkpoint,
 } from '../store/replicaSlice';
 import type { AppStore } from '../store/store';
+import { ReplicaStorage } from './ReplicaStorage';
+import { applyRowEdits, listRowEdits, type RowEdit } from './rowEdits';
+import { filterActiveSince, type TaskScope } from './taskActivity';
 
-const CHECKPOINT_LIST = 'checkpoint';
-const ROW_LIST_PREFIX = 'rows/';
-
-/** By bucket key and row ID, the pulled row, or null for a removal. */
-type BucketEdits = Map<string, Map<string, Row | null>>;
-
-/** The confirmed rows on disk, and their loading into the store. */
+/**
+ * The confirmed rows on disk, and their loading into the store.
+ * Tasks are stored by project, so that start-up need not read them all, and held in memory by ID.
+ */
 export class Replica {
-  /** Set when stored rows could not be read. The next pull starts again. */
-  isUnreadable = false;
+  private readonly disk: ReplicaStorage;
   private readonly activeLoads = new Map<string, Promise<void>>();
+  private readonly loadedTaskScopeKeys = new Set<string>();
 
   constructor(
     private readonly storage: ListStorage,
     private readonly store: AppStore,
     private readonly onLoadFailure: () => void,
-  ) {}
+  ) {
+    this.disk = new ReplicaStorage(storage);
+  }
+
+  get isUnreadable(): boolean {
+    return this.disk.isUnreadable;
+  }
 
   async restoreCheckpoint(): Promise<void> {
-    // Without a readable checkpoint the replica counts as empty, and is pulled again.
-    const [[checkpoint]] = await this.storage
-      .readLists<Checkpoint>([CHECKPOINT_LIST])
-      .catch((): Checkpoint[][] => [[]]);
+    const checkpoint = await this.disk.readCheckpoint();
     this.store.dispatch(replicaUpdated({ tables: {}, checkpoint }));
   }
 
   /** Loads table, or its one bucket bucketKey. A failed load keeps its rejected promise until clearFailedLoads. */
   load(table: TableName, bucketKey?: string): Promise<void> {
-    const loadKey = `${table}/${bucketKey ?? ''}`;
-    let activeLoad = this.activeLoads.get(loadKey);
-    if (!activeLoad) {
-      activeLoad = this.storage.runExclusive(async () => {
-        await this.loadWhileExclusive(
-          table,
-          bucketKey === undefined ? undefined : [bucketKey],
-        );
-        this.activeLoads.delete(loadKey);
-      });
-      activeLoad.catch(this.onLoadFailure);
-      this.activeLoads.set(loadKey, activeLoad);
-    }
-    return activeLoad;
+    return this.startLoad(`${table}/${bucketKey ?? ''}`, () =>
+      this.loadWhileExclusive(
+        table,
+        bucketKey === undefined ? undefined : [bucketKey],
+      ),
+    );
+  }
+
+  loadTasks(scope: TaskScope): Promise<void> {
+    return this.startLoad(`tasks/${getScopeKey(scope)}`, () =>
+      this.loadTasksWhileExclusive(scope),
+    );
+  }
+
+  /** True if the tasks of scope, or all tasks, are in memory. */
+  hasTasks(scope?: TaskScope): boolean {
+    return (
+      isLoaded(this.store.getState().replica, 'tasks') ||
+      (scope !== undefined && this.loadedTaskScopeKeys.has(getScopeKey(scope)))
+    );
   }
 
   clearFailedLoads(): void {
@@ -70,14 +72,17 @@ export class Replica {
     bucketKeys?: string[],
   ): Promise<void> {
     const { replica } = this.store.getState();
+    if (table === 'tasks') {
+      return this.loadTasksWhileExclusive();
+    }
     if (isLoaded(replica, table)) {
       return;
     }
     const missingKeys = (
-      bucketKeys ?? (await this.listBucketKeys(table))
+      bucketKeys ?? (await this.disk.listBucketKeys(table))
     ).filter(key => !isLoaded(replica, table, key));
     if (missingKeys.length > 0 || !bucketKeys) {
-      const buckets = await this.readBuckets(table, missingKeys);
+      const buckets = await this.disk.readBuckets(table, missingKeys);
       this.store.dispatch(
         replicaUpdated({
           tables: { [table]: buckets },
@@ -85,6 +90,52 @@ export class Replica {
         }),
       );
     }
+  }
+
+  /** Loads the tasks of scope, or all tasks. The caller holds the storage's lock. */
+  async loadTasksWhileExclusive(scope?: TaskScope): Promise<void> {
+    if (this.hasTasks(scope)) {
+      return;
+    }
+    const projectIds = (await this.listProjectIds(scope)).filter(
+      id => !this.loadedTaskScopeKeys.has(id),
+    );
+    const loadedBuckets = this.store.getState().replica.tables.tasks;
+    const buckets: Record<string, Map<string, Row>> = {};
+    for (const tasks of await this.disk.readRows('tasks', projectIds)) {
+      for (const task of tasks) {
+        const key = getIdBucketKey(task.id);
+        (buckets[key] ??= new Map(loadedBuckets?.[key])).set(task.id, task);
+      }
+    }
+    [...projectIds, ...(scope ? [getScopeKey(scope)] : [])].forEach(key =>
+      this.loadedTaskScopeKeys.add(key),
+    );
+    this.store.dispatch(
+      replicaUpdated({
+        tables: { tasks: buckets },
+        loadedTable: scope ? undefined : 'tasks',
+      }),
+    );
+  }
+
+  /** Stores a page of the first pull that is not its last. The caller holds the storage's lock. */
+  stagePages(pages: PullResponse[], checkpoint: Checkpoint): Promise<void> {
+    return this.disk.stageEdits(listRowEdits(pages), checkpoint);
+  }
+
+  /** Writes the staged pages to their buckets. It can be repeated. The caller holds the storage's lock. */
+  mergeStagedPages(): Promise<void> {
+    return this.disk.readStagedEdits(async (table, edits) => {
+      const { lists, tables } = await this.mergeEdits(table, edits);
+      await this.storage.writeLists(lists);
+      this.store.dispatch(replicaUpdated({ tables }));
+    });
+  }
+
+  /** Call it only after the complete checkpoint is stored: merging a part of the pages again would revert rows. */
+  removeStagedPages(): Promise<void> {
+    return this.disk.removeStagedEdits();
   }
 
   /**
@@ -96,136 +147,81 @@ export class Replica {
     checkpoint: Checkpoint,
     queueLists: Lists,
   ): Promise<Tables> {
-    const { replica } = this.store.getState();
     const lists: Lists = {};
-    const loadedBuckets: Partial<Record<TableName, Record<string, Bucket>>> =
-      {};
-    for (const [table, edits] of collectEdits(pages)) {
-      const unloadedKeys = [...edits.keys()].filter(
-        key => !isLoaded(replica, table, key),
-      );
-      const unloadedBuckets = await this.readBuckets(table, unloadedKeys);
-      for (const [key, rowEdits] of edits) {
-        const bucket = applyRowEdits(
-          unloadedBuckets[key] ?? replica.tables[table]?.[key],
-          rowEdits,
-        );
-        lists[getListName(table, key)] = Object.values(bucket);
-        if (isLoaded(replica, table, key)) {
-          (loadedBuckets[table] ??= {})[key] = bucket;
-        }
-      }
+    const tables: Tables = {};
+    for (const [table, edits] of listRowEdits(pages)) {
+      const merged = await this.mergeEdits(table, edits);
+      Object.assign(lists, merged.lists);
+      Object.assign(tables, merged.tables);
     }
-    await this.storage.writeLists(lists, {
-      ...queueLists,
-      [CHECKPOINT_LIST]: [checkpoint],
-    });
-    return loadedBuckets;
+    await this.disk.writeCheckpoint(lists, checkpoint, queueLists);
+    return tables;
   }
 
   erase(): Promise<void> {
     return this.storage.runExclusive(async () => {
+      this.loadedTaskScopeKeys.clear();
       this.store.dispatch(replicaErased());
       this.clearFailedLoads();
-      await eraseStoredReplica(this.storage);
-      this.isUnreadable = false;
+      await this.disk.erase();
     });
   }
 
-  private async listBucketKeys(table: TableName): Promise<string[]> {
-    return isPartitioned(table)
-      ? this.storage.listNameSuffixes(getListName(table, ''))
-      : ID_BUCKET_KEYS;
-  }
-
-  private async readBuckets(
-    table: TableName,
-    keys: string[],
-  ): Promise<Record<string, Bucket>> {
-    try {
-      const lists = await this.storage.readLists<Row>(
-        keys.map(key => getListName(table, key)),
-      );
-      return Object.fromEntries(
-        keys.map((key, index) => [key, indexById(lists[index])]),
-      );
-    } catch (error) {
-      this.isUnreadable = true;
-      throw error;
+  private startLoad(loadKey: string, read: () => Promise<void>): Promise<void> {
+    let activeLoad = this.activeLoads.get(loadKey);
+    if (!activeLoad) {
+      activeLoad = this.storage.runExclusive(async () => {
+        await read();
+        this.activeLoads.delete(loadKey);
+      });
+      activeLoad.catch(this.onLoadFailure);
+      this.activeLoads.set(loadKey, activeLoad);
     }
+    return activeLoad;
   }
-}
 
-/** Removes the checkpoint first, so that an interrupted erase leaves no cursor over missing rows. */
-export async function eraseStoredReplica(storage: ListStorage): Promise<void> {
-  await storage.removeLists(CHECKPOINT_LIST);
-  await storage.removeLists(ROW_LIST_PREFIX);
-}
-
-function getListName(table: TableName, bucketKey: string): string {
-  return `${ROW_LIST_PREFIX}${table}/${bucketKey}`;
-}
-
-function indexById(rows: Row[]): Bucket {
-  const bucket: Record<string, Row> = {};
-  for (const row of rows) {
-    bucket[row.id] = row;
-  }
-  return bucket;
-}
-
-function applyRowEdits(
-  previous: Bucket | undefined,
-  rowEdits: Map<string, Row | null>,
-): Bucket {
-  const bucket = { ...previous };
-  for (const [id, row] of rowEdits) {
-    if (row) {
-      bucket[id] = row;
-    } else {
-      delete bucket[id];
+  private async listProjectIds(scope?: TaskScope): Promise<string[]> {
+    if (scope && 'projectId' in scope) {
+      return [scope.projectId];
     }
+    const activities = await this.disk.readProjectActivities();
+    return (
+      scope ? filterActiveSince(activities, scope.activeSince) : activities
+    ).map(activity => activity.id);
   }
-  return bucket;
-}
 
-/** Merges pages in order, so that a row's latest state wins. */
-function collectEdits(pages: PullResponse[]): Map<TableName, BucketEdits> {
-  const editsByTable = new Map<TableName, BucketEdits>();
-  const addEdit = (
+  /** Returns the lists that store edits, and the new versions of the buckets that are in memory. */
+  private async mergeEdits(
     table: TableName,
-    bucketKey: string,
-    id: string,
-    row: Row | null,
-  ) => {
-    const edits: BucketEdits = editsByTable.get(table) ?? new Map();
-    editsByTable.set(
+    edits: RowEdit[],
+  ): Promise<{ lists: Lists; tables: Tables }> {
+    const { replica } = this.store.getState();
+    const loadedBuckets = replica.tables[table];
+    const { lists, buckets } = await this.disk.mergeEdits(
       table,
-      edits.set(bucketKey, (edits.get(bucketKey) ?? new Map()).set(id, row)),
+      edits,
+      table === 'tasks' ? undefined : loadedBuckets,
     );
-  };
-  for (const page of pages) {
-    for (const [table, rows] of Object.entries(page.rows) as [
-      TableName,
-      Row[],
-    ][]) {
-      rows.forEach(row =>
-        addEdit(table, getBucketKey(table, row), row.id, row),
-      );
+    if (!loadedBuckets) {
+      return { lists, tables: {} };
     }
-    for (const [table, ids] of Object.entries(page.removed) as [
-      TableName,
-      string[],
-    ][]) {
-      ids.forEach(id =>
-        addEdit(
-          table,
-          page.removed_partitions?.[id] ?? getIdBucketKey(id),
-          id,
-          null,
-        ),
-      );
-    }
+    // Every pulled task enters memory, because it may have moved into a loaded scope.
+    const changedBuckets: Buckets =
+      table === 'tasks'
+        ? applyRowEdits(edits.map(rekeyById), {}, loadedBuckets)
+        : Object.fromEntries(
+            Object.entries(buckets).filter(([key]) =>
+              isLoaded(replica, table, key),
+            ),
+          );
+    return { lists, tables: { [table]: changedBuckets } };
   }
-  return editsByTable;
+}
+
+function rekeyById(edit: RowEdit): RowEdit {
+  return { ...edit, storageKey: getIdBucketKey(edit.id) };
+}
+
+function getScopeKey(scope: TaskScope): string {
+  return 'projectId' in scope ? scope.projectId : scope.activeSince;
 }

@@ -74,7 +74,7 @@ export class SyncClient implements SyncContext {
       const queue = await readQueue(this.storage);
       this.store.dispatch(queueStored(queue));
       await this.replica.restoreCheckpoint();
-      await loadQueuedRows(this.replica, queue.changes);
+      await loadQueuedRows(this, queue.changes);
     });
     this.reconnect();
     this.unsubscribeFromNetwork = this.services.network.subscribe(
@@ -166,10 +166,7 @@ export class SyncClient implements SyncContext {
       droppedUploads = queue.uploads.filter(
         upload => !keptFileNames.has(upload.fileName),
       );
-      await loadQueuedRows(
-        this.replica,
-        nextQueue.changes.slice(queue.changes.length),
-      );
+      await loadQueuedRows(this, nextQueue.changes.slice(queue.changes.length));
       return nextQueue;
     });
     this.requestSync();

@@ -15,11 +15,11 @@ import type { Account } from './account';
 import { applyQueuedChanges } from './overlay';
 
 const NO_BUCKETS: Buckets = {};
-const EMPTY_BUCKET: Bucket = {};
+const EMPTY_BUCKET: Bucket = new Map();
 const ALL_ROWS: RowQuery = {};
 
 const listOldestFirst = cacheByIdentity((bucket: Bucket) =>
-  Object.values(bucket).sort(compareOldestFirst),
+  Array.from(bucket.values()).sort(compareOldestFirst),
 );
 const getBucketIndexes = cacheByIdentity(
   (_: Bucket) => new Map<string, Map<unknown, Row[]>>(),
@@ -48,7 +48,7 @@ export class TableReader {
     id: string,
     bucketKey = getIdBucketKey(id),
   ): Row<Table> | undefined {
-    return this.getBuckets(table)[bucketKey]?.[id] as Row<Table> | undefined;
+    return this.getBuckets(table)[bucketKey]?.get(id) as Row<Table> | undefined;
   }
 
   listRows<Table extends TableName>(
@@ -74,7 +74,7 @@ export class TableReader {
       if (!indexes.has(field)) {
         indexes.set(
           field,
-          groupItems(Object.values(bucket), row => row[field as keyof Row]),
+          groupItems(bucket.values(), row => row[field as keyof Row]),
         );
       }
       return indexes.get(field)?.get(value) ?? [];

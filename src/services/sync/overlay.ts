@@ -10,16 +10,14 @@ const insertedRows = new WeakMap<QueuedChange, Row>();
 
 /** Applies queued changes, with their effects, on top of base. It copies only the buckets that it changes. */
 class Overlay implements EffectContext {
-  readonly tables: Partial<
-    Record<TableName, Record<string, Record<string, Row>>>
-  >;
+  readonly tables: Partial<Record<TableName, Record<string, Map<string, Row>>>>;
   change!: QueuedChange;
 
   constructor(
     private readonly base: Tables,
     readonly account: Account,
   ) {
-    this.tables = { ...base };
+    this.tables = { ...base } as Overlay['tables'];
   }
 
   applyChange(change: QueuedChange): void {
@@ -32,7 +30,7 @@ class Overlay implements EffectContext {
     }
     const insertedRow = insertedRows.get(change);
     if (insertedRow) {
-      this.getWritableBucket(table, row.id)[row.id] = insertedRow;
+      this.getWritableBucket(table, row.id).set(row.id, insertedRow);
     } else if (op === 'delete') {
       this.deleteRow(table, row.id);
     } else {
@@ -54,14 +52,14 @@ class Overlay implements EffectContext {
     table: Table,
     id: string,
   ): Row<Table> | undefined {
-    return this.tables[table]?.[this.getBucketKey(id)]?.[id] as
+    return this.tables[table]?.[this.getBucketKey(id)]?.get(id) as
       Row<Table> | undefined;
   }
 
   listRows<Table extends TableName>(table: Table): Row<Table>[] {
     const buckets: Buckets = this.tables[table] ?? {};
     return Object.values(buckets).flatMap(bucket =>
-      Object.values(bucket),
+      Array.from(bucket.values()),
     ) as Row<Table>[];
   }
 
@@ -70,14 +68,14 @@ class Overlay implements EffectContext {
     values: Partial<Row<Table>> & { id: string },
   ): void {
     const bucket = this.getWritableBucket(table, values.id);
-    bucket[values.id] = {
-      ...(bucket[values.id] ?? this.createDefaultRow(table)),
+    bucket.set(values.id, {
+      ...(bucket.get(values.id) ?? this.createDefaultRow(table)),
       ...values,
-    };
+    } as Row);
   }
 
   deleteRow(table: TableName, id: string): void {
-    delete this.getWritableBucket(table, id)[id];
+    this.getWritableBucket(table, id).delete(id);
   }
 
   private getBucketKey(id: string): string {
@@ -86,14 +84,14 @@ class Overlay implements EffectContext {
       : getIdBucketKey(id);
   }
 
-  private getWritableBucket(table: TableName, id: string): Record<string, Row> {
+  private getWritableBucket(table: TableName, id: string): Map<string, Row> {
     const key = this.getBucketKey(id);
     let buckets = this.tables[table];
     if (!buckets || buckets === this.base[table]) {
       buckets = this.tables[table] = { ...buckets };
     }
     if (buckets[key] === this.base[table]?.[key]) {
-      buckets[key] = { ...buckets[key] };
+      buckets[key] = new Map(buckets[key]);
     }
     return buckets[key];
   }

@@ -92,14 +92,22 @@ function storePages(
     syncedAt: formatTimestamp(services.getTime()),
   };
   return storage.runExclusive(async () => {
+    if (!checkpoint.isComplete) {
+      await replica.stagePages(pages, checkpoint);
+      store.dispatch(replicaUpdated({ tables: {}, checkpoint }));
+      return checkpoint;
+    }
     const { queue } = store.getState();
-    const hasConfirmedChanges =
-      checkpoint.isComplete && queue.acceptedSequenceNumber > 0;
+    const hasStagedPages = previous?.isComplete === false;
+    const hasConfirmedChanges = queue.acceptedSequenceNumber > 0;
     const nextQueue = hasConfirmedChanges
       ? removeAcceptedChanges(queue)
       : queue;
+    if (hasStagedPages) {
+      await replica.mergeStagedPages();
+    }
     if (!previous?.isComplete) {
-      await loadQueuedRows(replica, nextQueue.changes);
+      await loadQueuedRows(context, nextQueue.changes);
     }
     const tables = await replica.storePages(
       pages,
@@ -107,6 +115,9 @@ function storePages(
       hasConfirmedChanges ? listChangedQueueLists(queue, nextQueue) : {},
     );
     store.dispatch(replicaUpdated({ tables, checkpoint, queue: nextQueue }));
+    if (hasStagedPages) {
+      await replica.removeStagedPages();
+    }
     return checkpoint;
   });
 }

@@ -25,3 +25,4 @@ export * from './useServerQuery';
 export * from './useSharePdf';
 export * from './useSignOut';
 export * from './useSingleFlight';
+export * from './useTasks';

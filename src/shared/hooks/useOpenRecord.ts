@@ -18,11 +18,11 @@ async function findRow(
   client: SyncClient,
   { table, id }: RecordKey,
 ): Promise<Row | undefined> {
-  if (!isPartitioned(table)) {
+  if (!isPartitioned(table) && !client.reader.getRow(table, id)) {
     await client.replica.load(table);
   }
   const buckets = Object.values(client.reader.getBuckets(table));
-  return buckets.find(bucket => id in bucket)?.[id];
+  return buckets.find(bucket => bucket.has(id))?.get(id);
 }
 
 function getParentKey({ table }: RecordKey, row: Row): RecordKey | undefined {

@@ -8,7 +8,7 @@ import {
   type TableName,
 } from '../../types';
 import { DESCRIPTION_FIELDS, RecordDescriber } from '../utils/RecordDescriber';
-import { useAppSelector, useFormatter } from './contexts';
+import { useAppSelector, useFormatter, useSyncClient } from './contexts';
 import { useLoadedTables } from './useRows';
 
 /** Suspends until the tables that fields of table refer to are in memory. */
@@ -34,7 +34,10 @@ export function useRecordDescription({
   id,
 }: RecordKey): string | undefined {
   const { describeRow } = useRecordDescriber(table);
-  const reader = useLoadedTables(isPartitioned(table) ? [] : [table]);
+  const { reader } = useSyncClient();
+  useLoadedTables(
+    isPartitioned(table) || reader.getRow(table, id) ? [] : [table],
+  );
   return useAppSelector(() => {
     const row = reader.getRow(table, id);
     return row && describeRow(table, row);

@@ -50,6 +50,22 @@ function useLoadedReader(table: TableName, bucketKey?: string): TableReader {
   return useLoadedTables([table], bucketKey);
 }
 
+/** Loads nothing for a task that is in memory, because its ID does not tell which project to load. */
+function useLoadedRowReader(
+  table: TableName,
+  id: string | null | undefined,
+  bucketKey?: string,
+): TableReader {
+  const { reader, store } = useSyncClient();
+  const confirmedTasks = store.getState().replica.tables.tasks;
+  const isTaskInMemory =
+    table === 'tasks' &&
+    (!id ||
+      reader.getRow(table, id) ||
+      confirmedTasks?.[getIdBucketKey(id)]?.has(id));
+  return useLoadedTables(isTaskInMemory ? [] : [table], bucketKey);
+}
+
 /**
  * Returns the rows of table with queued changes applied; none if the role cannot read it.
  * query must be a constant or memoized, because its result is then maintained incrementally.
@@ -66,7 +82,7 @@ export function useRow<Table extends UnpartitionedTable>(
   table: Table,
   id: string | null | undefined,
 ): Row<Table> | undefined {
-  const reader = useLoadedReader(table);
+  const reader = useLoadedRowReader(table, id);
   return useAppSelector(() => (id ? reader.getRow(table, id) : undefined));
 }
 
@@ -76,7 +92,7 @@ export function useBucketRow<Table extends TableName>(
   id: string,
   bucketKey: string,
 ): Row<Table> | undefined {
-  const reader = useLoadedReader(table, bucketKey);
+  const reader = useLoadedRowReader(table, id, bucketKey);
   return useAppSelector(() => reader.getRow(table, id, bucketKey));
 }
 
@@ -124,7 +140,7 @@ export function useRowLookup<Table extends UnpartitionedTable>(
   return useMemo(
     () => id =>
       id
-        ? (buckets[getIdBucketKey(id)]?.[id] as Row<Table> | undefined)
+        ? (buckets[getIdBucketKey(id)]?.get(id) as Row<Table> | undefined)
         : undefined,
     [buckets],
   );

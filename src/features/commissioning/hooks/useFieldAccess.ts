@@ -2,13 +2,13 @@ import { isOpenTask, isTaskMember } from '../../../domain/tasks';
 import {
   useCurrentUser,
   usePermissions,
-  useRowsBy,
+  useTasksOfProjects,
 } from '../../../shared/hooks';
 import type { Operation, Task } from '../../../types';
 
 export function useOwnProjectTasks(projectId: string): Task[] {
   const user = useCurrentUser();
-  return useRowsBy('tasks', 'project_id', projectId).filter(task =>
+  return useTasksOfProjects([projectId]).filter(task =>
     isTaskMember(task, user.id),
   );
 }

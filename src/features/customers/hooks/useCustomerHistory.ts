@@ -1,5 +1,10 @@
 import { useMemo } from 'react';
-import { useFormatter, useRows, useRowsBy } from '../../../shared/hooks';
+import {
+  useFormatter,
+  useRows,
+  useRowsBy,
+  useTasksOfProjects,
+} from '../../../shared/hooks';
 import type { Customer } from '../../../types';
 import { buildHistory, type HistoryEntry } from '../utils/history';
 
@@ -18,6 +23,8 @@ function useChildQuery<Field extends string>(
 
 export function useCustomerHistory(customer: Customer): HistoryEntry[] {
   const { timeZone } = useFormatter();
+  const projects = useRowsBy('projects', 'customer_id', customer.id);
+  const tasks = useTasksOfProjects(projects.map(project => project.id));
   const tickets = useRowsBy('tickets', 'customer_id', customer.id);
   const invoices = useRowsBy('invoices', 'customer_id', customer.id);
   const ticketQuery = useChildQuery('ticket_id', tickets);
@@ -26,9 +33,9 @@ export function useCustomerHistory(customer: Customer): HistoryEntry[] {
     {
       customers: [customer],
       quotes: useRowsBy('quotes', 'customer_id', customer.id),
-      projects: useRowsBy('projects', 'customer_id', customer.id),
+      projects,
       tickets,
-      tasks: useRows('tasks', ticketQuery),
+      tasks: tasks.filter(ticketQuery.filter),
       invoices,
       payments: useRows('payments', invoiceQuery),
       credit_notes: useRows('credit_notes', invoiceQuery),

@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 import { compareText } from '../../../domain/ordering';
 import { compareByDueDate } from '../../../domain/tasks';
-import { useRowsBy } from '../../../shared/hooks';
+import { useTasksOfProjects } from '../../../shared/hooks';
 import type { Task } from '../../../types';
 import { useOwnProjectTasks } from '../../commissioning';
 
 /** Returns the tasks of a project that the user reads, by due date. */
 export function useProjectTasks(projectId: string): readonly Task[] {
-  const tasks = useRowsBy('tasks', 'project_id', projectId);
+  const tasks = useTasksOfProjects([projectId]);
   return useMemo(
     () =>
       [...tasks].sort(

@@ -7,7 +7,12 @@ import {
   listMemberIds,
 } from '../../../domain/tasks';
 import type { RowQuery } from '../../../services/sync';
-import { useFormatter, useRowLookup, useRows } from '../../../shared/hooks';
+import {
+  useFormatter,
+  useRowLookup,
+  useRows,
+  useTasksSince,
+} from '../../../shared/hooks';
 import type { CheckIn, LocalDate, Task } from '../../../types';
 import { useLeaveLookup } from '../../tasks';
 import { buildPersonSchedules, isScheduledOn } from '../utils/daySchedule';
@@ -26,7 +31,7 @@ function useWeekTasks(monday: LocalDate): Task[] {
       compare: compareByDueDate,
     };
   }, [monday, today]);
-  return useRows('tasks', query).filter(task => {
+  return useTasksSince(monday, query).filter(task => {
     const status = getProject(task.project_id)?.status ?? 'cancelled';
     const isStopped = status === 'on_hold' || status === 'cancelled';
     return !(isStopped && isOpenTask(task));

@@ -7,10 +7,12 @@ import {
 } from '../../../domain/tasks';
 import type { RowQuery } from '../../../services/sync';
 import type { SheetOption } from '../../../shared/components';
-import { useFormatter, useRows, useRowsBy } from '../../../shared/hooks';
+import { useFormatter, useOpenTasks, useRows } from '../../../shared/hooks';
 import { joinLabels } from '../../../shared/utils';
 import type { LocalDate } from '../../../types';
 import { useLeaveLookup } from './useLeaveLookup';
+
+const OPEN_TASKS: RowQuery<'tasks'> = { filter: isOpenTask };
 
 const ASSIGNABLE_USERS: RowQuery<'users'> = {
   filter: isAssignableUser,
@@ -24,7 +26,9 @@ export function useAssigneeOptions(date: LocalDate | null): SheetOption[] {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const users = useRows('users', ASSIGNABLE_USERS);
-  const openTasks = useRowsBy('tasks', 'due_date', date).filter(isOpenTask);
+  const openTasks = useOpenTasks(OPEN_TASKS).filter(
+    task => task.due_date === date,
+  );
   const findLeave = useLeaveLookup();
 
   const describeLoad = (userId: string, dueDate: LocalDate) => {

@@ -1,13 +1,18 @@
 import { useMemo } from 'react';
+import { addDays } from '../../../domain/dates';
 import { compareByDueDate, isTaskMember } from '../../../domain/tasks';
 import type { RowQuery } from '../../../services/sync';
 import {
   useCurrentUser,
   useFormatter,
   useRowLookup,
-  useRows,
+  useTasksSince,
 } from '../../../shared/hooks';
-import { sectionTasks, type SectionedTask } from '../utils/taskSections';
+import {
+  RECENT_DAY_COUNT,
+  sectionTasks,
+  type SectionedTask,
+} from '../utils/taskSections';
 
 /** Returns the signed-in user's open and recently done tasks, in the order of My Tasks. */
 export function useMyTasks(): SectionedTask[] {
@@ -21,7 +26,10 @@ export function useMyTasks(): SectionedTask[] {
     }),
     [userId],
   );
-  const tasks = useRows('tasks', query);
+  const tasks = useTasksSince(
+    addDays(formatter.today, -RECENT_DAY_COUNT),
+    query,
+  );
   return useMemo(
     () => sectionTasks(tasks, getProject, formatter),
     [tasks, getProject, formatter],

@@ -5,7 +5,7 @@ import { isOpenTask, isOverdueTask } from '../../../domain/tasks';
 import type { RowLookup } from '../../../shared/hooks';
 import type { LocalDate, Project, Task } from '../../../types';
 
-const RECENT_DAY_COUNT = 7;
+export const RECENT_DAY_COUNT = 7;
 
 const SECTION_NAMES = [
   'overdue',

@@ -7,7 +7,11 @@ import {
   RowGroup,
   Section,
 } from '../../../shared/components';
-import { usePermissions, useRowsBy } from '../../../shared/hooks';
+import {
+  usePermissions,
+  useRowsBy,
+  useTasksOfProjects,
+} from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
 import type { Ticket } from '../../../types';
 import { TaskRow } from '../../tasks';
@@ -21,12 +25,13 @@ export function SiteVisitSection({ ticket }: SiteVisitSectionProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canBook = usePermissions().can('insert', 'tasks');
-  const visits = useRowsBy('tasks', 'ticket_id', ticket.id);
-  const projects = useRowsBy(
-    'projects',
-    'customer_id',
-    ticket.customer_id,
-  ).filter(project => project.status !== 'cancelled');
+  const allProjects = useRowsBy('projects', 'customer_id', ticket.customer_id);
+  const visits = useTasksOfProjects(allProjects.map(({ id }) => id)).filter(
+    task => task.ticket_id === ticket.id,
+  );
+  const projects = allProjects.filter(
+    project => project.status !== 'cancelled',
+  );
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (visits.length === 0 && !isTicketOpen(ticket)) {
     return null;

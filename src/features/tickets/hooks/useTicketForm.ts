@@ -9,8 +9,8 @@ import {
   useCurrentUser,
   useRow,
   useRows,
-  useRowsBy,
   useRowSnapshot,
+  useTasksOfProjects,
 } from '../../../shared/hooks';
 import type { StackParams } from '../../../shared/navigation';
 import { zTicket, type Project } from '../../../types';
@@ -48,9 +48,9 @@ export function useTicketForm(params: StackParams['TicketForm'] = {}) {
   const givenProject = useRow('projects', params.projectId);
   const givenCustomerId =
     (ticket ?? givenProject)?.customer_id ?? params.customerId ?? null;
-  const hasSiteVisit = useRowsBy('tasks', 'ticket_id', ticket?.id).some(
-    task => task.status !== 'cancelled',
-  );
+  const hasSiteVisit = useTasksOfProjects(
+    ticket?.project_id ? [ticket.project_id] : [],
+  ).some(task => task.ticket_id === ticket?.id && task.status !== 'cancelled');
   const form = useAppForm(ticketSchema, {
     customer_id: givenCustomerId,
     project_id:

@@ -8,7 +8,11 @@ import {
 import type { ApiClient } from '../../../services/api/client';
 import { getUserActivity } from '../../../services/api/endpoints/users.api';
 import type { RowQuery } from '../../../services/sync';
-import { useFormatter, useRows, useServerQuery } from '../../../shared/hooks';
+import {
+  useFormatter,
+  useOpenTasks,
+  useServerQuery,
+} from '../../../shared/hooks';
 import type { Task } from '../../../types';
 
 export interface ActivitySummary {
@@ -27,7 +31,7 @@ export function useUserActivity(userId: string): ActivitySummary {
     }),
     [userId],
   );
-  const openTasks = useRows('tasks', openTaskQuery);
+  const openTasks = useOpenTasks(openTaskQuery);
   const fetchActivity = useCallback(
     (api: ApiClient) => getUserActivity(api, userId),
     [userId],

@@ -1,0 +1,174 @@
+import type { Row, TableName } from '../../types';
+import type { Lists, ListStorage } from '../storage/ListStorage';
+import { ID_BUCKET_KEYS, isPartitioned, type Buckets } from '../store/buckets';
+import type { Checkpoint } from '../store/replicaSlice';
+import { applyRowEdits, listStorageKeys, type RowEdit } from './rowEdits';
+import { buildActivityEdits, type ProjectActivity } from './taskActivity';
+
+const CHECKPOINT_LIST = 'checkpoint';
+const ROW_LIST_PREFIX = 'rows/';
+const STAGED_LIST_PREFIX = `${ROW_LIST_PREFIX}staged/`;
+const ACTIVITY_INDEX = 'task_activity';
+/** Bounds the memory that merging the staged pages takes. */
+const MAX_STAGED_BATCH_SIZE = 50_000;
+
+type StoredTable = TableName | typeof ACTIVITY_INDEX;
+
+/** The replica's format on disk: one list per bucket, the checkpoint, and the staged pages of a first pull. */
+export class ReplicaStorage {
+  /** Set when stored rows could not be read. The next pull starts again. */
+  isUnreadable = false;
+
+  constructor(private readonly storage: ListStorage) {}
+
+  /** Without a readable checkpoint the replica counts as empty, and is pulled again. */
+  async readCheckpoint(): Promise<Checkpoint | undefined> {
+    const [[checkpoint]] = await this.storage
+      .readLists<Checkpoint>([CHECKPOINT_LIST])
+      .catch((): Checkpoint[][] => [[]]);
+    return checkpoint;
+  }
+
+  /** Writes lists, and then checkpoint together with queueLists. */
+  writeCheckpoint(
+    lists: Lists,
+    checkpoint: Checkpoint,
+    queueLists: Lists = {},
+  ): Promise<void> {
+    return this.storage.writeLists(lists, {
+      ...queueLists,
+      [CHECKPOINT_LIST]: [checkpoint],
+    });
+  }
+
+  async listBucketKeys(table: TableName): Promise<string[]> {
+    return isPartitioned(table)
+      ? this.storage.listNameSuffixes(getListName(table, ''))
+      : ID_BUCKET_KEYS;
+  }
+
+  readRows<Item = Row>(table: StoredTable, keys: string[]): Promise<Item[][]> {
+    return this.readLists(keys.map(key => getListName(table, key)));
+  }
+
+  async readBuckets<Item extends { id: string } = Row>(
+    table: StoredTable,
+    keys: string[],
+  ): Promise<Record<string, Map<string, Item>>> {
+    const lists = await this.readRows<Item>(table, keys);
+    return Object.fromEntries(
+      keys.map((key, index) => [key, indexById(lists[index])]),
+    );
+  }
+
+  async readProjectActivities(): Promise<ProjectActivity[]> {
+    return (
+      await this.readRows<ProjectActivity>(ACTIVITY_INDEX, ID_BUCKET_KEYS)
+    ).flat();
+  }
+
+  /**
+   * Returns the buckets of table after edits, by storage key, and the lists that store them.
+   * The buckets among loadedBuckets are not read again.
+   */
+  async mergeEdits(
+    table: TableName,
+    edits: RowEdit[],
+    loadedBuckets: Buckets = {},
+  ): Promise<{ buckets: Buckets; lists: Lists }> {
+    const storedBuckets = await this.readBuckets(
+      table,
+      listStorageKeys(edits).filter(key => !(key in loadedBuckets)),
+    );
+    const buckets = applyRowEdits(edits, storedBuckets, loadedBuckets);
+    const indexLists =
+      table === 'tasks' ? await this.buildActivityLists(buckets) : {};
+    return { buckets, lists: { ...buildLists(table, buckets), ...indexLists } };
+  }
+
+  /** Stores a page of the first pull apart from the buckets, since nearly every bucket would be rewritten for it. */
+  stageEdits(
+    editsByTable: Map<TableName, RowEdit[]>,
+    checkpoint: Checkpoint,
+  ): Promise<void> {
+    const lists: Lists = {};
+    for (const [table, edits] of editsByTable) {
+      const pageNumber = String(checkpoint.storedPageCount).padStart(6, '0');
+      lists[`${STAGED_LIST_PREFIX}${table}/${pageNumber}`] = edits;
+    }
+    return this.writeCheckpoint(lists, checkpoint);
+  }
+
+  /** Passes the staged edits to storeBatch, table by table and in the order of their pages. */
+  async readStagedEdits(
+    storeBatch: (table: TableName, edits: RowEdit[]) => Promise<void>,
+  ): Promise<void> {
+    const suffixes = await this.storage.listNameSuffixes(STAGED_LIST_PREFIX);
+    let batch: RowEdit[] = [];
+    for (const [index, suffix] of suffixes.sort().entries()) {
+      const table = suffix.split('/')[0] as TableName;
+      const [edits] = await this.readLists<RowEdit>([
+        STAGED_LIST_PREFIX + suffix,
+      ]);
+      batch = batch.concat(edits);
+      const isLastPage = !suffixes[index + 1]?.startsWith(`${table}/`);
+      if (isLastPage || batch.length >= MAX_STAGED_BATCH_SIZE) {
+        await storeBatch(table, batch);
+        batch = [];
+      }
+    }
+  }
+
+  removeStagedEdits(): Promise<void> {
+    return this.storage.removeLists(STAGED_LIST_PREFIX);
+  }
+
+  /** Removes the checkpoint first, so that an interrupted erase leaves no cursor over missing rows. */
+  async erase(): Promise<void> {
+    await this.storage.removeLists(CHECKPOINT_LIST);
+    await this.storage.removeLists(ROW_LIST_PREFIX);
+    this.isUnreadable = false;
+  }
+
+  private async buildActivityLists(tasksByProjectId: Buckets): Promise<Lists> {
+    const edits = buildActivityEdits(tasksByProjectId);
+    const buckets = await this.readBuckets<ProjectActivity>(
+      ACTIVITY_INDEX,
+      listStorageKeys(edits),
+    );
+    return buildLists(ACTIVITY_INDEX, applyRowEdits(edits, buckets));
+  }
+
+  private async readLists<Item>(names: string[]): Promise<Item[][]> {
+    try {
+      return await this.storage.readLists<Item>(names);
+    } catch (error) {
+      this.isUnreadable = true;
+      throw error;
+    }
+  }
+}
+
+function getListName(table: StoredTable, storageKey: string): string {
+  return `${ROW_LIST_PREFIX}${table}/${storageKey}`;
+}
+
+function buildLists(
+  table: StoredTable,
+  buckets: Readonly<Record<string, ReadonlyMap<string, object>>>,
+): Lists {
+  return Object.fromEntries(
+    Object.entries(buckets).map(([key, bucket]) => [
+      getListName(table, key),
+      Array.from(bucket.values()),
+    ]),
+  );
+}
+
+function indexById<Item extends { id: string }>(
+  rows: Item[],
+): Map<string, Item> {
+  const bucket = new Map<string, Item>();
+  rows.forEach(row => bucket.set(row.id, row));
+  return bucket;
+}
