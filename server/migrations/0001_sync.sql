@@ -1,11 +1,13 @@
 -- The columns and primary key that every synced table copies. It holds no rows.
+-- No index of a large table starts with company_id: for a company that the statistics do not know
+-- yet, the planner would choose that index for any lookup, and read all the company's rows.
 CREATE TABLE synced_row_template (
   company_id uuid NOT NULL,
   id uuid NOT NULL,
   created_at timestamptz NOT NULL,
   updated_at timestamptz NOT NULL,
   edit_times jsonb NOT NULL DEFAULT '{}',
-  PRIMARY KEY (company_id, id)
+  PRIMARY KEY (id, company_id)
 );
 
 -- Every write transaction locks its company's row, so commit order equals synced_at order.
@@ -25,7 +27,7 @@ CREATE TABLE sync_entries (
   partition_id uuid,
   synced_at timestamptz NOT NULL,
   deleted boolean NOT NULL DEFAULT false,
-  PRIMARY KEY (company_id, row_id, table_name, user_id)
+  PRIMARY KEY (row_id, table_name, user_id, company_id)
 );
 CREATE INDEX sync_entries_synced_at ON sync_entries (company_id, synced_at);
 

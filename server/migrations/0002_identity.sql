@@ -25,6 +25,7 @@ CREATE TABLE users (
   scope_version integer NOT NULL
 );
 CREATE UNIQUE INDEX users_id ON users (id);
+CREATE INDEX users_company_id ON users (company_id);
 CREATE UNIQUE INDEX users_email ON users (lower(email));
 
 CREATE TABLE credentials (

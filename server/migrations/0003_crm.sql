@@ -22,8 +22,8 @@ CREATE TABLE tickets (
   status text NOT NULL,
   assignee_id uuid
 );
-CREATE INDEX tickets_customer_id ON tickets (company_id, customer_id);
-CREATE INDEX tickets_project_id ON tickets (company_id, project_id) WHERE project_id IS NOT NULL;
+CREATE INDEX tickets_customer_id ON tickets (customer_id, company_id);
+CREATE INDEX tickets_project_id ON tickets (project_id, company_id) WHERE project_id IS NOT NULL;
 
 CREATE TABLE ticket_comments (
   LIKE synced_row_template INCLUDING ALL,
@@ -31,7 +31,7 @@ CREATE TABLE ticket_comments (
   author_id uuid NOT NULL,
   body text NOT NULL
 );
-CREATE INDEX ticket_comments_ticket_id ON ticket_comments (company_id, ticket_id);
+CREATE INDEX ticket_comments_ticket_id ON ticket_comments (ticket_id, company_id);
 
 CREATE TABLE quotes (
   LIKE synced_row_template INCLUDING ALL,
@@ -59,6 +59,6 @@ CREATE TABLE quotes (
   signature bytea,
   decided_at timestamptz
 );
-CREATE UNIQUE INDEX quotes_number ON quotes (company_id, number);
-CREATE INDEX quotes_customer_id ON quotes (company_id, customer_id);
-CREATE INDEX quotes_project_id ON quotes (company_id, project_id) WHERE project_id IS NOT NULL;
+CREATE UNIQUE INDEX quotes_number ON quotes (number, company_id);
+CREATE INDEX quotes_customer_id ON quotes (customer_id, company_id);
+CREATE INDEX quotes_project_id ON quotes (project_id, company_id) WHERE project_id IS NOT NULL;

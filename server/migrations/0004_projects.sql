@@ -21,8 +21,8 @@ CREATE TABLE projects (
   material_cost numeric(14, 2) NOT NULL,
   labour_cost numeric(14, 2) NOT NULL
 );
-CREATE INDEX projects_customer_id ON projects (company_id, customer_id);
-CREATE INDEX projects_quote_id ON projects (company_id, quote_id) WHERE quote_id IS NOT NULL;
+CREATE INDEX projects_customer_id ON projects (customer_id, company_id);
+CREATE INDEX projects_quote_id ON projects (quote_id, company_id) WHERE quote_id IS NOT NULL;
 
 CREATE TABLE project_templates (
   LIKE synced_row_template INCLUDING ALL,
@@ -48,8 +48,8 @@ CREATE TABLE tasks (
   cancelled_at timestamptz,
   removal_times jsonb NOT NULL
 );
-CREATE INDEX tasks_project_id ON tasks (company_id, project_id);
-CREATE INDEX tasks_ticket_id ON tasks (company_id, ticket_id) WHERE ticket_id IS NOT NULL;
+CREATE INDEX tasks_project_id ON tasks (project_id, company_id);
+CREATE INDEX tasks_ticket_id ON tasks (ticket_id, company_id) WHERE ticket_id IS NOT NULL;
 
 CREATE TABLE time_entries (
   LIKE synced_row_template INCLUDING ALL,
@@ -62,9 +62,9 @@ CREATE TABLE time_entries (
   labour_rate numeric(18, 6) NOT NULL,
   is_end_automatic boolean NOT NULL
 );
-CREATE INDEX time_entries_user_id ON time_entries (company_id, user_id, coalesce(ended_at, 'infinity'));
-CREATE INDEX time_entries_task_id ON time_entries (company_id, task_id);
-CREATE INDEX time_entries_project_id ON time_entries (company_id, project_id);
+CREATE INDEX time_entries_user_id ON time_entries (user_id, company_id, coalesce(ended_at, 'infinity'));
+CREATE INDEX time_entries_task_id ON time_entries (task_id, company_id);
+CREATE INDEX time_entries_project_id ON time_entries (project_id, company_id);
 
 CREATE TABLE check_ins (
   LIKE synced_row_template INCLUDING ALL,
@@ -75,8 +75,8 @@ CREATE TABLE check_ins (
   lat bytea,
   lng bytea
 );
-CREATE INDEX check_ins_task_id ON check_ins (company_id, task_id);
-CREATE INDEX check_ins_project_id ON check_ins (company_id, project_id);
+CREATE INDEX check_ins_task_id ON check_ins (task_id, company_id);
+CREATE INDEX check_ins_project_id ON check_ins (project_id, company_id);
 
 CREATE TABLE task_notes (
   LIKE synced_row_template INCLUDING ALL,
@@ -85,8 +85,8 @@ CREATE TABLE task_notes (
   author_id uuid NOT NULL,
   body text NOT NULL
 );
-CREATE INDEX task_notes_task_id ON task_notes (company_id, task_id);
-CREATE INDEX task_notes_project_id ON task_notes (company_id, project_id);
+CREATE INDEX task_notes_task_id ON task_notes (task_id, company_id);
+CREATE INDEX task_notes_project_id ON task_notes (project_id, company_id);
 
 CREATE TABLE checklist_items (
   LIKE synced_row_template INCLUDING ALL,
@@ -103,8 +103,8 @@ CREATE TABLE checklist_items (
   skip_reason text,
   answered_by uuid
 );
-CREATE INDEX checklist_items_task_id ON checklist_items (company_id, task_id);
-CREATE INDEX checklist_items_project_id ON checklist_items (company_id, project_id);
+CREATE INDEX checklist_items_task_id ON checklist_items (task_id, company_id);
+CREATE INDEX checklist_items_project_id ON checklist_items (project_id, company_id);
 
 CREATE TABLE equipment (
   LIKE synced_row_template INCLUDING ALL,
@@ -115,9 +115,9 @@ CREATE TABLE equipment (
   warranty_end date,
   replaced_by_id uuid
 );
-CREATE UNIQUE INDEX equipment_serial_number ON equipment (company_id, item_id, lower(serial_number));
-CREATE INDEX equipment_project_id ON equipment (company_id, project_id);
-CREATE INDEX equipment_replaced_by_id ON equipment (company_id, replaced_by_id) WHERE replaced_by_id IS NOT NULL;
+CREATE UNIQUE INDEX equipment_serial_number ON equipment (item_id, company_id, lower(serial_number));
+CREATE INDEX equipment_project_id ON equipment (project_id, company_id);
+CREATE INDEX equipment_replaced_by_id ON equipment (replaced_by_id, company_id) WHERE replaced_by_id IS NOT NULL;
 
 CREATE TABLE string_tests (
   LIKE synced_row_template INCLUDING ALL,
@@ -136,4 +136,4 @@ CREATE TABLE string_tests (
   polarity_correct boolean NOT NULL,
   user_id uuid NOT NULL
 );
-CREATE INDEX string_tests_project_id ON string_tests (company_id, project_id);
+CREATE INDEX string_tests_project_id ON string_tests (project_id, company_id);

@@ -9,7 +9,7 @@ CREATE TABLE photos (
   object_key text,
   uploaded boolean NOT NULL
 );
-CREATE INDEX photos_owner_id ON photos (company_id, owner_id);
-CREATE UNIQUE INDEX photos_object_key ON photos (company_id, object_key);
-CREATE INDEX photos_project_id ON photos (company_id, project_id) WHERE project_id IS NOT NULL;
-CREATE INDEX photos_checklist_item_id ON photos (company_id, checklist_item_id) WHERE checklist_item_id IS NOT NULL;
+CREATE INDEX photos_owner_id ON photos (owner_id, company_id);
+CREATE UNIQUE INDEX photos_object_key ON photos (object_key, company_id);
+CREATE INDEX photos_project_id ON photos (project_id, company_id) WHERE project_id IS NOT NULL;
+CREATE INDEX photos_checklist_item_id ON photos (checklist_item_id, company_id) WHERE checklist_item_id IS NOT NULL;

@@ -14,7 +14,7 @@ CREATE TABLE items (
   warranty_months integer,
   archived_at timestamptz
 );
-CREATE UNIQUE INDEX items_sku ON items (company_id, lower(sku));
+CREATE UNIQUE INDEX items_sku ON items (lower(sku), company_id);
 
 CREATE TABLE stock_movements (
   LIKE synced_row_template INCLUDING ALL,
@@ -33,9 +33,9 @@ CREATE TABLE stock_movements (
   is_automatic boolean NOT NULL,
   sequence_number integer NOT NULL
 );
-CREATE INDEX stock_movements_item_id ON stock_movements (company_id, item_id, sequence_number);
-CREATE INDEX stock_movements_project_id ON stock_movements (company_id, project_id) WHERE project_id IS NOT NULL;
-CREATE INDEX stock_movements_purchase_order_id ON stock_movements (company_id, purchase_order_id) WHERE purchase_order_id IS NOT NULL;
+CREATE INDEX stock_movements_item_id ON stock_movements (item_id, company_id, sequence_number);
+CREATE INDEX stock_movements_project_id ON stock_movements (project_id, company_id) WHERE project_id IS NOT NULL;
+CREATE INDEX stock_movements_purchase_order_id ON stock_movements (purchase_order_id, company_id) WHERE purchase_order_id IS NOT NULL;
 
 CREATE TABLE purchase_orders (
   LIKE synced_row_template INCLUDING ALL,
@@ -47,7 +47,7 @@ CREATE TABLE purchase_orders (
   tax_rate numeric(6, 3),
   tax_amount numeric(14, 2)
 );
-CREATE UNIQUE INDEX purchase_orders_number ON purchase_orders (company_id, number);
+CREATE UNIQUE INDEX purchase_orders_number ON purchase_orders (number, company_id);
 
 CREATE TABLE project_materials (
   LIKE synced_row_template INCLUDING ALL,
@@ -58,8 +58,8 @@ CREATE TABLE project_materials (
   used_qty numeric(15, 3) NOT NULL,
   automatic_qty numeric(15, 3) NOT NULL
 );
-CREATE UNIQUE INDEX project_materials_natural_key ON project_materials (company_id, project_id, item_id);
-CREATE INDEX project_materials_item_id ON project_materials (company_id, item_id);
+CREATE UNIQUE INDEX project_materials_natural_key ON project_materials (project_id, company_id, item_id);
+CREATE INDEX project_materials_item_id ON project_materials (item_id, company_id);
 
 CREATE TABLE material_usages (
   LIKE synced_row_template INCLUDING ALL,
@@ -69,9 +69,9 @@ CREATE TABLE material_usages (
   qty numeric(15, 3) NOT NULL,
   user_id uuid NOT NULL
 );
-CREATE INDEX material_usages_task_id ON material_usages (company_id, task_id);
-CREATE INDEX material_usages_project_id ON material_usages (company_id, project_id);
-CREATE INDEX material_usages_item_id ON material_usages (company_id, item_id);
+CREATE INDEX material_usages_task_id ON material_usages (task_id, company_id);
+CREATE INDEX material_usages_project_id ON material_usages (project_id, company_id);
+CREATE INDEX material_usages_item_id ON material_usages (item_id, company_id);
 
 CREATE TABLE receipt_corrections (
   LIKE synced_row_template INCLUDING ALL,
@@ -79,4 +79,4 @@ CREATE TABLE receipt_corrections (
   qty numeric(15, 3) NOT NULL,
   unit_cost numeric(18, 6) NOT NULL
 );
-CREATE INDEX receipt_corrections_stock_movement_id ON receipt_corrections (company_id, stock_movement_id);
+CREATE INDEX receipt_corrections_stock_movement_id ON receipt_corrections (stock_movement_id, company_id);

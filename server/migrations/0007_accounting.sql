@@ -18,9 +18,9 @@ CREATE TABLE invoices (
   credited numeric(14, 2) NOT NULL,
   refunded numeric(14, 2) NOT NULL
 );
-CREATE UNIQUE INDEX invoices_number ON invoices (company_id, number) WHERE opening_number IS NULL OR status <> 'void';
-CREATE INDEX invoices_customer_id ON invoices (company_id, customer_id);
-CREATE INDEX invoices_project_id ON invoices (company_id, project_id) WHERE project_id IS NOT NULL;
+CREATE UNIQUE INDEX invoices_number ON invoices (number, company_id) WHERE opening_number IS NULL OR status <> 'void';
+CREATE INDEX invoices_customer_id ON invoices (customer_id, company_id);
+CREATE INDEX invoices_project_id ON invoices (project_id, company_id) WHERE project_id IS NOT NULL;
 
 CREATE TABLE payments (
   LIKE synced_row_template INCLUDING ALL,
@@ -30,7 +30,7 @@ CREATE TABLE payments (
   method text NOT NULL,
   reference text
 );
-CREATE INDEX payments_invoice_id ON payments (company_id, invoice_id);
+CREATE INDEX payments_invoice_id ON payments (invoice_id, company_id);
 
 CREATE TABLE expenses (
   LIKE synced_row_template INCLUDING ALL,
@@ -41,7 +41,7 @@ CREATE TABLE expenses (
   date date NOT NULL,
   note text
 );
-CREATE INDEX expenses_project_id ON expenses (company_id, project_id) WHERE project_id IS NOT NULL;
+CREATE INDEX expenses_project_id ON expenses (project_id, company_id) WHERE project_id IS NOT NULL;
 
 CREATE TABLE credit_notes (
   LIKE synced_row_template INCLUDING ALL,
@@ -53,8 +53,8 @@ CREATE TABLE credit_notes (
   tax numeric(14, 2) NOT NULL,
   total numeric(14, 2) NOT NULL
 );
-CREATE UNIQUE INDEX credit_notes_number ON credit_notes (company_id, number);
-CREATE INDEX credit_notes_invoice_id ON credit_notes (company_id, invoice_id);
+CREATE UNIQUE INDEX credit_notes_number ON credit_notes (number, company_id);
+CREATE INDEX credit_notes_invoice_id ON credit_notes (invoice_id, company_id);
 
 CREATE TABLE refunds (
   LIKE synced_row_template INCLUDING ALL,
@@ -64,8 +64,8 @@ CREATE TABLE refunds (
   date date NOT NULL,
   method text NOT NULL
 );
-CREATE INDEX refunds_invoice_id ON refunds (company_id, invoice_id);
-CREATE INDEX refunds_payment_id ON refunds (company_id, payment_id) WHERE payment_id IS NOT NULL;
+CREATE INDEX refunds_invoice_id ON refunds (invoice_id, company_id);
+CREATE INDEX refunds_payment_id ON refunds (payment_id, company_id) WHERE payment_id IS NOT NULL;
 
 CREATE TABLE milestones (
   LIKE synced_row_template INCLUDING ALL,
@@ -78,5 +78,5 @@ CREATE TABLE milestones (
   invoice_id uuid,
   was_drafted boolean NOT NULL
 );
-CREATE INDEX milestones_project_id ON milestones (company_id, project_id);
-CREATE INDEX milestones_invoice_id ON milestones (company_id, invoice_id) WHERE invoice_id IS NOT NULL;
+CREATE INDEX milestones_project_id ON milestones (project_id, company_id);
+CREATE INDEX milestones_invoice_id ON milestones (invoice_id, company_id) WHERE invoice_id IS NOT NULL;

@@ -7,7 +7,7 @@ CREATE TABLE employees (
   join_date date,
   archived_at timestamptz
 );
-CREATE UNIQUE INDEX employees_user_id ON employees (company_id, user_id) WHERE user_id IS NOT NULL;
+CREATE UNIQUE INDEX employees_user_id ON employees (user_id, company_id) WHERE user_id IS NOT NULL;
 
 CREATE TABLE attendance (
   LIKE synced_row_template INCLUDING ALL,
@@ -15,7 +15,7 @@ CREATE TABLE attendance (
   date date NOT NULL,
   status text NOT NULL
 );
-CREATE UNIQUE INDEX attendance_natural_key ON attendance (company_id, employee_id, date);
+CREATE UNIQUE INDEX attendance_natural_key ON attendance (employee_id, company_id, date);
 
 CREATE TABLE leave_requests (
   LIKE synced_row_template INCLUDING ALL,
@@ -25,4 +25,4 @@ CREATE TABLE leave_requests (
   reason bytea,
   status text NOT NULL
 );
-CREATE INDEX leave_requests_employee_id ON leave_requests (company_id, employee_id);
+CREATE INDEX leave_requests_employee_id ON leave_requests (employee_id, company_id);

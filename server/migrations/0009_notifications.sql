@@ -7,8 +7,8 @@ CREATE TABLE notifications (
   parameters jsonb NOT NULL,
   read_at timestamptz
 );
-CREATE INDEX notifications_row_id ON notifications (company_id, row_id);
-CREATE INDEX notifications_user_id ON notifications (company_id, user_id);
+CREATE INDEX notifications_row_id ON notifications (row_id, company_id);
+CREATE INDEX notifications_user_id ON notifications (user_id, company_id);
 
 -- The latest day, in company time, for which each company's morning emails were queued.
 CREATE TABLE digest_runs (
