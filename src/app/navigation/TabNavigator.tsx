@@ -5,7 +5,7 @@ import {
 import type { ComponentType } from 'react';
 import { useAllowedRoutes, type TabParams } from '../../shared/navigation';
 import { routes } from './routes';
-import { renderTabLayout } from './screenLayout';
+import { renderTabLayout, renderTabNavigatorLayout } from './screenLayout';
 import { TabBar, TABS } from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -24,6 +24,7 @@ export function TabNavigator() {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
+      layout={renderTabNavigatorLayout}
       screenLayout={renderTabLayout}
       tabBar={renderTabBar}
     >

@@ -1,5 +1,5 @@
-import { useNavigationState } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import type { NavigationState } from '@react-navigation/native';
+import { createContext, useContext, type ReactNode } from 'react';
 import { LoadingBoundary, Screen, ScrollBody } from '../../shared/components';
 import { TabStoreProvider } from './TabStoreProvider';
 
@@ -24,10 +24,22 @@ export function renderScreenLayout({ children }: LayoutProps) {
   return <LoadingBoundary Frame={UntitledScreen}>{children}</LoadingBoundary>;
 }
 
-function TabLayout({ route, children }: TabLayoutProps) {
-  const isSelected = useNavigationState(
-    state => state.routes[state.index].key === route.key,
+/** useNavigationState would do, but it lags when a tab is selected through the stack's params. */
+const SelectedTabKeyContext = createContext('');
+
+export function renderTabNavigatorLayout({
+  state,
+  children,
+}: LayoutProps & { state: NavigationState }) {
+  return (
+    <SelectedTabKeyContext value={state.routes[state.index].key}>
+      {children}
+    </SelectedTabKeyContext>
   );
+}
+
+function TabLayout({ route, children }: TabLayoutProps) {
+  const isSelected = useContext(SelectedTabKeyContext) === route.key;
   return (
     <TabStoreProvider isSelected={isSelected}>
       {renderScreenLayout({ children })}
