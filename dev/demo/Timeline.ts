@@ -38,6 +38,7 @@ export interface Editor {
     table: Table,
     id: string,
     values: Partial<Row<Table>>,
+    deviceTimeFields?: string[],
   ): void;
 }
 
@@ -98,8 +99,8 @@ export class Timeline {
         enqueue(table, 'insert', { ...values, id }, deviceTimeFields);
         return id;
       },
-      updateRow: (table, id, values) =>
-        enqueue(table, 'update', { ...values, id }),
+      updateRow: (table, id, values, deviceTimeFields) =>
+        enqueue(table, 'update', { ...values, id }, deviceTimeFields),
     };
   }
 

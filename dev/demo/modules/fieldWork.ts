@@ -66,23 +66,26 @@ function answerChecklist(
   }
 }
 
-/** Checks in and logs the time until endedAt. As device times, overlapping entries are clamped by the server. */
+/** Checks in and logs the time until departure. As device times, overlapping entries are clamped by the server. */
 function recordVisit(
-  editor: Editor,
+  arrival: Editor,
   task: DemoTask,
-  endedAt: string | null,
+  departure?: Editor,
 ): void {
-  editor.insertRow('check_ins', {
+  arrival.insertRow('check_ins', {
     task_id: task.id,
-    at: editor.at,
+    at: arrival.at,
     lat: '40.0415',
     lng: '-105.2812',
   });
-  editor.insertRow(
+  const entryId = arrival.insertRow(
     'time_entries',
-    { task_id: task.id, started_at: editor.at, ended_at: endedAt },
-    ['started_at', 'ended_at'],
+    { task_id: task.id, started_at: arrival.at },
+    ['started_at'],
   );
+  departure?.updateRow('time_entries', entryId, { ended_at: departure.at }, [
+    'ended_at',
+  ]);
 }
 
 function recordUsage(
@@ -118,7 +121,7 @@ function completeTask(
       recordVisit(
         timeline.editAs(member, task.day, startTime),
         task,
-        editor.at,
+        timeline.editAs(member, task.day, endTime),
       ),
     );
   }
@@ -136,7 +139,7 @@ function startCurrentInstall(
   const task = getTask(project, 'Panels and DC wiring');
   const arrival = context.timeline.editAs(task.members[0], 0, '07:52');
   arrival.updateRow('tasks', task.id, { status: 'in_progress' });
-  recordVisit(arrival, task, null);
+  recordVisit(arrival, task);
   const editor = context.timeline.editAs(task.members[0], 0, '09:25');
   answerChecklist(context, editor, project, {
     ...task,
@@ -157,7 +160,7 @@ function failInspection(timeline: Timeline, project: DemoProject): void {
   const arrival = timeline.editAs(task.members[0], task.day, '11:30');
   const departure = timeline.editAs(task.members[0], task.day, '12:20');
   arrival.updateRow('tasks', task.id, { status: 'in_progress' });
-  recordVisit(arrival, task, departure.at);
+  recordVisit(arrival, task, departure);
   departure.updateRow('checklist_items', task.checklist[0].id, {
     answer: 'fail',
   });
