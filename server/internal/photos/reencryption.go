@@ -49,8 +49,8 @@ func (s *Service) ReencryptObjects(ctx context.Context) error {
 
 func (s *Service) listImagesAfter(ctx context.Context, last storedImage) (batch []storedImage, err error) {
 	err = s.store.QueryAllCompanies(ctx).Table(photoTable).Select("company_id, object_key").
-		Where("uploaded AND (company_id, object_key) > (?, ?)", last.CompanyID, last.ObjectKey).
-		Order("company_id, object_key").Limit(reencryptionBatchSize).Scan(&batch).Error
+		Where("uploaded AND (object_key, company_id) > (?, ?)", last.ObjectKey, last.CompanyID).
+		Order("object_key, company_id").Limit(reencryptionBatchSize).Scan(&batch).Error
 	return batch, err
 }
 
