@@ -4,7 +4,7 @@ import { HttpError } from './FakeTransport';
 
 export const FAKE_PASSWORD = 'correct-password';
 /** The code of every reset and invite. */
-export const FAKE_CODE = 'ABCD-2345';
+const FAKE_CODE = 'ABCD-2345';
 
 /** Issues and checks the fake server's tokens. */
 export class FakeSessions {

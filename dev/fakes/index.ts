@@ -1,6 +1,6 @@
-export { getRolePermissions, type RowsByTable } from './FakeDatabase';
+export type { RowsByTable } from './FakeDatabase';
 export { FakeDevice } from './FakeDevice';
 export { FAKE_SERVER_URL, FakeServer } from './FakeServer';
-export { FAKE_CODE, FAKE_PASSWORD } from './FakeSessions';
+export { FAKE_PASSWORD } from './FakeSessions';
 export { HttpError } from './FakeTransport';
 export { buildRow } from './rows';

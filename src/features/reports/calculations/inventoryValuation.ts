@@ -23,7 +23,7 @@ export const STOCK_FIELDS = [
   'closing',
 ] as const;
 
-export type StockField = (typeof STOCK_FIELDS)[number];
+type StockField = (typeof STOCK_FIELDS)[number];
 
 /** closing = opening + incoming - outgoing. */
 export type StockFigures = Record<StockField, Big>;

@@ -23,7 +23,7 @@ export const PIPELINE_FIELDS = ['count', 'kwp', 'value'] as const;
 
 export type PipelineField = (typeof PIPELINE_FIELDS)[number];
 
-export interface QuoteStatusLine {
+interface QuoteStatusLine {
   id: QuoteStatus;
   /** Variations are in quotes and value, but not in count or kwp. */
   quotes: Quote[];

@@ -34,13 +34,13 @@ export interface Figure {
   value: CellValue;
 }
 
-export interface Headline extends Figure {
+interface Headline extends Figure {
   /** The day of a balance. Without it, the figure covers the range. */
   date?: LocalDate;
   badge?: { label: string; tone: Tone } | null;
 }
 
-export interface ChartPoint {
+interface ChartPoint {
   label: string;
   axisLabel: string;
   /** One per series. */
