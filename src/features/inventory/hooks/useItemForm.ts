@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -30,6 +31,8 @@ const itemSchema = zItem
     reorder_qty: zQuantity,
     openingQty: zQuantity.nullable(),
   });
+
+const STOCK_FIELDS = ['openingQty', 'reorder_level', 'reorder_qty'] as const;
 
 export function useItemForm(params: StackParams['ItemForm']) {
   const { t } = useTranslation();
@@ -66,6 +69,12 @@ export function useItemForm(params: StackParams['ItemForm']) {
     control: form.control,
     name: ['is_stocked', 'unit'],
   });
+  // An invalid value in a hidden field would block Save with no visible error.
+  useEffect(() => {
+    if (!isStocked) {
+      STOCK_FIELDS.forEach(field => form.resetField(field));
+    }
+  }, [form, isStocked]);
 
   const saveItem = async ({
     openingQty,

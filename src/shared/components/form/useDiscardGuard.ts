@@ -1,5 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
+import { isFinishedAction } from '../../hooks/useCloseScreen';
 import { useAppNavigation } from '../../navigation';
 import { useConfirmDiscard } from './useConfirmDiscard';
 
@@ -11,7 +12,11 @@ export function useDiscardGuard(
   const confirmDiscard = useConfirmDiscard();
   const isSavingRef = useRef(false);
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isSavingRef.current || (await confirmDiscard())) {
+    if (
+      isSavingRef.current ||
+      isFinishedAction(data.action) ||
+      (await confirmDiscard())
+    ) {
       navigation.dispatch(data.action);
     }
   });
