@@ -13,14 +13,10 @@ import (
 	"sunwright/server/internal/model"
 )
 
-// companyFilter hides the ID from the planner, which then assumes an average company. Given an ID that its
-// statistics lack, it would expect one row, and scan all of a new company's rows through an arbitrary index.
-const companyFilter = "company_id = (SELECT ?::uuid)"
-
 // Query starts a read of the company's rows of table. The company filter is a FROM subquery, so no OR can
 // escape it. A table added with Joins is not filtered: use another Query as a subquery instead.
 func (tx *Tx) Query(table string) *gorm.DB {
-	query := tx.db.Table(fmt.Sprintf("(SELECT * FROM %s WHERE %s) AS %[1]s", table, companyFilter), tx.Actor.CompanyID)
+	query := tx.db.Table(fmt.Sprintf("(SELECT * FROM %s WHERE company_id = ?) AS %[1]s", table), tx.Actor.CompanyID)
 	_ = query.AddError(tx.Flush()) // The query returns this error when it runs.
 	return query
 }

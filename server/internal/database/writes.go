@@ -60,7 +60,7 @@ func (tx *Tx) Update(previous, current model.Row) error {
 	if err := tx.Flush(); err != nil {
 		return err
 	}
-	err := tx.db.Model(current).Where(companyFilter+" AND id = ?", tx.Actor.CompanyID, previous.GetBase().ID).
+	err := tx.db.Model(current).Where("company_id = ? AND id = ?", tx.Actor.CompanyID, previous.GetBase().ID).
 		Select(columns).UpdateColumns(current).Error
 	if err != nil {
 		return fmt.Errorf("update %s: %w", current.TableName(), err)
@@ -81,7 +81,7 @@ func (tx *Tx) Modify(row model.Row, mutate func()) error {
 
 // Delete removes row.
 func (tx *Tx) Delete(row model.Row) error {
-	statement := fmt.Sprintf("DELETE FROM %s WHERE %s AND id = ?", row.TableName(), companyFilter)
+	statement := fmt.Sprintf("DELETE FROM %s WHERE company_id = ? AND id = ?", row.TableName())
 	if err := tx.Execute(statement, tx.Actor.CompanyID, row.GetBase().ID); err != nil {
 		return fmt.Errorf("delete from %s: %w", row.TableName(), err)
 	}
