@@ -38,6 +38,7 @@ export async function writeReadmeImage(
   await technician.setOffline(true);
   await queueInsert(technician, 'task_notes', {
     task_id: samples.taskId,
+    project_id: samples.projectId,
     body: 'East array is wired and tested.',
   });
   const task = await captureScreen(technician, 'TaskDetail');
