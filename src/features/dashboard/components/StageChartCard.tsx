@@ -87,7 +87,13 @@ const StageBar = memo(
             <AppText variant="amount">{count}</AppText>
             <View style={styles.rowTrack}>
               <View
-                style={[styles.rowBar, { backgroundColor, width: length }]}
+                style={[
+                  styles.rowBar,
+                  {
+                    backgroundColor,
+                    width: `${(100 * length) / MAX_BAR_LENGTH}%`,
+                  },
+                ]}
               />
             </View>
           </>
@@ -131,6 +137,6 @@ const styles = StyleSheet.create({
   columnLabel: { fontSize: 11 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   rowLabel: { flex: 1 },
-  rowTrack: { width: MAX_BAR_LENGTH },
+  rowTrack: { width: '36%' },
   rowBar: { height: 20, borderRadius: 5 },
 });

@@ -22,6 +22,9 @@ import { listMonthWeeks } from '../utils/calendar';
 import { AttendanceDaySheet } from './AttendanceDaySheet';
 import { AttendanceTotals } from './AttendanceTotals';
 
+/** The gap between days belongs to their touch targets. */
+const DAY_MARGIN = 2;
+
 interface AttendanceCalendarProps {
   employee: Employee;
 }
@@ -126,23 +129,27 @@ function DayCell({ date, status, onPress }: DayCellProps) {
     <Touchable
       aria-label={`${formatDate(date, 'withWeekday')}: ${statusLabel}`}
       onPress={onPress}
-      style={[
-        styles.day,
-        statusStyle && { backgroundColor: colors[`${statusStyle.tone}Tint`] },
-        date === today && styles.today,
-      ]}
+      style={styles.target}
     >
-      <AppText
-        variant="label"
-        color={statusStyle?.tone ?? (date > today ? 'secondaryText' : 'text')}
-        maxFontSizeMultiplier={1.5}
+      <View
+        style={[
+          styles.day,
+          statusStyle && { backgroundColor: colors[`${statusStyle.tone}Tint`] },
+          date === today && styles.today,
+        ]}
       >
-        {Number(date.slice(8))}
-      </AppText>
-      <View style={styles.dayIcon}>
-        {statusStyle && (
-          <Icon name={statusStyle.icon} size={13} color={statusStyle.tone} />
-        )}
+        <AppText
+          variant="label"
+          color={statusStyle?.tone ?? (date > today ? 'secondaryText' : 'text')}
+          maxFontSizeMultiplier={1.5}
+        >
+          {Number(date.slice(8))}
+        </AppText>
+        <View style={styles.dayIcon}>
+          {statusStyle && (
+            <Icon name={statusStyle.icon} size={13} color={statusStyle.tone} />
+          )}
+        </View>
       </View>
     </Touchable>
   );
@@ -151,10 +158,17 @@ function DayCell({ date, status, onPress }: DayCellProps) {
 const useStyles = createStyles(colors => ({
   card: { gap: spacing.xs, padding: spacing.md, paddingTop: spacing.xs },
   monthBar: { flexDirection: 'row', alignItems: 'center' },
-  week: { flexDirection: 'row', gap: spacing.xs },
+  week: { flexDirection: 'row', marginHorizontal: -DAY_MARGIN },
   fill: { flex: 1 },
   totals: { marginTop: spacing.sm },
-  day: { minWidth: 0, alignItems: 'center', borderRadius: radius.control },
+  target: { minWidth: 0 },
+  day: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginHorizontal: DAY_MARGIN,
+    borderRadius: radius.control,
+  },
   today: { borderWidth: 2, borderColor: colors.primary },
   dayIcon: { minHeight: 14 },
 }));

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   calculatePercent,
   getStageCount,
@@ -10,6 +10,9 @@ import { AppText, Card, Icon, ProgressBar } from '../../../shared/components';
 import { useFormatter } from '../../../shared/hooks';
 import { spacing } from '../../../theme';
 import type { Project, Stage } from '../../../types';
+
+const LABEL_WIDTH = 130;
+const PERCENT_WIDTH = 46;
 
 const MARKERS = {
   finished: { name: 'checkmark-circle', color: 'success' },
@@ -34,6 +37,7 @@ interface StagesCardProps {
 export function StagesCard({ project }: StagesCardProps) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatter();
+  const { fontScale } = useWindowDimensions();
   return (
     <Card title={t('projects.stages')} style={styles.card}>
       {STAGES.map(stage => {
@@ -47,7 +51,7 @@ export function StagesCard({ project }: StagesCardProps) {
             <Icon {...MARKERS[state]} />
             <AppText
               variant={state === 'current' ? 'amount' : 'body'}
-              style={styles.label}
+              style={[styles.label, { width: LABEL_WIDTH * fontScale }]}
             >
               {label}
             </AppText>
@@ -57,7 +61,11 @@ export function StagesCard({ project }: StagesCardProps) {
                 label={label}
                 color={state === 'finished' ? 'success' : 'primary'}
               />
-              <AppText variant="secondary" align="right" style={styles.percent}>
+              <AppText
+                variant="secondary"
+                align="right"
+                style={[styles.percent, { width: PERCENT_WIDTH * fontScale }]}
+              >
                 {formatPercent(percent)}
               </AppText>
             </View>
@@ -71,7 +79,7 @@ export function StagesCard({ project }: StagesCardProps) {
 const styles = StyleSheet.create({
   card: { gap: 9 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  label: { flexShrink: 1, minWidth: 116 },
+  label: { flexShrink: 1 },
   bar: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
-  percent: { minWidth: 46, fontVariant: ['tabular-nums'] },
+  percent: { fontVariant: ['tabular-nums'] },
 });

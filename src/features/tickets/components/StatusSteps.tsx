@@ -39,7 +39,7 @@ export function StatusSteps({ status }: StatusStepsProps) {
 
 const useStyles = createStyles(colors => ({
   steps: { flexDirection: 'row', gap: spacing.xs, marginTop: spacing.xs },
-  step: { flex: 1, gap: 6 },
+  step: { flexGrow: 1, flexShrink: 1, minWidth: '20%', gap: 6 },
   bar: {
     height: 6,
     borderRadius: radius.pill,

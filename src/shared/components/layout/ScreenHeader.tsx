@@ -68,6 +68,7 @@ export function ScreenHeader({
               variant={isTab ? 'tabTitle' : 'title'}
               color={color}
               numberOfLines={2}
+              maxFontSizeMultiplier={1.3}
               style={styles.title}
             >
               {title}
@@ -103,7 +104,7 @@ const useStyles = createStyles(colors => ({
     paddingHorizontal: spacing.xs,
   },
   tabTitleBar: { paddingLeft: spacing.lg },
-  title: { flex: 1, paddingRight: spacing.sm },
+  title: { flex: 1, paddingRight: spacing.sm, paddingVertical: spacing.xs },
   content: { ...contentColumn, paddingHorizontal: spacing.lg },
   brandContent: { gap: spacing.md, paddingBottom: spacing.lg },
 }));

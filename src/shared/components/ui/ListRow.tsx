@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   createStyles,
   spacing,
@@ -11,6 +11,9 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { PendingMark } from './PendingMark';
 import { Touchable } from './Touchable';
+
+/** Below this window width, relative to the text size, the text takes the icon tile's space and a third line. */
+const MIN_REGULAR_WIDTH = 300;
 
 interface ListRowProps {
   title: string;
@@ -27,7 +30,7 @@ interface ListRowProps {
   action?: ReactNode;
   /** The row shows a cloud while this record has a pending change. */
   recordId?: string;
-  /** Shows the title and subtitle in full, instead of two lines of each. */
+  /** Shows the title and subtitle in full, however many lines they take. */
   isUntruncated?: boolean;
   onPress?(): void;
 }
@@ -47,11 +50,14 @@ export function ListRow({
   onPress,
 }: ListRowProps) {
   const styles = useStyles();
-  const maxLineCount = isUntruncated ? undefined : 2;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_REGULAR_WIDTH;
+  const truncatedLineCount = isNarrow ? 3 : 2;
+  const maxLineCount = isUntruncated ? undefined : truncatedLineCount;
   const hasDetails = Boolean(value || trailing);
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {leading ?? (icon && !isNarrow && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.text}>
         <View style={styles.titleLine}>
           <AppText

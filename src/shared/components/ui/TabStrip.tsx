@@ -1,8 +1,12 @@
+import { useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { createStyles, spacing } from '../../../theme';
 import { AppText } from './AppText';
 import type { ChoiceProps } from './ChipBar';
 import { Touchable } from './Touchable';
+
+/** How much of the previous tab stays visible when the strip scrolls to a tab. */
+const SCROLL_MARGIN = 64;
 
 /** The underlined tabs of a detail screen. */
 export function TabStrip<Value extends string>({
@@ -11,8 +15,16 @@ export function TabStrip<Value extends string>({
   onChange,
 }: ChoiceProps<Value>) {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const tabOffsets = useRef(new Map<Value, number>());
+  const scrollToTab = (tab: Value) =>
+    scrollRef.current?.scrollTo({
+      x: Math.max(0, (tabOffsets.current.get(tab) ?? 0) - SCROLL_MARGIN),
+      animated: tab !== value,
+    });
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -27,7 +39,16 @@ export function TabStrip<Value extends string>({
             role="tab"
             aria-label={option.label}
             aria-selected={isSelected}
-            onPress={() => onChange(option.value)}
+            onLayout={({ nativeEvent }) => {
+              tabOffsets.current.set(option.value, nativeEvent.layout.x);
+              if (isSelected) {
+                scrollToTab(option.value);
+              }
+            }}
+            onPress={() => {
+              scrollToTab(option.value);
+              onChange(option.value);
+            }}
             style={[styles.tab, isSelected && styles.selected]}
           >
             <AppText
