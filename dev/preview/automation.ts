@@ -26,8 +26,8 @@ function openRoute(name: string, params?: object): void {
   });
 }
 
-/** Resolves once the DOM has not changed for IDLE_FRAME_COUNT frames. */
-async function waitForIdle(): Promise<void> {
+/** Resolves after IDLE_FRAME_COUNT consecutive frames with no DOM mutation and isBusy false. */
+async function waitForIdle(isBusy: () => boolean): Promise<void> {
   let frameCount = 0;
   const observer = new MutationObserver(() => (frameCount = 0));
   observer.observe(document.body, {
@@ -35,8 +35,9 @@ async function waitForIdle(): Promise<void> {
     childList: true,
     subtree: true,
   });
-  for (; frameCount < IDLE_FRAME_COUNT; frameCount++) {
+  while (frameCount < IDLE_FRAME_COUNT) {
     await new Promise(requestAnimationFrame);
+    frameCount = isBusy() ? 0 : frameCount + 1;
   }
   observer.disconnect();
 }
@@ -46,10 +47,16 @@ export function createAutomation(
   { storage }: DeviceServices,
   sessionManager: SessionManager,
 ) {
+  let pendingReadCount = 0;
+  const { getMany } = storage;
+  storage.getMany = keys => {
+    pendingReadCount++;
+    return getMany(keys).finally(() => pendingReadCount--);
+  };
   return {
     listRouteNames,
     openRoute,
-    waitForIdle,
+    waitForIdle: () => waitForIdle(() => pendingReadCount > 0),
     setFontScale,
     clearServerUrl: () => sessionManager.setServerUrl(''),
     stallStorageReads() {

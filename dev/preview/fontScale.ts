@@ -6,7 +6,7 @@ interface Fiber {
   return: Fiber | null;
 }
 
-const TEXT_SELECTOR = '[dir="auto"]';
+const TEXT_SELECTOR = '[dir="auto"], [dir="auto"] span';
 
 function findTextProps(fiber: Fiber | null): TextProps {
   if (!fiber) {

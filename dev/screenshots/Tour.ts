@@ -5,13 +5,12 @@ import { ROOT_DIRECTORY } from '../servers/apiServer';
 import type { Samples } from './samples';
 import { getEmail, type Scenario } from './scenarios';
 import type { Screen } from './screens';
-import { TourPage } from './TourPage';
+import { TIMEOUT_MS, TourPage } from './TourPage';
 import { PHONE, type Device, type Variant } from './variants';
 
 export const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 
 const MAX_IMAGE_HEIGHT = 1600;
-const TIMEOUT_MS = 60_000;
 
 /** Returns the height of the scrolling content that lies below the viewport. */
 function measureOverflow(): number {

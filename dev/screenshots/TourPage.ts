@@ -1,16 +1,23 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page, type Request } from '@playwright/test';
 import { en } from '../../src/i18n/locales/en';
 import { AppPage } from '../browser/AppPage';
 import { DEMO_PASSWORD } from '../demo/ApiCompany';
 import type { Screen } from './screens';
 
+export const TIMEOUT_MS = 60_000;
+
 /** Drives a preview by route, in the language of messages. */
 export class TourPage extends AppPage {
+  private readonly pendingRequests = new Set<Request>();
+
   constructor(
     page: Page,
     readonly messages = en,
   ) {
     super(page);
+    page.on('request', request => this.pendingRequests.add(request));
+    page.on('requestfinished', request => this.pendingRequests.delete(request));
+    page.on('requestfailed', request => this.pendingRequests.delete(request));
   }
 
   override async signIn(email: string): Promise<void> {
@@ -39,19 +46,19 @@ export class TourPage extends AppPage {
     if (screen.buttonName) {
       await this.pressButton(screen.buttonName);
     }
-    await this.waitForIdle();
   }
 
-  /** Waits until no skeleton or spinner is left. */
+  /** Waits until no skeleton, spinner or request is left. */
   async waitForContent(): Promise<void> {
     const { common, reports } = this.messages;
     const indicators = this.page.locator(
       `[aria-label="${common.loading}"], [aria-label="${reports.calculating}"]`,
     );
-    while ((await indicators.count()) > 0) {
-      await indicators.first().waitFor({ state: 'detached' });
+    const countPendingLoads = async () => {
       await this.waitForIdle();
-    }
+      return this.pendingRequests.size + (await indicators.count());
+    };
+    await expect.poll(countPendingLoads, { timeout: TIMEOUT_MS }).toBe(0);
   }
 
   waitForIdle(): Promise<void> {

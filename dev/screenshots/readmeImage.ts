@@ -1,4 +1,6 @@
 import path from 'node:path';
+import sharp from 'sharp';
+import type { StaffKey } from '../demo/staff';
 import { ROOT_DIRECTORY } from '../servers/apiServer';
 import type { Samples } from './samples';
 import { queueInsert } from './scenarios';
@@ -9,10 +11,22 @@ import { DEVICES, PHONE } from './variants';
 
 const IMAGE_PATH = path.join(ROOT_DIRECTORY, 'docs/images/screens.png');
 const HIGH_DENSITY = { deviceScaleFactor: 2 };
+const SAFE_AREA_INSETS = { top: 40, bottom: 14 };
 
 const STYLE = `
   body { display: flex; gap: 24px; width: max-content; margin: 0; padding: 32px; background: #dfe6f1; }
-  img { width: ${PHONE.width}px; border: 6px solid #151b26; border-radius: 32px; }`;
+  div { position: relative; display: flex; }
+  div::after { content: ''; position: absolute; inset: 17px 150px auto; height: 26px; border-radius: 13px; background: #05070b; }
+  img { width: ${PHONE.width}px; border: 6px solid #05070b; border-radius: 44px; }`;
+
+async function openPhone(tour: Tour, user: StaffKey): Promise<TourPage> {
+  const app = await tour.openApp(user, DEVICES[0], HIGH_DENSITY);
+  const session = await app.page.context().newCDPSession(app.page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', {
+    insets: SAFE_AREA_INSETS,
+  });
+  return app;
+}
 
 /** Writes the README's strip of five screens. */
 export async function writeReadmeImage(
@@ -20,21 +34,25 @@ export async function writeReadmeImage(
   samples: Samples,
 ): Promise<void> {
   const screens = listScreens(samples);
-  async function captureScreen(app: TourPage, name: string): Promise<string> {
+  async function openScreen(app: TourPage, name: string): Promise<void> {
     await app.openScreen(screens.find(screen => screen.name === name)!);
     await app.waitForContent();
+  }
+  async function captureScreen(app: TourPage, name: string): Promise<string> {
+    await openScreen(app, name);
     const image = await app.page.screenshot();
-    return `<img src="data:image/png;base64,${image.toString('base64')}">`;
+    return `<div><img src="data:image/png;base64,${image.toString('base64')}"></div>`;
   }
 
-  const admin = await tour.openApp('maya', DEVICES[0], HIGH_DENSITY);
+  const admin = await openPhone(tour, 'maya');
   const dashboard = await captureScreen(admin, 'Dashboard');
   const project = await captureScreen(admin, 'ProjectDetail-overview');
   const invoice = await captureScreen(admin, 'InvoiceDetail');
   await admin.page.emulateMedia({ colorScheme: 'dark' });
   const report = await captureScreen(admin, 'Report-profitAndLoss');
 
-  const technician = await tour.openApp('diego', DEVICES[0], HIGH_DENSITY);
+  const technician = await openPhone(tour, 'diego');
+  await openScreen(technician, 'TaskDetail'); // Downloads the task's thumbnails.
   await technician.setOffline(true);
   await queueInsert(technician, 'task_notes', {
     task_id: samples.taskId,
@@ -47,7 +65,9 @@ export async function writeReadmeImage(
   await page.setContent(
     `<!doctype html><style>${STYLE}</style>${dashboard}${project}${task}${invoice}${report}`,
   );
-  await page.locator('body').screenshot({ path: IMAGE_PATH });
+  await sharp(await page.locator('body').screenshot())
+    .png({ palette: true, dither: 0 })
+    .toFile(IMAGE_PATH);
   await Promise.all([
     admin.page.close(),
     technician.page.close(),

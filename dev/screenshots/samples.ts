@@ -40,7 +40,10 @@ export async function findSamples(admin: ApiUser) {
     findRow('tasks', row => isInProject(row) && row.status === 'in_progress'),
     findRow('equipment', isInProject),
     findRow('photos', isInProject),
-    findRow('invoices', row => row.status === 'part_paid'),
+    findRow(
+      'invoices',
+      row => row.status === 'part_paid' && row.bill_to_name === 'Luis Alvarez',
+    ),
     findRow('quotes', row => row.status === 'sent'),
     findRow('purchase_orders', row => row.status === 'sent'),
     findRow('stock_movements', row => row.type === 'receive'),
