@@ -1,3 +1,4 @@
+export * from './form/CustomerField';
 export * from './form/DateField';
 export * from './form/FieldFrame';
 export * from './form/FormScreen';

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import {
   Card,
+  CustomerField,
   DateField,
   FormScreen,
   NamedRecordField,
@@ -36,11 +37,9 @@ export function InvoiceFormScreen({ route }: ScreenProps<'InvoiceForm'>) {
       footer={<LiveTotalRow form={form} />}
     >
       <Card>
-        <NamedRecordField
+        <CustomerField
           control={control}
           name="customer_id"
-          table="customers"
-          label={t('enums.TableName.customers')}
           onPick={clearUnrelatedProject}
         />
         <NamedRecordField

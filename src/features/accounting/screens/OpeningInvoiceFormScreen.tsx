@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import {
   Card,
+  CustomerField,
   DateField,
   FormScreen,
-  NamedRecordField,
   Notice,
   NumberField,
   TextField,
@@ -26,12 +26,7 @@ export function OpeningInvoiceFormScreen() {
         message={t('accounting.opening.notice')}
       />
       <Card>
-        <NamedRecordField
-          control={control}
-          name="customer_id"
-          table="customers"
-          label={t('enums.TableName.customers')}
-        />
+        <CustomerField control={control} name="customer_id" />
         <TextField
           control={control}
           name="opening_number"

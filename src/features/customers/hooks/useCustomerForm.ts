@@ -27,7 +27,10 @@ const customerSchema = zCustomer
 
 export type CustomerValues = z.output<typeof customerSchema>;
 
-export function useCustomerForm(customerId: string | undefined) {
+export function useCustomerForm(
+  customerId: string | undefined,
+  newCustomerId: string | undefined,
+) {
   const { t } = useTranslation();
   const saveAndClose = useSaveAndClose();
   const customer = useRowSnapshot('customers', customerId);
@@ -67,11 +70,12 @@ export function useCustomerForm(customerId: string | undefined) {
       : fields;
     const change = customer
       ? buildUpdate('customers', customer, values)
-      : buildInsert('customers', values);
+      : buildInsert('customers', { ...values, id: newCustomerId });
     await saveAndClose([change], {
-      nextRoute: customer
-        ? undefined
-        : { name: 'CustomerDetail', params: { customerId: change.row.id } },
+      nextRoute:
+        customer || newCustomerId
+          ? undefined
+          : { name: 'CustomerDetail', params: { customerId: change.row.id } },
     });
   };
 

@@ -17,7 +17,7 @@ export function CustomerFormScreen({ route }: ScreenProps<'CustomerForm'>) {
   const { t } = useTranslation();
   const customerId = route.params?.customerId;
   const { form, customer, saveCustomer, canEditProfile, hidesBillingAddress } =
-    useCustomerForm(customerId);
+    useCustomerForm(customerId, route.params?.newCustomerId);
   const { control } = form;
   const typeOptions = useEnumOptions('CustomerType');
   const title = t(

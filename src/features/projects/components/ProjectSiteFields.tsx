@@ -4,8 +4,8 @@ import { buildProjectName } from '../../../domain/projects';
 import {
   Card,
   Columns,
+  CustomerField,
   DetailRow,
-  NamedRecordField,
   NumberField,
   TextField,
 } from '../../../shared/components';
@@ -55,11 +55,9 @@ export function ProjectSiteFields({
           value={customer?.name}
         />
       ) : (
-        <NamedRecordField
+        <CustomerField
           control={control}
           name="customer_id"
-          table="customers"
-          label={t('fields.customer_id')}
           onPick={copySiteAddress}
         />
       )}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import {
   Card,
+  CustomerField,
   DateField,
   DetailRow,
   FormScreen,
@@ -48,11 +49,9 @@ export function QuoteFormScreen({ route }: ScreenProps<'QuoteForm'>) {
       )}
       <Card>
         {canPickCustomer ? (
-          <NamedRecordField
+          <CustomerField
             control={control}
             name="customer_id"
-            table="customers"
-            label={t('fields.customer_id')}
             onPick={fillSiteAddress}
           />
         ) : (

@@ -3,6 +3,7 @@ import { canBeTicketAssignee } from '../../../domain/tickets';
 import {
   Avatar,
   Card,
+  CustomerField,
   FormScreen,
   ListRow,
   NamedRecordField,
@@ -38,11 +39,9 @@ export function TicketFormScreen({ route }: ScreenProps<'TicketForm'>) {
       )}
       <Card>
         {!givenCustomer && (
-          <NamedRecordField
+          <CustomerField
             control={control}
             name="customer_id"
-            table="customers"
-            label={t('fields.customer_id')}
             onPick={editor.resetProject}
           />
         )}

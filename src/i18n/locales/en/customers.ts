@@ -1,6 +1,7 @@
 export const customers = {
   search: 'Search by name or phone',
   add: 'Add customer',
+  askToAdd: 'No customers yet. Ask sales or an admin to add one.',
   import: 'Import from a spreadsheet',
   editBillingAddress: 'Edit billing address',
   sameAsSite: 'Same as site',

@@ -3,6 +3,8 @@ import type { customers as english } from '../en/customers';
 export const customers: typeof english = {
   search: 'Buscar por nombre o teléfono',
   add: 'Añadir cliente',
+  askToAdd:
+    'Todavía no hay clientes. Pide a ventas o a un administrador que añada uno.',
   import: 'Importar de una hoja de cálculo',
   editBillingAddress: 'Editar dirección de facturación',
   sameAsSite: 'Igual que la obra',

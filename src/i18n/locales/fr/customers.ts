@@ -3,6 +3,8 @@ import type { customers as english } from '../en/customers';
 export const customers: typeof english = {
   search: 'Rechercher un nom ou un numéro',
   add: 'Ajouter un client',
+  askToAdd:
+    'Aucun client pour l’instant. Demandez à un commercial ou à un admin d’en ajouter un.',
   import: 'Importer depuis un tableur',
   editBillingAddress: 'Modifier l’adresse de facturation',
   sameAsSite: 'Identique au chantier',

@@ -58,6 +58,7 @@ export function MultiRecordField<Draft extends FieldValues, Values>({
       {isOpen && (
         <OptionSheet
           isSearchable
+          isMultiple
           title={boxProps.label}
           options={options.filter(option => option.value !== excludedId)}
           selectedValues={ids}

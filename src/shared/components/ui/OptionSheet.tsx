@@ -23,6 +23,8 @@ export interface SheetOption<
 interface OptionListProps<Value extends string> {
   options: readonly SheetOption<Value>[];
   selectedValues?: readonly (Value | null)[];
+  /** Options are announced as checkboxes instead of radio buttons. */
+  isMultiple?: boolean;
   /** The caller closes the sheet, or leaves it open for a multiple choice. */
   onSelect(value: Value): void;
 }
@@ -32,6 +34,8 @@ interface OptionSheetProps<
 > extends OptionListProps<Value> {
   title: string;
   isSearchable?: boolean;
+  /** Shown by a searchable sheet that has no options. */
+  emptyMessage?: string;
   /** A button below the options. */
   action?: Action;
   onClose(): void;
@@ -44,6 +48,7 @@ const getSearchText = cacheByIdentity((option: SheetOption) =>
 export function OptionSheet<Value extends string>({
   title,
   isSearchable,
+  emptyMessage,
   action,
   onClose,
   ...listProps
@@ -51,7 +56,7 @@ export function OptionSheet<Value extends string>({
   return (
     <Sheet title={title} isTall={isSearchable} onClose={onClose}>
       {isSearchable ? (
-        <SearchableOptions {...listProps} />
+        <SearchableOptions emptyMessage={emptyMessage} {...listProps} />
       ) : (
         <ScrollView>
           {listProps.options.map(option => (
@@ -66,8 +71,9 @@ export function OptionSheet<Value extends string>({
 
 function SearchableOptions<Value extends string>({
   options,
+  emptyMessage,
   ...rowProps
-}: OptionListProps<Value>) {
+}: OptionListProps<Value> & Pick<OptionSheetProps<Value>, 'emptyMessage'>) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const matches = useMemo(
@@ -89,7 +95,9 @@ function SearchableOptions<Value extends string>({
         renderItem={({ item }) => <OptionRow option={item} {...rowProps} />}
         ListEmptyComponent={
           <AppText color="secondaryText" align="center" style={styles.empty}>
-            {t(query ? 'common.noMatches.title' : 'common.noOptions')}
+            {query
+              ? t('common.noMatches.title')
+              : (emptyMessage ?? t('common.noOptions'))}
           </AppText>
         }
       />
@@ -107,12 +115,13 @@ interface OptionRowProps<Value extends string> extends Omit<
 function OptionRow<Value extends string>({
   option,
   selectedValues = [],
+  isMultiple,
   onSelect,
 }: OptionRowProps<Value>) {
   const isSelected = selectedValues.includes(option.value);
   return (
     <Touchable
-      role="radio"
+      role={isMultiple ? 'checkbox' : 'radio'}
       aria-checked={isSelected}
       onPress={() => onSelect(option.value)}
       style={styles.row}

@@ -1,4 +1,5 @@
 export type CustomerParams = {
   CustomerDetail: { customerId: string };
-  CustomerForm: { customerId?: string } | undefined;
+  /** newCustomerId is the ID to save a new customer with. The form then returns to its caller instead of opening the customer. */
+  CustomerForm: { customerId?: string; newCustomerId?: string } | undefined;
 };
