@@ -121,6 +121,19 @@ test('reordering an item without a supplier asks for one', async () => {
   expect(server.appliedChanges).toEqual([]);
 });
 
+test('a supplier typed in the reorder list is saved on the ordered item', async () => {
+  const { server } = await renderAs('store');
+  await navigateTo('ReorderList');
+  await fillField('Supplier for the items that have none', 'Peak Electrical');
+
+  await pressButton('Create purchase order');
+
+  expect(server.appliedChanges).toMatchObject([
+    { table: 'purchase_orders' },
+    { table: 'items', row: { id: panel.id, supplier: 'Peak Electrical' } },
+  ]);
+});
+
 test('deleting an item with movements offers Archive', async () => {
   const { server } = await renderAs('store');
   await navigateTo('ItemDetail', { itemId: panel.id });

@@ -173,3 +173,22 @@ test('assigning tasks to someone on leave asks first', async () => {
   await pressControl('radio', /Theo Brandt/);
   expect(screen.getByText('Theo Brandt is on leave')).toBeOnTheScreen();
 });
+
+test.each([
+  ['Nora Whitfield · 7.04 kWp', 'Nora Whitfield · 8 kWp'],
+  ['Juniper Lane', 'Juniper Lane'],
+])('a project named %s is named %s after resizing', async (name, expected) => {
+  await renderProjects({
+    rows: { projects: [{ ...project, name, system_kwp: '7.04' }] },
+  });
+  await runMenuAction('Edit project');
+  await fillField('System size', '8');
+  await pressButton('Save');
+  expect(screen.getByRole('heading', { name: expected })).toBeOnTheScreen();
+});
+
+test('a project opens on its materials for a store keeper', async () => {
+  await renderProjects({ role: 'store' });
+  await navigateTo('ProjectDetail', { projectId: project.id });
+  expect(screen.getByRole('tab', { name: 'Materials' })).toBeSelected();
+});

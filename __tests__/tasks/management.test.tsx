@@ -51,6 +51,20 @@ test("the assignee picker counts a person's open tasks on the due date", async (
   expect(screen.getByText('Technician · 2 tasks on Mar 10')).toBeOnTheScreen();
 });
 
+test('a person checked in the crew picker joins the crew', async () => {
+  const server = await renderManagerApp();
+  await pressMenuAction('Edit task');
+  await pressButton(/^Crew/);
+
+  await pressControl('checkbox', /^Diego Ramos/);
+  await pressButton('Done');
+  await pressButton('Save');
+
+  expect(server.appliedChanges).toMatchObject([
+    { row: { crew_ids: [technicianId] } },
+  ]);
+});
+
 test('assigning someone on approved leave shows a warning', async () => {
   const employee = buildRow('employees', { user_id: technicianId });
   const leave = buildRow('leave_requests', {

@@ -7,7 +7,7 @@ import {
   type ReorderSuggestion,
 } from '../../../domain/reorder';
 import { parseTypedNumber } from '../../../domain/typedNumbers';
-import { buildInsert } from '../../../services/sync';
+import { buildInsert, buildUpdate } from '../../../services/sync';
 import { useDiscardGuard } from '../../../shared/components';
 import {
   useFormatter,
@@ -84,10 +84,12 @@ export function useReorderList() {
       : [],
   );
   const orders = groupIntoOrders(requests);
-  const supplierError = requests.some(({ item }) => !item.supplier)
-    ? validateValue(zName, fallbackSupplier.trim() || null).error?.issues[0]
-        .message
-    : undefined;
+  const fallbackRequests = requests.filter(({ item }) => !item.supplier);
+  const supplierError =
+    fallbackRequests.length > 0
+      ? validateValue(zName, fallbackSupplier.trim() || null).error?.issues[0]
+          .message
+      : undefined;
   const hasErrors =
     Boolean(supplierError) || entries.some(entry => entry.error);
 
@@ -96,9 +98,14 @@ export function useReorderList() {
     if (hasErrors || !navigation.isFocused()) {
       return;
     }
-    const changes = orders.map(order => buildInsert('purchase_orders', order));
+    const orderChanges = orders.map(order =>
+      buildInsert('purchase_orders', order),
+    );
+    const supplierChanges = fallbackRequests.map(({ item, supplier }) =>
+      buildUpdate('items', item, { supplier }),
+    );
     if (
-      !(await saveChanges(changes, {
+      !(await saveChanges([...orderChanges, ...supplierChanges], {
         successMessage: t('inventory.reorder.created', {
           count: orders.length,
         }),
@@ -106,9 +113,9 @@ export function useReorderList() {
     ) {
       return;
     }
-    if (changes.length === 1) {
+    if (orderChanges.length === 1) {
       navigation.replace('PurchaseOrderDetail', {
-        purchaseOrderId: changes[0].row.id,
+        purchaseOrderId: orderChanges[0].row.id,
       });
     } else {
       navigation.replace('PurchaseOrderList');

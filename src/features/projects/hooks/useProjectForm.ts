@@ -36,12 +36,19 @@ export function useProjectForm(params: StackParams['ProjectForm'] = {}) {
   const quote = useRowSnapshot('quotes', params.quoteId);
   const quoteProject = useRowsBy('projects', 'quote_id', quote?.id).at(0);
 
+  const buildDefaultName = ({
+    customer_id,
+    system_kwp,
+  }: Pick<Project, 'customer_id' | 'system_kwp'>) => {
+    const customerName = getCustomer(customer_id)?.name;
+    return customerName && buildProjectName(customerName, system_kwp);
+  };
+
   const customer = getCustomer(quote?.customer_id ?? params.customerId);
   const suggestedTemplate =
     quote && suggestTemplate(templates, quote.system_kwp);
   const form = useAppForm(buildProjectSchema(t), {
     customer_id: customer?.id ?? null,
-    name: null,
     site_address: quote?.site_address ?? customer?.site_address ?? null,
     system_kwp: quote?.system_kwp ?? null,
     panel_count: quote?.panel_count ?? null,
@@ -54,14 +61,17 @@ export function useProjectForm(params: StackParams['ProjectForm'] = {}) {
     budget: null,
     manager_id: user.id,
     ...project,
+    // A default name stays blank in the form, so that it follows the customer and the size.
+    name:
+      project && project.name !== buildDefaultName(project)
+        ? project.name
+        : null,
   });
 
-  const buildRowValues = ({ templateId: _, ...values }: ProjectFormValues) => {
-    const customerName = getCustomer(values.customer_id)?.name;
-    const defaultName =
-      customerName && buildProjectName(customerName, values.system_kwp);
-    return { ...values, name: values.name ?? defaultName };
-  };
+  const buildRowValues = ({ templateId: _, ...values }: ProjectFormValues) => ({
+    ...values,
+    name: values.name ?? buildDefaultName(values),
+  });
 
   const updateProject = async (row: Project, values: ProjectFormValues) => {
     const change = buildUpdate('projects', row, buildRowValues(values));

@@ -5,7 +5,12 @@ import {
   TabStrip,
   UnavailableScreen,
 } from '../../../shared/components';
-import { useParamState, usePermissions, useRow } from '../../../shared/hooks';
+import {
+  useCurrentUser,
+  useParamState,
+  usePermissions,
+  useRow,
+} from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation';
 import { ProjectCostsTab } from '../components/ProjectCostsTab';
 import { ProjectHeading } from '../components/ProjectHeading';
@@ -38,7 +43,9 @@ export function ProjectDetailScreen({
     usePermissions(),
     useHasOwnTask(params.projectId),
   );
-  const [chosenTab, setTab] = useParamState(params, params.tab ?? 'overview');
+  const defaultTab =
+    useCurrentUser().role === 'store' ? 'materials' : 'overview';
+  const [chosenTab, setTab] = useParamState(params, params.tab ?? defaultTab);
   if (!project) {
     return <UnavailableScreen title={t('enums.TableName.projects')} />;
   }
