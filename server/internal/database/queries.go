@@ -102,8 +102,10 @@ func (a Array[T]) Value() (driver.Value, error) { return []T(a), nil }
 // IsReferenced reports whether a row of any of tables holds id in column.
 func (tx *Tx) IsReferenced(column, id string, tables ...string) (bool, error) {
 	for _, table := range tables {
-		if isReferenced, err := tx.Exists(table, column+" = ?", id); isReferenced || err != nil {
-			return isReferenced, err
+		// With a LIMIT, a column of few distinct values is scanned sequentially, in the hope of an early match.
+		var rowCount int64
+		if err := tx.Query(table).Where(column+" = ?", id).Count(&rowCount).Error; rowCount > 0 || err != nil {
+			return rowCount > 0, err
 		}
 	}
 	return false, nil

@@ -2,6 +2,7 @@ package syncengine
 
 import (
 	"fmt"
+	"slices"
 
 	"sunwright/server/api"
 	"sunwright/server/internal/database"
@@ -137,20 +138,23 @@ func newVisibilityObserver[T model.Row](field string) database.Observer {
 
 // addScopeEntries adds an entry for each row in scope and each user who reads only part of that row's table.
 func addScopeEntries(tx *database.Tx, scope []dependentRows, parentID string, users ...*model.User) error {
-	for _, user := range users {
-		for _, rows := range scope {
-			table := rows.prototype.TableName()
-			if policy.GetGrant(user.Role, table).Read.Access() != api.AccessSome {
-				continue
-			}
-			columns := "id AS row_id"
-			if _, isPartitioned := rows.prototype.(model.PartitionedRow); isPartitioned {
-				columns += ", project_id AS partition_id"
-			}
-			var entries []database.SyncEntry
-			if err := tx.Query(table).Select(columns).Where(rows.condition, parentID).Scan(&entries).Error; err != nil {
-				return fmt.Errorf("list %s in scope: %w", table, err)
-			}
+	for _, rows := range scope {
+		table := rows.prototype.TableName()
+		partialReaders := slices.DeleteFunc(slices.Clone(users), func(user *model.User) bool {
+			return policy.GetGrant(user.Role, table).Read.Access() != api.AccessSome
+		})
+		if len(partialReaders) == 0 {
+			continue
+		}
+		columns := "id AS row_id"
+		if _, isPartitioned := rows.prototype.(model.PartitionedRow); isPartitioned {
+			columns += ", project_id AS partition_id"
+		}
+		var entries []database.SyncEntry
+		if err := tx.Query(table).Select(columns).Where(rows.condition, parentID).Scan(&entries).Error; err != nil {
+			return fmt.Errorf("list %s in scope: %w", table, err)
+		}
+		for _, user := range partialReaders {
 			for _, entry := range entries {
 				entry.Table, entry.UserID = table, user.ID
 				tx.AddSyncEntry(entry)
