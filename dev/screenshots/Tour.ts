@@ -70,7 +70,7 @@ export class Tour {
       this.errors.push(
         `${scenario.name} ${screenName} (${device.locale}): ${message}`,
       );
-    if (expectedState !== 'error') {
+    if (!scenario.expectsConsoleErrors) {
       watchConsoleErrors(app.page, reportError);
     }
     const screens = await scenario.prepare(app, samples);

@@ -52,7 +52,9 @@ export async function writeReadmeImage(
   const report = await captureScreen(admin, 'Report-profitAndLoss');
 
   const technician = await openPhone(tour, 'diego');
-  await openScreen(technician, 'TaskDetail'); // Downloads the task's thumbnails.
+  await openScreen(technician, 'TaskDetail');
+  // Both of the task's thumbnails must be cached before the network goes.
+  await technician.page.locator('img').nth(1).waitFor({ state: 'attached' });
   await technician.setOffline(true);
   await queueInsert(technician, 'task_notes', {
     task_id: samples.taskId,

@@ -15,6 +15,7 @@ export interface Scenario {
   user?: StaffKey | 'newAdmin';
   /** What the screens show in place of their content. */
   expectedState?: 'loading' | 'error' | 'forbidden';
+  expectsConsoleErrors?: boolean;
   /** Puts the app in the state, and returns the screens to open. */
   prepare(app: TourPage, samples: Samples): Promise<Screen[]>;
 }
@@ -106,9 +107,29 @@ export const SCENARIOS: Scenario[] = [
     name: 'error',
     user: 'maya',
     expectedState: 'error',
-    async prepare(app, samples) {
+    expectsConsoleErrors: true,
+    async prepare(app) {
+      await app.page.route('**/audit-logs*', route =>
+        route.fulfill({
+          status: 500,
+          json: { code: 'internal_error', message: 'Injected failure' },
+        }),
+      );
+      return [
+        { name: 'AuditLog', routeName: 'AuditLog' },
+        // Without its params, the screen throws while it renders.
+        { name: 'ProjectDetail', routeName: 'ProjectDetail' },
+      ];
+    },
+  },
+  {
+    name: 'storage-failure',
+    user: 'maya',
+    expectsConsoleErrors: true,
+    async prepare(app) {
       await app.page.evaluate(() => window.automation.failStorageReads());
-      return selectScreens(samples, LAZY_SCREENS);
+      // When a table cannot be read, the app downloads the replica again.
+      return [{ name: 'InitialSync', routeName: 'TemplateList' }];
     },
   },
   {

@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
   },
   title: { marginTop: spacing.md },
   message: { maxWidth: 300 },
-  actions: { minWidth: 156, gap: spacing.sm, marginTop: spacing.md },
+  actions: { minWidth: 208, gap: spacing.sm, marginTop: spacing.md },
 });
