@@ -17,7 +17,9 @@ type SyncEntry struct {
 	RowID       string
 	UserID      string
 	PartitionID string
-	Deleted     bool
+	// Deleted stays set if the ID is inserted again, as a natural key's is. A user who read the old row
+	// and cannot read the new one must still be sent the removal.
+	Deleted bool
 }
 
 // SyncClock is the time of a company's latest sync entry, with the epoch that a restore renews.
@@ -51,6 +53,7 @@ func removeSupersededEntries(entries []SyncEntry) []SyncEntry {
 	for _, entry := range entries {
 		key := [3]string{entry.Table, entry.RowID, entry.UserID}
 		if index, found := indexes[key]; found {
+			entry.Deleted = entry.Deleted || latest[index].Deleted
 			latest[index] = entry
 			continue
 		}
@@ -84,7 +87,8 @@ func (tx *Tx) deferEntries() {
 		FROM unnest( ?::text[], ?::text[], ?::text[], ?::text[], ?::boolean[])
 			WITH ORDINALITY AS entry (table_name, row_id, user_id, partition_id, deleted, ordinal)
 		ON CONFLICT (company_id, row_id, table_name, user_id)
-		DO UPDATE SET synced_at = excluded.synced_at, partition_id = excluded.partition_id, deleted = excluded.deleted`,
+		DO UPDATE SET synced_at = excluded.synced_at, partition_id = excluded.partition_id,
+			deleted = sync_entries.deleted OR excluded.deleted`,
 		tx.Actor.CompanyID, tx.Now, tables, rowIDs, userIDs, partitionIDs, deletedFlags)
 }
 
