@@ -74,6 +74,24 @@ test('an accountant who becomes a technician keeps no invoice or cost', async ()
   expect(await readRows(client, 'items')).toHaveLength(1);
 });
 
+test('staged pages whose removal failed do not keep a row on disk', async () => {
+  const rows = { customers: [customer] };
+  const { client, server, device } = await startClient({ rows });
+  server.database.pageSize = 1;
+  server.database.putRows({ items: [{}, {}] });
+  await advanceTime();
+  await client.replica.erase();
+  jest
+    .spyOn(client.replica, 'removeStagedPages')
+    .mockRejectedValueOnce(new Error('The write failed'));
+  expect(await client.requestSync()).toBe(false);
+
+  server.database.deleteRow('customers', customer.id);
+  await client.requestSync();
+
+  expect(readStorageText(device)).not.toContain(customer.id);
+});
+
 test('a new scope keeps the queue', async () => {
   const { client, server, user } = await startClient({ role: 'sales' });
   server.delayMs = 1000;

@@ -10,6 +10,8 @@ export interface Checkpoint {
   permissions: PermissionTable;
   /** False until a pull from the start has stored its last page. */
   isComplete: boolean;
+  /** Staged pages are removed after this checkpoint is stored. In case that was interrupted, the next pull repeats it. */
+  followsStagedPages?: boolean;
   /** The pages that the pull from the start was expected to take, for its progress bar. */
   initialPageCount: number;
   storedPageCount: number;

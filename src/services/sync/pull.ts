@@ -85,6 +85,7 @@ function storePages(
     scopeKey: lastPage.scope_key,
     permissions: previous?.permissions ?? lastPage.permissions ?? {},
     isComplete: !lastPage.has_more,
+    followsStagedPages: previous?.isComplete === false,
     initialPageCount:
       previous?.initialPageCount ??
       Math.ceil((lastPage.entry_count ?? 1) / ENTRIES_PER_PAGE),
@@ -98,13 +99,14 @@ function storePages(
       return checkpoint;
     }
     const { queue } = store.getState();
-    const hasStagedPages = previous?.isComplete === false;
     const hasConfirmedChanges = queue.acceptedSequenceNumber > 0;
     const nextQueue = hasConfirmedChanges
       ? removeAcceptedChanges(queue)
       : queue;
-    if (hasStagedPages) {
+    if (checkpoint.followsStagedPages) {
       await replica.mergeStagedPages();
+    } else if (previous?.followsStagedPages) {
+      await replica.removeStagedPages();
     }
     if (!previous?.isComplete) {
       await loadQueuedRows(context, nextQueue.changes);
@@ -115,7 +117,7 @@ function storePages(
       hasConfirmedChanges ? listChangedQueueLists(queue, nextQueue) : {},
     );
     store.dispatch(replicaUpdated({ tables, checkpoint, queue: nextQueue }));
-    if (hasStagedPages) {
+    if (checkpoint.followsStagedPages) {
       await replica.removeStagedPages();
     }
     return checkpoint;
