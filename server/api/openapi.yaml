@@ -706,6 +706,9 @@ components:
         employee_id:
           $ref: '#/components/schemas/Id'
           description: An existing employee to link to the user.
+        server_address:
+          $ref: '#/components/schemas/Name'
+          description: The address that the mail tells the user to connect to.
     Session:
       description: Tokens and the signed-in user.
       type: object

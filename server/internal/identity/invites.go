@@ -30,7 +30,7 @@ func (s *Service) InviteUser(ctx context.Context, actor model.Actor, request api
 				return err
 			}
 		}
-		if err := s.mailCode(tx, user, invitePurpose); err != nil {
+		if err := s.mailCode(tx, user, invitePurpose, request.ServerAddress); err != nil {
 			return err
 		}
 		row, err = syncengine.EncodeRow(tx, user.TableName(), user.ID)

@@ -131,3 +131,12 @@ func TestInviteWithAnotherCompanysEmployeeCreatesNoUser(t *testing.T) {
 	f.postInvite().RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
 	require.Len(t, f.company.Admin.ListRows("users"), 1)
 }
+
+func TestInviteMailNamesTheServerAddress(t *testing.T) {
+	f := newInviteFixture(t)
+	f.request.ServerAddress = new("solar.example.com")
+
+	f.inviteUser()
+
+	require.Contains(t, f.server.Mailbox.ListMessages(f.request.Email)[0].Text, "enter: solar.example.com")
+}

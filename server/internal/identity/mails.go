@@ -8,7 +8,8 @@ import (
 )
 
 // mailCode issues a code of purpose and queues its mail. A recipient with no language gets the actor's.
-func (s *Service) mailCode(tx *database.Tx, recipient *model.User, purpose codePurpose) error {
+// The mail names serverAddress unless it is nil.
+func (s *Service) mailCode(tx *database.Tx, recipient *model.User, purpose codePurpose, serverAddress *string) error {
 	code, err := s.issueCode(tx, recipient.ID, purpose)
 	if err != nil {
 		return err
@@ -24,6 +25,7 @@ func (s *Service) mailCode(tx *database.Tx, recipient *model.User, purpose codeP
 	localizer := translation.NewLocalizer(translation.GetLanguageTag(recipient.Language), translation.GetLanguageTag(sender.Language))
 	parameters := translation.Parameters{
 		"Name": recipient.Name, "Email": recipient.Email, "Sender": sender.Name, "Company": company.Name, "Code": code,
+		"ServerAddress": serverAddress,
 	}
 	return mail.Enqueue(tx, mail.Message{
 		To:      recipient.Email,

@@ -24,7 +24,7 @@ func (s *Service) RequestReset(ctx context.Context, email, clientIP string) erro
 	if err != nil || user == nil || !user.Active {
 		return err
 	}
-	return s.store.Write(ctx, newActor(user), func(tx *database.Tx) error { return s.mailCode(tx, user, resetPurpose) })
+	return s.store.Write(ctx, newActor(user), func(tx *database.Tx) error { return s.mailCode(tx, user, resetPurpose, nil) })
 }
 
 // ConfirmReset sets a password with a reset or invite code, ends the user's sessions and starts a new one.

@@ -77,6 +77,7 @@ export * from './ui/Sheet';
 export * from './ui/SignatureView';
 export * from './ui/Skeleton';
 export * from './ui/StatusBadge';
+export * from './ui/StepHeading';
 export * from './ui/TabStrip';
 export * from './ui/ToastHost';
 export * from './ui/Touchable';

@@ -4,12 +4,12 @@ import {
   Card,
   OnlineFormScreen,
   TextField,
+  StepHeading,
 } from '../../../shared/components';
 import {
   AccountEmailField,
   NewPasswordField,
 } from '../components/CredentialFields';
-import { FormIntroduction } from '../components/FormIntroduction';
 import { useRedeemCodeForm } from '../hooks/useRedeemCodeForm';
 import type { AuthScreenProps } from '../utils/authParams';
 
@@ -26,9 +26,9 @@ export function RedeemCodeScreen({ route }: AuthScreenProps<'RedeemCode'>) {
       submitLabel={t(`auth.${purpose}.submit`)}
       onSubmit={redeemCode}
     >
-      <FormIntroduction
+      <StepHeading
         icon={isInvite ? 'people-outline' : 'mail-unread-outline'}
-        heading={t(`auth.${purpose}.heading`)}
+        title={t(`auth.${purpose}.heading`)}
         message={t(`auth.${purpose}.message`, { email })}
       />
       <Card>

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { requestReset } from '../../../services/api/endpoints/auth.api';
-import { Card, OnlineFormScreen } from '../../../shared/components';
+import {
+  Card,
+  OnlineFormScreen,
+  StepHeading,
+} from '../../../shared/components';
 import { useAppForm } from '../../../shared/hooks';
 import { zEmail } from '../../../types';
 import { AccountEmailField } from '../components/CredentialFields';
-import { FormIntroduction } from '../components/FormIntroduction';
 import { useAuthServer } from '../hooks/useAuthServer';
 import type { AuthScreenProps } from '../utils/authParams';
 
@@ -32,9 +35,9 @@ export function RequestResetScreen({
       submitLabel={t('auth.requestReset.submit')}
       onSubmit={sendCode}
     >
-      <FormIntroduction
+      <StepHeading
         icon="key-outline"
-        heading={t('auth.requestReset.heading')}
+        title={t('auth.requestReset.heading')}
         message={t('auth.requestReset.message')}
       />
       <Card>

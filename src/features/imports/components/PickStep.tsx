@@ -6,12 +6,12 @@ import {
   RowGroup,
   Screen,
   ScrollBody,
+  StepHeading,
 } from '../../../shared/components';
 import type { ImportTable } from '../utils/importTables';
 import type { ImportIssue } from '../utils/issues';
 import { describeImportIssue } from '../utils/labels';
 import { NoteRow } from './NoteRow';
-import { StepHeading } from './StepHeading';
 
 interface PickStepProps {
   table: ImportTable;

@@ -6,11 +6,11 @@ import {
   ProgressBar,
   Screen,
   ScrollBody,
+  StepHeading,
 } from '../../../shared/components';
 import { useFormatter } from '../../../shared/hooks';
 import type { ImportRun } from '../hooks/useImportRun';
 import type { ImportTable } from '../utils/importTables';
-import { StepHeading } from './StepHeading';
 
 interface ProgressStepProps {
   table: ImportTable;

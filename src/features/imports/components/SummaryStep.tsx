@@ -11,12 +11,12 @@ import {
   RecordList,
   RowGroup,
   Screen,
+  StepHeading,
 } from '../../../shared/components';
 import { useAppSelector, useFormatter } from '../../../shared/hooks';
 import type { ImportRun } from '../hooks/useImportRun';
 import type { ImportTable } from '../utils/importTables';
 import { IssueRow } from './IssueRow';
-import { StepHeading } from './StepHeading';
 
 interface SummaryHeaderProps {
   table: ImportTable;

@@ -8,7 +8,9 @@ import {
 import { zId, zInviteRequest, type Employee } from '../../../types';
 import { useSendInvite } from './useSendInvite';
 
-const inviteSchema = zInviteRequest.extend({ employee_id: zId.nullable() });
+const inviteSchema = zInviteRequest
+  .omit({ server_address: true })
+  .extend({ employee_id: zId.nullable() });
 
 export function isLinkableEmployee(employee: Employee): boolean {
   return !employee.user_id && !employee.archived_at;

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { formatServerUrl } from '../../../domain/serverUrls';
 import { inviteUser } from '../../../services/api/endpoints/users.api';
 import { useSyncClient } from '../../../shared/hooks';
 import { showToast } from '../../../shared/utils';
@@ -9,7 +10,10 @@ export function useSendInvite(): (request: InviteRequest) => Promise<void> {
   const { t } = useTranslation();
   const client = useSyncClient();
   return async request => {
-    await inviteUser(client.api, request);
+    await inviteUser(client.api, {
+      ...request,
+      server_address: formatServerUrl(client.account.serverUrl),
+    });
     showToast('success', t('users.invite.sent', { email: request.email }));
     client.requestSync();
   };

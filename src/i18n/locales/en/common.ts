@@ -68,7 +68,7 @@ export const common = {
   },
   noMatches: {
     title: 'No matches',
-    message: 'Try another word, or clear the filters.',
+    message: 'Nothing fits this search or filter.',
   },
   noOptions: 'Nothing to choose from yet.',
   missing: {

@@ -71,7 +71,7 @@ export const common: typeof english = {
   },
   noMatches: {
     title: 'Sin resultados',
-    message: 'Prueba con otra palabra o quita los filtros.',
+    message: 'Nada coincide con esta búsqueda o este filtro.',
   },
   noOptions: 'Todavía no hay nada que elegir.',
   missing: {

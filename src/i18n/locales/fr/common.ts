@@ -71,7 +71,7 @@ export const common: typeof english = {
   },
   noMatches: {
     title: 'Aucun résultat',
-    message: 'Essayez un autre mot ou effacez les filtres.',
+    message: 'Rien ne correspond à cette recherche ou à ce filtre.',
   },
   noOptions: 'Rien à choisir pour l’instant.',
   missing: {

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText, IconTile, type IconName } from '../../../shared/components';
 import { spacing, type Tone } from '../../../theme';
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
 
 interface StepHeadingProps {
   icon: IconName;
