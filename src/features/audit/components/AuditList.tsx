@@ -92,6 +92,11 @@ function FirstPageFailure({ errorCode, onRetry }: FirstPageFailureProps) {
       action={{ label: t('common.retry'), onPress: onRetry }}
     />
   ) : (
-    <FailureState message={t(`errors.${errorCode}`)} onRetry={onRetry} />
+    <FailureState
+      message={
+        errorCode === 'internal_error' ? undefined : t(`errors.${errorCode}`)
+      }
+      onRetry={onRetry}
+    />
   );
 }

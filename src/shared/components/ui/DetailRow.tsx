@@ -22,17 +22,18 @@ export function DetailRow({
     return null;
   }
   const isTotal = variant === 'total';
+  const isDivided = variant === 'divided';
   return (
     <View
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
-      style={[styles.row, variant === 'divided' && styles.divided]}
+      style={[styles.row, isDivided && styles.divided]}
     >
       <AppText
         variant={isTotal ? 'cardTitle' : 'body'}
         color={isTotal ? 'text' : 'secondaryText'}
-        style={styles.label}
+        style={isDivided ? styles.dividedLabel : styles.fill}
       >
         {label}
       </AppText>
@@ -40,7 +41,7 @@ export function DetailRow({
         variant={isTotal || variant === 'emphasized' ? 'cardTitle' : 'body'}
         color={valueColor}
         align="right"
-        style={styles.value}
+        style={[styles.value, isDivided ? styles.fill : styles.cardValue]}
       >
         {value}
       </AppText>
@@ -55,6 +56,9 @@ const useStyles = createStyles(colors => ({
     borderTopWidth: 1,
     borderColor: colors.border,
   },
-  label: { maxWidth: '55%' },
-  value: { flex: 1, fontVariant: ['tabular-nums'] },
+  fill: { flex: 1 },
+  dividedLabel: { maxWidth: '55%' },
+  // A card's values are mostly amounts, which cannot wrap, so there the label wraps first.
+  cardValue: { maxWidth: '60%' },
+  value: { fontVariant: ['tabular-nums'] },
 }));

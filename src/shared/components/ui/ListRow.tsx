@@ -13,7 +13,7 @@ import { PendingMark } from './PendingMark';
 import { Touchable } from './Touchable';
 
 /** Below this window width, relative to the text size, the text takes the icon tile's space and a third line. */
-const MIN_REGULAR_WIDTH = 300;
+const MIN_REGULAR_WIDTH = 340;
 
 interface ListRowProps {
   title: string;

@@ -85,8 +85,14 @@ export function SalesTotals({ totals, taxRate }: SalesTotalsProps) {
 }
 
 const useStyles = createStyles(colors => ({
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  description: { flex: 1 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
+  description: { flexGrow: 1, flexBasis: 120 },
   totals: {
     gap: spacing.sm,
     paddingTop: spacing.md,
