@@ -59,7 +59,7 @@ test.describe.configure({ mode: 'default', timeout: 300_000 });
 let samples: Samples;
 
 test.beforeAll(async () => {
-  await seedDemo(process.env.API_URL!, 'UTC');
+  await seedDemo(process.env.API_URL!);
   const company = await ApiCompany.find(process.env.API_URL!, EMAIL_DOMAIN);
   samples = await findSamples(company!.admin);
 });

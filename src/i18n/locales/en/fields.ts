@@ -15,7 +15,7 @@ export const fields = {
   answered_by: 'Answered by',
   archived_at: 'Archived',
   assignee_id: 'Assignee',
-  at: 'Time',
+  at: 'Date',
   author_id: 'Author',
   automatic_qty: 'Issued automatically',
   bill_to_name: 'Bill to',

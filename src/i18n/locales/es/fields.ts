@@ -9,7 +9,7 @@ export const fields: typeof english = {
   answered_by: 'Respondido por',
   archived_at: 'Archivado',
   assignee_id: 'Responsable',
-  at: 'Hora',
+  at: 'Fecha',
   author_id: 'Autor',
   automatic_qty: 'Salida automática',
   bill_to_name: 'Facturar a',

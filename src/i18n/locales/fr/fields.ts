@@ -9,7 +9,7 @@ export const fields: typeof english = {
   answered_by: 'Répondu par',
   archived_at: 'Archivage',
   assignee_id: 'Responsable',
-  at: 'Heure',
+  at: 'Date',
   author_id: 'Auteur',
   automatic_qty: 'Sortie automatique',
   bill_to_name: 'Facturer à',
