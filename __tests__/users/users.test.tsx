@@ -59,6 +59,7 @@ test('an invite links the chosen employee and takes their name', async () => {
     name: 'Amara King',
     email: 'amara@example.com',
     role: 'technician',
+    server_address: 'sunwright.test',
     employee_id: employee.id,
   });
 });
