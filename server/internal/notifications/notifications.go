@@ -1,6 +1,8 @@
 package notifications
 
 import (
+	"slices"
+
 	"sunwright/server/api"
 	"sunwright/server/internal/database"
 	"sunwright/server/internal/model"
@@ -56,39 +58,58 @@ func notifyMatchesOrAdmins(tx *database.Tx, event event, condition string, argum
 }
 
 // deliverEvent notifies each of users but the actor.
+// deliverEvent notifies users, except the actor, those who cannot read the event's record, and those who
+// already have the idempotent event.
 func deliverEvent(tx *database.Tx, users []*model.User, event event) error {
-	for _, user := range users {
-		if user.ID == tx.Actor.UserID {
-			continue
-		}
-		if err := insertNotification(tx, user, event); err != nil {
+	readers, err := listReaders(tx, users, event.record)
+	if err != nil || len(readers) == 0 {
+		return err
+	}
+	rowID := event.record.GetBase().ID
+	var deliveredIDs []string
+	if event.idempotencyKey != "" {
+		if err := tx.Query("notifications").Where("row_id = ?", rowID).Pluck("id", &deliveredIDs).Error; err != nil {
 			return err
 		}
+	}
+	for _, user := range readers {
+		notification := &model.Notification{
+			UserID: user.ID, Kind: event.kind, Parameters: event.parameters,
+			RowTable: api.TableName(event.record.TableName()), RowID: rowID,
+		}
+		if event.idempotencyKey != "" {
+			notification.ID = syncengine.BuildNaturalID(user.ID, string(event.kind), rowID, event.idempotencyKey)
+		}
+		if slices.Contains(deliveredIDs, notification.ID) {
+			continue
+		}
+		if err := tx.Insert(notification); err != nil {
+			return err
+		}
+		deliveredIDs = append(deliveredIDs, notification.ID)
 	}
 	return nil
 }
 
-// insertNotification does nothing if user cannot read the event's record, or already has the idempotent event.
-func insertNotification(tx *database.Tx, user *model.User, event event) error {
-	if isReadable, err := canReadEvent(tx, user, event); err != nil || !isReadable {
-		return err
-	}
-	notification := &model.Notification{
-		UserID: user.ID, Kind: event.kind, Parameters: event.parameters,
-		RowTable: api.TableName(event.record.TableName()), RowID: event.record.GetBase().ID,
-	}
-	if event.idempotencyKey != "" {
-		notification.ID = syncengine.BuildNaturalID(user.ID, string(event.kind), notification.RowID, event.idempotencyKey)
-		if isDelivered, err := tx.Exists("notifications", "id = ?", notification.ID); err != nil || isDelivered {
-			return err
+// listReaders returns those of users, other than the actor, who read record. A deleted record has none.
+func listReaders(tx *database.Tx, users []*model.User, record model.Row) (readers []*model.User, err error) {
+	table, rowID := record.TableName(), record.GetBase().ID
+	for _, user := range users {
+		if user.ID == tx.Actor.UserID {
+			continue
+		}
+		predicate := policy.GetGrant(user.Role, table).Read
+		// The first reader's query has shown that the record exists.
+		isReadable := predicate == policy.AllRows && len(readers) > 0
+		if !isReadable {
+			recipient := model.Actor{CompanyID: tx.Actor.CompanyID, UserID: user.ID}
+			if isReadable, err = tx.Exists(table, "id = ? AND ?", rowID, predicate.Bind(recipient)); err != nil {
+				return nil, err
+			}
+		}
+		if isReadable {
+			readers = append(readers, user)
 		}
 	}
-	return tx.Insert(notification)
-}
-
-func canReadEvent(tx *database.Tx, user *model.User, event event) (bool, error) {
-	table := event.record.TableName()
-	grant := policy.GetGrant(user.Role, table)
-	recipient := model.Actor{CompanyID: tx.Actor.CompanyID, UserID: user.ID}
-	return tx.Exists(table, "id = ? AND ?", event.record.GetBase().ID, grant.Read.Bind(recipient))
+	return readers, nil
 }
