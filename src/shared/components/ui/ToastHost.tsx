@@ -63,11 +63,11 @@ export function ToastHost() {
       behavior="padding"
       style={[StyleSheet.absoluteFill, styles.area]}
     >
-      <View style={styles.area}>
+      <View style={[styles.area, { marginBottom: bottom + BOTTOM_OFFSET }]}>
         <Toast
           config={config}
           position="bottom"
-          bottomOffset={bottom + BOTTOM_OFFSET}
+          bottomOffset={0}
           avoidKeyboard={false}
         />
       </View>
@@ -76,8 +76,10 @@ export function ToastHost() {
 }
 
 const useStyles = createStyles(colors => ({
-  area: { flex: 1, pointerEvents: 'box-none' },
+  // Clipping keeps a toast that slides in from passing over the footer and taking its tap.
+  area: { flex: 1, overflow: 'hidden', pointerEvents: 'box-none' },
   card: {
+    pointerEvents: 'none',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
