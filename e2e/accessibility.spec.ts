@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { ApiCompany } from '../dev/demo/ApiCompany';
-import { EMAIL_DOMAIN, seedDemo } from '../dev/demo/seedDemo';
+import { EMAIL_DOMAIN } from '../dev/demo/seedDemo';
 import { findSamples, type Samples } from '../dev/screenshots/samples';
 import { getEmail, SCENARIOS } from '../dev/screenshots/scenarios';
 import { TourPage } from '../dev/screenshots/TourPage';
@@ -53,13 +53,11 @@ function listControlDefects({ page }: TourPage) {
   );
 }
 
-// One worker runs this file, so the demo is seeded once.
-test.describe.configure({ mode: 'default', timeout: 300_000 });
+test.describe.configure({ timeout: 300_000 });
 
 let samples: Samples;
 
 test.beforeAll(async () => {
-  await seedDemo(process.env.API_URL!);
   const company = await ApiCompany.find(process.env.API_URL!, EMAIL_DOMAIN);
   samples = await findSamples(company!.admin);
 });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DEMO_LOGINS, seedDemo } from '../dev/demo/seedDemo';
+import { DEMO_LOGINS } from '../dev/demo/seedDemo';
 import type { Role } from '../src/types';
 import { expect, test } from './support/fixtures';
 
@@ -36,11 +36,9 @@ const EXPECTED_DEMO_BUTTONS: Record<Role, (string | RegExp)[]> = {
 };
 
 test('each role of the demo company signs in to its own dashboard', async ({
-  apiUrl,
   openApp,
 }) => {
   test.slow();
-  await seedDemo(apiUrl);
 
   for (const [role, buttonNames] of Object.entries(EXPECTED_DEMO_BUTTONS)) {
     await test.step(role, async () => {

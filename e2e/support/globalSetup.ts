@@ -1,3 +1,4 @@
+import { seedDemo } from '../../dev/demo/seedDemo';
 import { startApiServer } from '../../dev/servers/apiServer';
 import { startPreviewServer } from '../../dev/servers/previewServer';
 
@@ -6,7 +7,10 @@ export default async function startServers() {
     address: '127.0.0.1:0',
     isTemporary: true,
   });
-  const previewServer = await startPreviewServer(apiServer.url, 0);
+  const [previewServer] = await Promise.all([
+    startPreviewServer(apiServer.url, 0),
+    seedDemo(apiServer.url),
+  ]);
   process.env.API_URL = apiServer.url;
   process.env.PREVIEW_URL = previewServer.url;
   return () => Promise.all([previewServer.stop(), apiServer.stop()]);
