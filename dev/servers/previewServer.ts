@@ -69,6 +69,10 @@ export async function startPreviewServer(
       port,
       hot: false,
       compress: false,
+      // The libraries' build warnings would cover the app.
+      client: {
+        overlay: { warnings: false },
+      },
       setupExitSignals: false,
       // Tests take a free port and need no live reload.
       ...(port === 0 && { client: false, webSocketServer: false }),
