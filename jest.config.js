@@ -16,6 +16,8 @@ const TRANSPILED_PACKAGES = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
+  // The default leaves a core free, which runs the suite serially on two.
+  maxWorkers: '100%',
   testMatch: ['<rootDir>/__tests__/**/*.test.ts?(x)'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpClock.ts'],
   // A file's first test also transforms the modules that it loads.
