@@ -1,13 +1,10 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { FakePhotoFiles } from '../../dev/fakes/FakePhotoFiles';
-import { FakeStorage } from '../../dev/fakes/FakeStorage';
 import { selectLostEdits } from '../../src/services/store/queueSelectors';
-import { FakeDevice, FakeServer, readRows, restoreClient } from '../support';
+import { readRows, restoreClient } from '../support';
 import { listCustomerNames } from '../sync/helpers';
-import { freezeDevice, type DeviceFixture } from './freezeDevice';
-
-const FIXTURE_DIRECTORY = join(__dirname, '../../testdata/devices');
+import { freezeDevice } from './freezeDevice';
+import { FIXTURE_DIRECTORY, listMissingRows, loadFixture } from './loadFixture';
 
 const fileNames = readdirSync(FIXTURE_DIRECTORY);
 
@@ -19,21 +16,7 @@ if (process.env.FREEZE) {
 
 /** Starts the current app on the fixture's device, as after an update. */
 async function openFixture(fileName: string, { isOnline = false } = {}) {
-  const fixture: DeviceFixture = JSON.parse(
-    readFileSync(join(FIXTURE_DIRECTORY, fileName), 'utf8'),
-  );
-  const server = new FakeServer();
-  server.database.putRows(fixture.serverRows);
-  const [user] = server.database.listRows('users');
-  server.setRoute('POST /auth/refresh', () =>
-    server.sessions.createSession(user),
-  );
-  const device = new FakeDevice(
-    server,
-    new FakeStorage(new Map(Object.entries(fixture.storage))),
-    new FakePhotoFiles(new Set(fixture.pendingFileNames)),
-  );
-  device.secret = fixture.keychainSecret;
+  const { server, device } = loadFixture(fileName);
   device.setOnline(isOnline);
   return { server, client: await restoreClient(device) };
 }
@@ -49,6 +32,12 @@ describe.each(fileNames)('%s', fileName => {
     expect(await readRows(client, 'tasks')).toMatchObject([
       { title: 'Mount panels' },
     ]);
+  });
+
+  test('every confirmed row is there offline', async () => {
+    const { client } = await openFixture(fileName);
+
+    expect(await listMissingRows(client, fileName)).toEqual([]);
   });
 
   test('the sync error keeps its reason and its values', async () => {

@@ -23,12 +23,45 @@ const SERVER_TABLES = [
   'customers',
   'projects',
   'tasks',
+  'invoices',
+  'stock_movements',
+  'check_ins',
 ] as const;
+
+const OLD_TIME = '2025-06-01T10:00:00.000000Z';
+
+/** An old and a current row of each table that is stored by month. */
+const HISTORY: RowsByTable = {
+  invoices: [
+    {
+      number: 'INV-0001',
+      status: 'paid',
+      created_at: OLD_TIME,
+      issue_date: '2025-06-01',
+    },
+    {
+      number: 'INV-0002',
+      status: 'issued',
+      total: '10.00',
+      issue_date: '2027-03-01',
+    },
+  ],
+  stock_movements: [
+    { created_at: OLD_TIME, posted_on: '2025-06-01' },
+    { posted_on: '2027-03-01' },
+  ],
+  check_ins: [{ created_at: OLD_TIME, at: OLD_TIME }, {}],
+};
 
 /** Stores a device with a lost edit, a sync error, a pending change and a pending upload. It never overwrites path. */
 export async function freezeDevice(path: string) {
   const { client, server, device } = await startClient({
-    rows: { customers: [customer], projects: [project], tasks: [task] },
+    rows: {
+      customers: [customer],
+      projects: [project],
+      tasks: [task],
+      ...HISTORY,
+    },
   });
   server.overrideResult = () => ({
     conflict: { winner: 'server', fields: ['phone'] },

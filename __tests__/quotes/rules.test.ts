@@ -2,8 +2,8 @@ import { buildRow } from '../support';
 import {
   calculateEstimate,
   exceedsSubtotal,
+  isAwaitingProject,
   isFollowUpDue,
-  listQuotesAwaitingProject,
   splitSubtotal,
 } from '../../src/domain/quotes';
 import {
@@ -65,9 +65,8 @@ test('only a won, unconverted quote that is no variation awaits a project', () =
   });
   const sent = buildRow('quotes', { status: 'sent' });
 
-  const actual = listQuotesAwaitingProject(
-    [expected, converted, variation, sent],
-    [project],
+  const actual = [expected, converted, variation, sent].filter(quote =>
+    isAwaitingProject(quote, new Set([project.quote_id])),
   );
 
   expect(actual).toEqual([expected]);

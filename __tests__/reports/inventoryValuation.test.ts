@@ -146,3 +146,63 @@ test('an issue dated March that was posted in April leaves March unchanged', () 
     '900.00',
   ]);
 });
+
+describe('with only the movements from the start of the range', () => {
+  const storedPanel = { ...panel, on_hand: '12', unit_cost: '110' };
+  const buildConfirmed = (type, qty, valueDelta, postedOn) =>
+    buildMovement(type, qty, valueDelta, {
+      item_id: panel.id,
+      posted_on: postedOn,
+      sequence_number: 1,
+    });
+  const confirmedMovements = [
+    buildConfirmed('issue', '4', '-400.00', '2027-03-05'),
+    buildConfirmed('receive', '6', '720.00', '2027-04-02'),
+  ];
+  const calculateLine = (shownPanel, pendingMovements = []) =>
+    calculateInventoryValuation(
+      buildRows({
+        items: [shownPanel],
+        confirmedItems: [storedPanel],
+        stock_movements: [...confirmedMovements, ...pendingMovements],
+      }),
+      MARCH,
+    ).itemLines[0];
+
+  test("the figures are worked back from the item's stored balance", () => {
+    const expected = {
+      opening: 1000,
+      incoming: 0,
+      outgoing: 400,
+      closing: 600, // 12 × 110 - 720
+    };
+    expect(convertToNumbers(calculateLine(storedPanel).value)).toEqual(
+      expected,
+    );
+  });
+
+  test('a queued usage, which lowers on_hand and has no movement yet, changes no figure', () => {
+    const { quantity } = calculateLine({ ...storedPanel, on_hand: '9' });
+
+    expect(convertToNumbers(quantity)).toMatchObject({
+      opening: 10,
+      closing: 6,
+    });
+  });
+
+  test('a queued receipt dated before the range adds to the opening stock', () => {
+    const receipt = buildMovement('receive', '2', '200.00', {
+      item_id: panel.id,
+      posted_on: '2027-02-20',
+    });
+
+    const { quantity } = calculateLine({ ...storedPanel, on_hand: '14' }, [
+      receipt,
+    ]);
+
+    expect(convertToNumbers(quantity)).toMatchObject({
+      opening: 12,
+      closing: 8,
+    });
+  });
+});

@@ -46,6 +46,19 @@ test.each(Object.keys(REPORT_DEFINITIONS))(
   },
 );
 
+test('a report shows how much of its rows has loaded', async () => {
+  const { device } = await renderApp({ rows: ROWS });
+  const getMany = device.storage.getMany.bind(device.storage);
+  // Expenses are the last of the report's three tables that are not in memory.
+  device.storage.getMany = keys =>
+    keys[0].includes('/expenses/') ? new Promise(() => {}) : getMany(keys);
+
+  await navigateTo('Report', { reportId: 'profitAndLoss' });
+  await runAndFlush();
+
+  expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 53 });
+});
+
 test('a preset changes the range of the headline', async () => {
   await openProfitAndLoss();
   expect(getHeading('$1,700.00')).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import i18next from 'i18next';
 import { buildRow } from '../../dev/fakes';
-import type { TableRows } from '../../src/features/reports/utils/tableRows';
+import type { ReportRows } from '../../src/features/reports/utils/reportInputs';
 import '../../src/i18n';
 import { Formatter } from '../../src/shared/utils/Formatter';
 import { zTableName, type Invoice, type StockMovement } from '../../src/types';
@@ -9,9 +9,13 @@ import { zTableName, type Invoice, type StockMovement } from '../../src/types';
 /** UTC-7, and UTC-6 from 2027-03-14 to 2027-11-07. */
 export const TIME_ZONE = 'America/Denver';
 
-export function buildRows(rows: Partial<TableRows>) {
+export function buildRows(rows: Partial<ReportRows>) {
   const emptyTables = zTableName.options.map(table => [table, []]);
-  return { ...Object.fromEntries(emptyTables), ...rows } as TableRows;
+  return {
+    ...Object.fromEntries(emptyTables),
+    confirmedItems: [],
+    ...rows,
+  } as ReportRows;
 }
 
 export function buildContext(start: string, end: string, today = '2027-12-15') {

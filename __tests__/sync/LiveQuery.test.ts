@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { compareText } from '../../src/domain/ordering';
 import { getIdBucketKey } from '../../src/services/store/buckets';
 import { LiveQuery } from '../../src/services/store/LiveQuery';
+import { LiveValueSet } from '../../src/services/store/LiveValueSet';
 
 const filter = row => row.rank % 3 !== 0;
 const compare = (first, second) => first.rank - second.rank;
@@ -76,4 +77,33 @@ test('erased buckets leave an empty result', () => {
   liveQuery.getRows(applyWrites({}, [{ id: '101', rank: 1 }]));
 
   expect(liveQuery.getRows({})).toEqual([]);
+});
+
+describe('LiveValueSet', () => {
+  test('after any writes, it holds the distinct values of the field', () => {
+    const property = fc.property(stepsArbitrary, steps => {
+      const liveSet = new LiveValueSet('rank');
+      let buckets = {};
+      for (const writes of steps) {
+        buckets = applyWrites(buckets, writes);
+        const expected = Object.values(buckets).flatMap(bucket =>
+          [...bucket.values()].map(row => row.rank),
+        );
+        expect(liveSet.getValues(buckets)).toEqual(new Set(expected));
+      }
+    });
+    fc.assert(property, { seed: 1, numRuns: 30 });
+  });
+
+  test('an edit of another field keeps the identity of the set', () => {
+    const liveSet = new LiveValueSet('rank');
+    const buckets = applyWrites({}, [{ id: '101', rank: 1 }]);
+    const expected = liveSet.getValues(buckets);
+
+    expect(
+      liveSet.getValues(
+        applyWrites(buckets, [{ id: '101', rank: 1, name: 'Edited' }]),
+      ),
+    ).toBe(expected);
+  });
 });

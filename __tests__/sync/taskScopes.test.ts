@@ -1,6 +1,6 @@
 import { buildUpdate } from '../../src/services/sync';
 import type { SyncClient } from '../../src/services/sync/SyncClient';
-import { OPEN_TASK_DATE } from '../../src/services/sync/taskActivity';
+import { OPEN_ROW_DATE } from '../../src/services/sync/segments';
 import {
   advanceTime,
   buildRow,
@@ -33,7 +33,7 @@ const listLoadedTitles = (client: SyncClient) =>
 test('loading the open tasks leaves finished projects on disk', async () => {
   const { client } = await startClient({ rows });
 
-  await client.replica.loadTasks({ activeSince: OPEN_TASK_DATE });
+  await client.replica.load('tasks', { activeSince: OPEN_ROW_DATE });
 
   expect(listLoadedTitles(client)).toEqual(['Open']);
 });
@@ -41,7 +41,7 @@ test('loading the open tasks leaves finished projects on disk', async () => {
 test('loading since a date includes a task completed on it in a zone ahead of UTC', async () => {
   const { client } = await startClient({ rows });
 
-  await client.replica.loadTasks({ activeSince: '2027-03-09' });
+  await client.replica.load('tasks', { activeSince: '2027-03-09' });
 
   expect(listLoadedTitles(client)).toEqual(['Open', 'Recent']);
 });
@@ -49,21 +49,21 @@ test('loading since a date includes a task completed on it in a zone ahead of UT
 test("loading a project reads only that project's tasks", async () => {
   const { client } = await startClient({ rows });
 
-  await client.replica.loadTasks({ projectId: oldTask.project_id });
+  await client.replica.load('tasks', { projectId: oldTask.project_id });
 
   expect(listLoadedTitles(client)).toEqual(['Old']);
 });
 
 test('loading the table completes a partial load', async () => {
   const { client } = await startClient({ rows });
-  await client.replica.loadTasks({ activeSince: OPEN_TASK_DATE });
+  await client.replica.load('tasks', { activeSince: OPEN_ROW_DATE });
 
   expect(await readRows(client, 'tasks')).toHaveLength(3);
 });
 
 test('a task that is reopened elsewhere joins the loaded open tasks', async () => {
   const { client, server } = await startClient({ rows });
-  await client.replica.loadTasks({ activeSince: OPEN_TASK_DATE });
+  await client.replica.load('tasks', { activeSince: OPEN_ROW_DATE });
 
   server.database.putRow('tasks', { id: oldTask.id, status: 'todo' });
   await advanceTime();
@@ -77,7 +77,7 @@ test('a reopened task is among the open tasks after a restart', async () => {
   await advanceTime();
 
   const client = await restoreClient(device.killProcess());
-  await client.replica.loadTasks({ activeSince: OPEN_TASK_DATE });
+  await client.replica.load('tasks', { activeSince: OPEN_ROW_DATE });
 
   expect(listLoadedTitles(client)).toEqual(['Old', 'Open']);
 });

@@ -1,6 +1,7 @@
 import { formatTimestamp } from '../../src/domain/dates';
 import type { PermissionTable } from '../../src/domain/permissions';
-import { getStorageKey, isPartitioned } from '../../src/services/store/buckets';
+import { isPartitioned } from '../../src/services/store/buckets';
+import { getStorageKey } from '../../src/services/sync/segments';
 import {
   getTableFields,
   type PendingChange,

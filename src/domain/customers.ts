@@ -16,7 +16,7 @@ function extractDigits(phone: string): string {
   return phone.replace(/\D/g, '').replace(/^0+(?=\d)/, '');
 }
 
-const getPhoneDigits = cacheByIdentity((contact: Contact) =>
+export const getPhoneDigits = cacheByIdentity((contact: Contact) =>
   extractDigits(contact.phone ?? ''),
 );
 
@@ -30,11 +30,12 @@ export function searchCustomers(
   if (digits === '') {
     return nameMatches;
   }
-  const nameMatchSet = new Set(nameMatches);
-  return customers.filter(
-    customer =>
-      nameMatchSet.has(customer) || getPhoneDigits(customer).includes(digits),
-  );
+  const phoneMatches = searchRows<Customer>(customers, digits, getPhoneDigits);
+  if (nameMatches.length === 0) {
+    return phoneMatches;
+  }
+  const matches = new Set([...nameMatches, ...phoneMatches]);
+  return customers.filter(customer => matches.has(customer));
 }
 
 /** True if the phones are equal, apart from formatting and a country code. */

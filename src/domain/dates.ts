@@ -1,5 +1,3 @@
-import { addDays as addCalendarDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
@@ -7,6 +5,8 @@ import type { LocalDate, Timestamp } from '../types';
 
 export const MILLISECONDS_PER_MINUTE = 60_000;
 export const MILLISECONDS_PER_HOUR = 3_600_000;
+/** Date.parse reads a date as midnight in UTC, where every day has this length. */
+const MILLISECONDS_PER_DAY = 86_400_000;
 
 const wallClockFormats = new Map<string, Intl.DateTimeFormat>();
 
@@ -69,12 +69,13 @@ export function formatIsoDate(date: Date): LocalDate {
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return formatIsoDate(addCalendarDays(parseISO(date), dayCount));
+  const instant = Date.parse(date) + dayCount * MILLISECONDS_PER_DAY;
+  return new Date(instant).toISOString().slice(0, 10);
 }
 
 /** Returns the number of days from start to end, negative if end is earlier. */
 export function countDaysBetween(start: LocalDate, end: LocalDate): number {
-  return differenceInCalendarDays(parseISO(end), parseISO(start));
+  return (Date.parse(end) - Date.parse(start)) / MILLISECONDS_PER_DAY;
 }
 
 /** Returns the seven days of the week of date, from Monday. */

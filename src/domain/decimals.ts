@@ -3,6 +3,8 @@ import Big, { type BigSource } from 'big.js';
 /** Millions of such values, counted in thousandths, add up to a safe integer. */
 const SHORT_DECIMAL = /^-?\d{1,6}(?:\.\d{1,3})?$/;
 
+const ZERO = Big(0);
+
 /** Rounds value to two decimals, half away from zero, in the API's format. */
 export function roundMoney(value: BigSource): string {
   const rounded = Big(value).round(2, Big.roundHalfUp);
@@ -14,7 +16,7 @@ export function sumDecimals<Item>(
   items: readonly Item[],
   getValue: (item: Item) => BigSource,
 ): Big {
-  let sum = Big(0);
+  let sum = ZERO;
   let thousandths = 0;
   for (const item of items) {
     const value = getValue(item);
@@ -24,10 +26,14 @@ export function sumDecimals<Item>(
       sum = sum.plus(value);
     }
   }
-  return thousandths === 0 ? sum : sum.plus(`${thousandths}e-3`);
+  if (thousandths === 0) {
+    return sum;
+  }
+  const shortSum = Big(`${thousandths}e-3`);
+  return sum === ZERO ? shortSum : sum.plus(shortSum);
 }
 
 /** Returns value, or 0 if it is negative. */
 export function clampToZero(value: Big): Big {
-  return value.gt(0) ? value : Big(0);
+  return value.gt(ZERO) ? value : ZERO;
 }

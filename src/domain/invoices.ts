@@ -55,16 +55,20 @@ export function isReceivable(invoice: Invoice): boolean {
   );
 }
 
+/** The text spares sumDecimals its slow path. Cached, since each pull sums the same invoices again. */
+const getReceivableAmount = cacheByIdentity((invoice: Invoice) =>
+  isReceivable(invoice) ? calculateBalance(invoice).toFixed() : '0',
+);
+
 export function calculateReceivables(
   invoices: readonly Invoice[],
   today: LocalDate,
 ): { total: Big; overdue: Big } {
-  const receivables = invoices.filter(isReceivable);
   return {
-    total: sumDecimals(receivables, calculateBalance),
+    total: sumDecimals(invoices, getReceivableAmount),
     overdue: sumDecimals(
-      receivables.filter(invoice => isInvoiceOverdue(invoice, today)),
-      calculateBalance,
+      invoices.filter(invoice => isInvoiceOverdue(invoice, today)),
+      getReceivableAmount,
     ),
   };
 }

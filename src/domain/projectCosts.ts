@@ -47,15 +47,22 @@ export function calculateProjectCosts(
 }
 
 /** documents are the invoices of project and their credit notes. */
+export function calculateExpectedRevenue(
+  project: Project,
+  documents: RevenueDocuments,
+): Big {
+  return project.contract_value && project.status !== 'cancelled'
+    ? Big(project.contract_value).minus(sumSubtotals(documents.creditNotes))
+    : calculateRevenue(documents);
+}
+
+/** documents are the invoices of project and their credit notes. */
 export function calculateProjectBilling(
   project: Project,
   documents: RevenueDocuments,
 ): ProjectBilling {
   const invoiced = calculateRevenue(documents);
-  const expectedRevenue =
-    project.contract_value && project.status !== 'cancelled'
-      ? Big(project.contract_value).minus(sumSubtotals(documents.creditNotes))
-      : invoiced;
+  const expectedRevenue = calculateExpectedRevenue(project, documents);
   return {
     invoiced,
     paid: sumDecimals(documents.invoices, calculateNetPaid),
@@ -65,10 +72,10 @@ export function calculateProjectBilling(
 }
 
 export function calculateMarginAmount(
-  billing: ProjectBilling,
+  expectedRevenue: Big,
   costs: ProjectCosts,
 ): Big {
-  return billing.expectedRevenue.minus(costs.total);
+  return expectedRevenue.minus(costs.total);
 }
 
 /** percent is null when no revenue is expected. */
@@ -77,7 +84,7 @@ export function calculateMargin(
   costs: ProjectCosts,
 ): { amount: Big; percent: Big | null } {
   const { expectedRevenue } = billing;
-  const amount = calculateMarginAmount(billing, costs);
+  const amount = calculateMarginAmount(expectedRevenue, costs);
   return {
     amount,
     percent: expectedRevenue.gt(0)

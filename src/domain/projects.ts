@@ -13,6 +13,11 @@ export function isOpenProject({ status }: Pick<Project, 'status'>): boolean {
   return status !== 'completed' && status !== 'cancelled';
 }
 
+/** The open tasks of such a project are neither scheduled nor overdue. */
+export function isStoppedProject({ status }: Pick<Project, 'status'>): boolean {
+  return status === 'on_hold' || status === 'cancelled';
+}
+
 export function canManageProjects({ role }: Pick<User, 'role'>): boolean {
   return role === 'admin' || role === 'project_manager';
 }

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import type { Instalment, LocalDate, Project, Quote, Stage } from '../types';
+import type { Instalment, LocalDate, Quote, Stage } from '../types';
 import { roundMoney, sumDecimals } from './decimals';
 import { calculatePercentOf } from './totals';
 
@@ -39,17 +39,15 @@ export function isQuoteExpired(quote: Quote, today: LocalDate): boolean {
   );
 }
 
-/** Returns the won quotes, variations aside, from which no project was created. */
-export function listQuotesAwaitingProject(
-  quotes: readonly Quote[],
-  projects: readonly Pick<Project, 'quote_id'>[],
-): Quote[] {
-  const convertedIds = new Set(projects.map(project => project.quote_id));
-  return quotes.filter(
-    quote =>
-      quote.status === 'won' &&
-      quote.project_id === null &&
-      !convertedIds.has(quote.id),
+/** True if quote is won, is no variation, and is not among the quote_id values of the projects. */
+export function isAwaitingProject(
+  quote: Quote,
+  convertedQuoteIds: ReadonlySet<unknown>,
+): boolean {
+  return (
+    quote.status === 'won' &&
+    quote.project_id === null &&
+    !convertedQuoteIds.has(quote.id)
   );
 }
 

@@ -151,13 +151,20 @@ export function getCorrectedReceipt(
     : receipt;
 }
 
-/** Orders one item's movements against their arrival. A pending one, with sequence_number 0, comes first. */
+/** The server numbers an item's movements from 1, so only a queued one has the default of 0. */
+export function isPendingMovement(movement: StockMovement): boolean {
+  return !movement.sequence_number;
+}
+
+/** Orders one item's movements against their arrival. A pending one comes first. */
 export function compareLatestMovementFirst(
   first: StockMovement,
   second: StockMovement,
 ): number {
   const getRank = (movement: StockMovement) =>
-    movement.sequence_number || Number.MAX_SAFE_INTEGER;
+    isPendingMovement(movement)
+      ? Number.MAX_SAFE_INTEGER
+      : movement.sequence_number;
   return getRank(second) - getRank(first) || compareNewestFirst(first, second);
 }
 

@@ -1,6 +1,7 @@
 import type { LocalDate, Project, Task, TaskStatus, User } from '../types';
 import { compareOldestFirst, compareText } from './ordering';
 import { STAGES } from './progress';
+import { isStoppedProject } from './projects';
 
 export type TransitionKind = 'work' | 'cancel' | 'reopen' | 'invalid';
 
@@ -44,8 +45,7 @@ export function isOverdueTask(
   return (
     isPastDue(task, today) &&
     project !== undefined &&
-    project.status !== 'on_hold' &&
-    project.status !== 'cancelled'
+    !isStoppedProject(project)
   );
 }
 
@@ -55,8 +55,11 @@ export function isTaskMember(task: TaskMembers, userId: string): boolean {
 
 /** Returns the assignee, then the crew, without repeats. */
 export function listMemberIds(task: TaskMembers): string[] {
-  const userIds = new Set([task.assignee_id, ...task.crew_ids]);
-  return [...userIds].filter(userId => userId !== null);
+  const { assignee_id: assigneeId, crew_ids: crewIds } = task;
+  if (crewIds.length === 0) {
+    return assigneeId ? [assigneeId] : [];
+  }
+  return [...new Set(assigneeId ? [assigneeId, ...crewIds] : crewIds)];
 }
 
 /** A task with several members is listed under each of them. */

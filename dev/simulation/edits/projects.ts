@@ -1,6 +1,6 @@
 import { STAGES } from '../../../src/domain/progress';
 import { isOpenProject } from '../../../src/domain/projects';
-import { listQuotesAwaitingProject } from '../../../src/domain/quotes';
+import { isAwaitingProject } from '../../../src/domain/quotes';
 import {
   getReopenedStatus,
   isAssignableUser,
@@ -63,10 +63,11 @@ async function insertProjectFromTemplate(context: EditContext) {
 }
 
 async function convertQuote(context: EditContext) {
+  const projects = await context.listRows('projects');
+  const convertedIds = new Set(projects.map(project => project.quote_id));
   const quote = context.pickCandidate(
-    listQuotesAwaitingProject(
-      await context.listRows('quotes'),
-      await context.listRows('projects'),
+    (await context.listRows('quotes')).filter(row =>
+      isAwaitingProject(row, convertedIds),
     ),
   );
   return buildInsert('projects', {

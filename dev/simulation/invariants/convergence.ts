@@ -5,8 +5,13 @@ import type { SyncClient } from '../../../src/services/sync/SyncClient';
 import { ignoreErrorCode } from '../../demo/ApiCompany';
 import type { SimulatedDevice } from '../SimulatedDevice';
 import { checkConfidentiality, checkStoredIds } from './confidentiality';
+import { checkOpenRows } from './openRows';
 import { Snapshot, TABLE_NAMES } from './Snapshot';
-import { ViolationError, type Violation } from './violations';
+import {
+  requireNoViolations,
+  ViolationError,
+  type Violation,
+} from './violations';
 
 const DRAIN_TIMEOUT_MS = 120_000;
 const DRAIN_POLL_INTERVAL_MS = 20;
@@ -66,7 +71,7 @@ export async function checkReplica(
   }
   const actual = device.random.drawBoolean(0.5)
     ? await Snapshot.readReplica(client)
-    : await readAfterOfflineRestart(device);
+    : await readAfterOfflineRestart(device, expected);
   device.history.counters.increment('checks', 'replicas');
   return [
     ...compareSnapshots(expected, actual, device.user.email),
@@ -77,10 +82,12 @@ export async function checkReplica(
 
 async function readAfterOfflineRestart(
   device: SimulatedDevice,
+  expected: Snapshot,
 ): Promise<Snapshot> {
   device.network.setOnline(false);
   device.restartApp();
   const client = await device.openApp();
+  requireNoViolations(client ? await checkOpenRows(client, expected) : []);
   const snapshot = client ? await Snapshot.readReplica(client) : new Snapshot();
   device.network.setOnline(true);
   return snapshot;

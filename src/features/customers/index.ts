@@ -1,2 +1,3 @@
 export { CustomerRow } from './components/CustomerRow';
 export { customerRoutes } from './routes';
+export { useSearchedCustomers } from './hooks/useSearchedCustomers';

@@ -3,6 +3,6 @@ export { ProjectMaterialsSection } from './components/ProjectMaterialsSection';
 export { PurchaseOrderList } from './components/PurchaseOrderList';
 export { PurchaseOrderRow } from './components/PurchaseOrderRow';
 export { TaskMaterialsSection } from './components/TaskMaterialsSection';
-export { searchItems } from './hooks/useItemList';
+export { useSearchedItems } from './hooks/useSearchedItems';
 export { useReorderSuggestions } from './hooks/useReorderList';
 export { inventoryRoutes } from './routes';

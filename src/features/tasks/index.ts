@@ -6,3 +6,4 @@ export { useLeaveLookup } from './hooks/useLeaveLookup';
 export { useMyTasks } from './hooks/useMyTasks';
 export { useOverdueTasks } from './hooks/useOverdueTasks';
 export { taskRoutes } from './routes';
+export { useStoppedProjectIds } from './hooks/useStoppedProjectIds';

@@ -7,6 +7,12 @@ const MAX_VALUE_LENGTH = 500_000;
 /** SQLite accepts 999 parameters in a statement. */
 const MAX_KEYS_PER_CALL = 900;
 
+/** Screens render between two reads, and the text of one is freed before the next. */
+const LISTS_PER_READ = 128;
+
+/** fraction runs from 0 to 1. */
+export type ProgressListener = (fraction: number) => void;
+
 /** Lists by name. */
 export type Lists = Record<string, readonly unknown[]>;
 
@@ -45,20 +51,24 @@ export class ListStorage {
   }
 
   /** Returns the lists called names, in order. A missing list is empty. */
-  async readLists<Item>(names: readonly string[]): Promise<Item[][]> {
-    const firstParts = await this.readValues(names);
+  async readLists<Item>(
+    names: readonly string[],
+    onProgress?: ProgressListener,
+  ): Promise<Item[][]> {
     const lists: Item[][] = [];
-    for (const [index, firstPart] of firstParts.entries()) {
-      const [partCount, items]: StoredPart<Item> =
-        firstPart === null ? [1, []] : JSON.parse(firstPart);
-      this.recordPartCount(names[index], partCount);
-      lists.push(
-        partCount === 1
-          ? items
-          : items.concat(
-              await this.readLaterParts<Item>(names[index], partCount),
-            ),
-      );
+    for (const batch of splitIntoChunks(names, LISTS_PER_READ)) {
+      for (const firstPart of await this.readValues(batch)) {
+        const [partCount, items]: StoredPart<Item> =
+          firstPart === null ? [1, []] : JSON.parse(firstPart);
+        lists.push(
+          partCount === 1
+            ? items
+            : items.concat(
+                await this.readLaterParts<Item>(names[lists.length], partCount),
+              ),
+        );
+      }
+      onProgress?.(lists.length / names.length);
     }
     return lists;
   }
@@ -130,6 +140,7 @@ export class ListStorage {
     name: string,
     partCount: number,
   ): Promise<Item[]> {
+    this.recordPartCount(name, partCount);
     const partNames = Array.from({ length: partCount - 1 }, (_, index) =>
       getPartName(name, index + 1),
     );

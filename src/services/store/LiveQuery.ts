@@ -1,6 +1,7 @@
 import type { Row, TableName } from '../../types';
 import { compareText } from '../../domain/ordering';
-import type { Bucket, Buckets } from './buckets';
+import { listRowChanges } from './bucketChanges';
+import { NO_BUCKETS, type Buckets } from './buckets';
 
 /** A filter and an order. Each must depend on its rows alone, and the object must keep its identity. */
 export interface RowQuery<Table extends TableName = TableName> {
@@ -13,15 +14,16 @@ const MAX_SPLICED_ROW_COUNT = 200;
 
 /** Keeps a query's result current by looking only at the buckets that changed. */
 export class LiveQuery {
-  private buckets: Buckets = {};
+  private buckets = NO_BUCKETS;
   private rows: readonly Row[] = [];
 
   constructor(private readonly query: RowQuery) {}
 
   getRows(buckets: Buckets): readonly Row[] {
     if (buckets !== this.buckets) {
-      const removedRows = this.listRowsAbsentFrom(buckets, this.buckets);
-      const addedRows = this.listRowsAbsentFrom(this.buckets, buckets);
+      const changes = listRowChanges(this.buckets, buckets);
+      const removedRows = this.filterRows(changes.removedRows);
+      const addedRows = this.filterRows(changes.addedRows);
       this.buckets = buckets;
       if (removedRows.length + addedRows.length > 0) {
         this.rows = this.mergeRows(removedRows, addedRows);
@@ -30,28 +32,17 @@ export class LiveQuery {
     return this.rows;
   }
 
-  /** Returns the matching rows of source that other does not hold in the same version. */
-  private listRowsAbsentFrom(other: Buckets, source: Buckets): Row[] {
-    const { filter } = this.query;
-    const rows: Row[] = [];
-    for (const key in source) {
-      const otherBucket: Bucket | undefined = other[key];
-      if (source[key] === otherBucket) {
-        continue;
-      }
-      source[key].forEach((row, id) => {
-        if (otherBucket?.get(id) !== row && (!filter || filter(row))) {
-          rows.push(row);
-        }
-      });
-    }
-    return rows;
+  private filterRows(rows: readonly Row[]): Row[] {
+    return this.query.filter ? rows.filter(this.query.filter) : rows.slice();
   }
 
   private mergeRows(removedRows: Row[], addedRows: Row[]): Row[] {
     if (removedRows.length + addedRows.length > MAX_SPLICED_ROW_COUNT) {
       const removed = new Set(removedRows);
-      const keptRows = this.rows.filter(row => !removed.has(row));
+      const keptRows =
+        removed.size > 0
+          ? this.rows.filter(row => !removed.has(row))
+          : this.rows;
       return this.query.compare
         ? this.mergeSortedRows(keptRows, addedRows.sort(this.compareRows))
         : keptRows.concat(addedRows);
@@ -65,7 +56,7 @@ export class LiveQuery {
   }
 
   /** Compares only addedRows, by binary search, so that a bulk insert does not sort the whole table again. */
-  private mergeSortedRows(keptRows: Row[], addedRows: Row[]): Row[] {
+  private mergeSortedRows(keptRows: readonly Row[], addedRows: Row[]): Row[] {
     const rows: Row[] = [];
     let keptIndex = 0;
     for (const row of addedRows) {
@@ -78,7 +69,7 @@ export class LiveQuery {
     return rows.concat(keptRows.slice(keptIndex));
   }
 
-  private findInsertionIndex(rows: Row[], row: Row): number {
+  private findInsertionIndex(rows: readonly Row[], row: Row): number {
     let low = this.query.compare ? 0 : rows.length;
     let high = rows.length;
     while (low < high) {

@@ -13,10 +13,22 @@ const PARTITIONED_TABLES = [
 export type PartitionedTable = (typeof PARTITIONED_TABLES)[number];
 export type UnpartitionedTable = Exclude<TableName, PartitionedTable>;
 
+const SEGMENTED_TABLES = [
+  'tasks',
+  'invoices',
+  'stock_movements',
+  'check_ins',
+] as const;
+
+/** A table that is held in memory by ID and stored in segments, so that its current rows load without its history. */
+export type SegmentedTable = (typeof SEGMENTED_TABLES)[number];
+
 /** Rows by ID. An edit copies one bucket, never a whole table. */
 export type Bucket = ReadonlyMap<string, Row>;
 export type Buckets = Readonly<Record<string, Bucket>>;
 export type Tables = Readonly<Partial<Record<TableName, Buckets>>>;
+
+export const NO_BUCKETS: Buckets = {};
 
 interface KeyFields {
   id: string;
@@ -24,12 +36,17 @@ interface KeyFields {
   owner_id?: string | null;
 }
 
-export const ID_BUCKET_KEYS = Array.from({ length: 256 }, (_, index) =>
-  index.toString(16).padStart(2, '0'),
+export const ID_DIGITS = [...'0123456789abcdef'];
+export const ID_BUCKET_KEYS = ID_DIGITS.flatMap(first =>
+  ID_DIGITS.map(last => first + last),
 );
 
 export function isPartitioned(table: TableName): table is PartitionedTable {
   return (PARTITIONED_TABLES as readonly string[]).includes(table);
+}
+
+export function isSegmented(table: TableName): table is SegmentedTable {
+  return (SEGMENTED_TABLES as readonly string[]).includes(table);
 }
 
 export function getIdBucketKey(id: string): string {
@@ -41,13 +58,6 @@ export function getBucketKey(table: TableName, row: KeyFields): string {
   return isPartitioned(table)
     ? getPartitionId(table, row)
     : getIdBucketKey(row.id);
-}
-
-/** Returns the key of row's bucket on disk, where tasks too are partitioned. */
-export function getStorageKey(table: TableName, row: KeyFields): string {
-  return table === 'tasks'
-    ? getPartitionId(table, row)
-    : getBucketKey(table, row);
 }
 
 function getPartitionId(table: TableName, row: KeyFields): string {

@@ -1,10 +1,12 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { PermissionTable } from '../../domain/permissions';
 import type { TableName, Timestamp } from '../../types';
-import type { Tables } from './buckets';
+import { isSegmented, type Buckets, type Tables } from './buckets';
 import type { QueueState } from './queueSlice';
 
 export interface Checkpoint {
+  /** The layout of the stored rows. Format 1 has no such field. */
+  format?: number;
   cursor: string;
   scopeKey: string;
   permissions: PermissionTable;
@@ -25,21 +27,39 @@ export interface ReplicaState {
   tables: Tables;
   /** The tables whose every bucket is in memory. */
   loadedTables: Partial<Record<TableName, true>>;
+  /** Rises with each load from disk, and not with a pull. */
+  loadCount: number;
 }
 
 interface ReplicaUpdate {
   tables: Tables;
   checkpoint?: Checkpoint;
-  loadedTable?: TableName;
   /** The queue without the changes that tables confirm. One action swaps both, so nothing counts twice. */
   queue?: QueueState;
+}
+
+interface LoadedRows {
+  table: TableName;
+  buckets: Buckets;
+  /** True if buckets complete the table. */
+  isComplete: boolean;
 }
 
 const initialState: ReplicaState = {
   checkpoint: null,
   tables: {},
   loadedTables: {},
+  loadCount: 0,
 };
+
+function mergeTables(tables: Tables, changes: Tables): Tables {
+  let merged = tables;
+  for (const table of Object.keys(changes) as TableName[]) {
+    merged = { ...merged, [table]: { ...merged[table], ...changes[table] } };
+  }
+  // Immer does not traverse a frozen object, which spares it every row.
+  return Object.freeze(merged);
+}
 
 export const replicaSlice = createSlice({
   name: 'replica',
@@ -50,29 +70,32 @@ export const replicaSlice = createSlice({
       { payload }: PayloadAction<ReplicaUpdate>,
     ): ReplicaState {
       const state = original(draft) as ReplicaState;
-      let { tables } = state;
-      for (const table of Object.keys(payload.tables) as TableName[]) {
-        tables = {
-          ...tables,
-          [table]: { ...tables[table], ...payload.tables[table] },
-        };
-      }
       return {
+        ...state,
         checkpoint: payload.checkpoint ?? state.checkpoint,
-        // Immer does not traverse a frozen object, which spares it every row.
-        tables: Object.freeze(tables),
-        loadedTables: payload.loadedTable
-          ? { ...state.loadedTables, [payload.loadedTable]: true }
+        tables: mergeTables(state.tables, payload.tables),
+      };
+    },
+    rowsLoaded(draft, { payload }: PayloadAction<LoadedRows>): ReplicaState {
+      const state = original(draft) as ReplicaState;
+      const { table, buckets, isComplete } = payload;
+      return {
+        ...state,
+        tables: mergeTables(state.tables, { [table]: buckets }),
+        loadedTables: isComplete
+          ? { ...state.loadedTables, [table]: true }
           : state.loadedTables,
+        loadCount: state.loadCount + 1,
       };
     },
     replicaErased: () => initialState,
   },
 });
 
-export const { replicaUpdated, replicaErased } = replicaSlice.actions;
+export const { replicaUpdated, rowsLoaded, replicaErased } =
+  replicaSlice.actions;
 
-/** True if table, or its one bucket bucketKey, is in memory. A bucket of tasks is complete only once its table is. */
+/** True if table, or its one bucket bucketKey, is in memory. A bucket of a segmented table is complete only once its table is. */
 export function isLoaded(
   replica: ReplicaState,
   table: TableName,
@@ -81,7 +104,7 @@ export function isLoaded(
   return (
     replica.loadedTables[table] ??
     (bucketKey !== undefined &&
-      table !== 'tasks' &&
+      !isSegmented(table) &&
       replica.tables[table]?.[bucketKey] !== undefined)
   );
 }

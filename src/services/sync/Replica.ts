@@ -1,25 +1,33 @@
-import type { PullResponse, Row, TableName } from '../../types';
-import type { Lists, ListStorage } from '../storage/ListStorage';
-import { getIdBucketKey, type Buckets, type Tables } from '../store/buckets';
+import type { PullResponse, TableName } from '../../types';
+import type {
+  Lists,
+  ListStorage,
+  ProgressListener,
+} from '../storage/ListStorage';
 import {
-  isLoaded,
+  getIdBucketKey,
+  isSegmented,
+  type Buckets,
+  type Tables,
+} from '../store/buckets';
+import {
   replicaErased,
   replicaUpdated,
   type Checkpoint,
 } from '../store/replicaSlice';
 import type { AppStore } from '../store/store';
-import { ReplicaStorage } from './ReplicaStorage';
+import { ReplicaLoader, type TablePart } from './ReplicaLoader';
+import { migrateReplica } from './replicaMigration';
+import { REPLICA_FORMAT, ReplicaStorage } from './ReplicaStorage';
 import { applyRowEdits, listRowEdits, type RowEdit } from './rowEdits';
-import { filterActiveSince, type TaskScope } from './taskActivity';
+import { SegmentStorage } from './SegmentStorage';
 
-/**
- * The confirmed rows on disk, and their loading into the store.
- * Tasks are stored by project, so that start-up need not read them all, and held in memory by ID.
- */
+/** The confirmed rows: pulls write them to disk, and screens load them into the store. */
 export class Replica {
+  readonly loader: ReplicaLoader;
   private readonly disk: ReplicaStorage;
+  private readonly segments: SegmentStorage;
   private readonly activeLoads = new Map<string, Promise<void>>();
-  private readonly loadedTaskScopeKeys = new Set<string>();
 
   constructor(
     private readonly storage: ListStorage,
@@ -27,96 +35,51 @@ export class Replica {
     private readonly onLoadFailure: () => void,
   ) {
     this.disk = new ReplicaStorage(storage);
+    this.segments = new SegmentStorage(this.disk);
+    this.loader = new ReplicaLoader(this.disk, this.segments, store);
   }
 
   get isUnreadable(): boolean {
     return this.disk.isUnreadable;
   }
 
+  /** A replica that cannot be migrated counts as empty until the next start or pull. It must not keep the queue from being sent. */
   async restoreCheckpoint(): Promise<void> {
-    const checkpoint = await this.disk.readCheckpoint();
+    const stored = await this.disk.readCheckpoint();
+    const checkpoint =
+      stored && stored.format !== REPLICA_FORMAT
+        ? await migrateReplica(this.storage, stored).catch(() => undefined)
+        : stored;
     this.store.dispatch(replicaUpdated({ tables: {}, checkpoint }));
   }
 
-  /** Loads table, or its one bucket bucketKey. A failed load keeps its rejected promise until clearFailedLoads. */
-  load(table: TableName, bucketKey?: string): Promise<void> {
-    return this.startLoad(`${table}/${bucketKey ?? ''}`, () =>
-      this.loadWhileExclusive(
-        table,
-        bucketKey === undefined ? undefined : [bucketKey],
-      ),
-    );
+  /** Loads table, or its part. A failed load keeps its rejected promise until clearFailedLoads. */
+  load(
+    table: TableName,
+    part?: TablePart,
+    onProgress?: ProgressListener,
+  ): Promise<void> {
+    const loadKey = JSON.stringify([table, part]);
+    let activeLoad = this.activeLoads.get(loadKey);
+    if (!activeLoad) {
+      activeLoad = this.storage.runExclusive(async () => {
+        await this.loader.load(table, part, onProgress);
+        this.activeLoads.delete(loadKey);
+      });
+      activeLoad.catch(this.onLoadFailure);
+      this.activeLoads.set(loadKey, activeLoad);
+    }
+    return activeLoad;
   }
 
-  loadTasks(scope: TaskScope): Promise<void> {
-    return this.startLoad(`tasks/${getScopeKey(scope)}`, () =>
-      this.loadTasksWhileExclusive(scope),
-    );
-  }
-
-  /** True if the tasks of scope, or all tasks, are in memory. */
-  hasTasks(scope?: TaskScope): boolean {
-    return (
-      isLoaded(this.store.getState().replica, 'tasks') ||
-      (scope !== undefined && this.loadedTaskScopeKeys.has(getScopeKey(scope)))
-    );
+  /** True if table, or its part, is in memory, or the role cannot read it. */
+  isAvailable(table: TableName, part?: TablePart): boolean {
+    const { checkpoint } = this.store.getState().replica;
+    return !checkpoint?.permissions[table] || this.loader.isLoaded(table, part);
   }
 
   clearFailedLoads(): void {
     this.activeLoads.clear();
-  }
-
-  /** Loads table, or only bucketKeys. The caller holds the storage's lock. */
-  async loadWhileExclusive(
-    table: TableName,
-    bucketKeys?: string[],
-  ): Promise<void> {
-    const { replica } = this.store.getState();
-    if (table === 'tasks') {
-      return this.loadTasksWhileExclusive();
-    }
-    if (isLoaded(replica, table)) {
-      return;
-    }
-    const missingKeys = (
-      bucketKeys ?? (await this.disk.listBucketKeys(table))
-    ).filter(key => !isLoaded(replica, table, key));
-    if (missingKeys.length > 0 || !bucketKeys) {
-      const buckets = await this.disk.readBuckets(table, missingKeys);
-      this.store.dispatch(
-        replicaUpdated({
-          tables: { [table]: buckets },
-          loadedTable: bucketKeys ? undefined : table,
-        }),
-      );
-    }
-  }
-
-  /** Loads the tasks of scope, or all tasks. The caller holds the storage's lock. */
-  async loadTasksWhileExclusive(scope?: TaskScope): Promise<void> {
-    if (this.hasTasks(scope)) {
-      return;
-    }
-    const projectIds = (await this.listProjectIds(scope)).filter(
-      id => !this.loadedTaskScopeKeys.has(id),
-    );
-    const loadedBuckets = this.store.getState().replica.tables.tasks;
-    const buckets: Record<string, Map<string, Row>> = {};
-    for (const tasks of await this.disk.readRows('tasks', projectIds)) {
-      for (const task of tasks) {
-        const key = getIdBucketKey(task.id);
-        (buckets[key] ??= new Map(loadedBuckets?.[key])).set(task.id, task);
-      }
-    }
-    [...projectIds, ...(scope ? [getScopeKey(scope)] : [])].forEach(key =>
-      this.loadedTaskScopeKeys.add(key),
-    );
-    this.store.dispatch(
-      replicaUpdated({
-        tables: { tasks: buckets },
-        loadedTable: scope ? undefined : 'tasks',
-      }),
-    );
   }
 
   /** Stores a page of the first pull that is not its last. The caller holds the storage's lock. */
@@ -160,34 +123,11 @@ export class Replica {
 
   erase(): Promise<void> {
     return this.storage.runExclusive(async () => {
-      this.loadedTaskScopeKeys.clear();
+      this.loader.reset();
       this.store.dispatch(replicaErased());
       this.clearFailedLoads();
       await this.disk.erase();
     });
-  }
-
-  private startLoad(loadKey: string, read: () => Promise<void>): Promise<void> {
-    let activeLoad = this.activeLoads.get(loadKey);
-    if (!activeLoad) {
-      activeLoad = this.storage.runExclusive(async () => {
-        await read();
-        this.activeLoads.delete(loadKey);
-      });
-      activeLoad.catch(this.onLoadFailure);
-      this.activeLoads.set(loadKey, activeLoad);
-    }
-    return activeLoad;
-  }
-
-  private async listProjectIds(scope?: TaskScope): Promise<string[]> {
-    if (scope && 'projectId' in scope) {
-      return [scope.projectId];
-    }
-    const activities = await this.disk.readProjectActivities();
-    return (
-      scope ? filterActiveSince(activities, scope.activeSince) : activities
-    ).map(activity => activity.id);
   }
 
   /** Returns the lists that store edits, and the new versions of the buckets that are in memory. */
@@ -195,33 +135,30 @@ export class Replica {
     table: TableName,
     edits: RowEdit[],
   ): Promise<{ lists: Lists; tables: Tables }> {
-    const { replica } = this.store.getState();
-    const loadedBuckets = replica.tables[table];
+    const loadedBuckets = this.store.getState().replica.tables[table];
+    if (isSegmented(table)) {
+      return {
+        lists: await this.segments.mergeEdits(table, edits),
+        // Every pulled row enters memory, because it may have moved into a loaded scope.
+        tables: loadedBuckets
+          ? { [table]: applyRowEdits(edits.map(rekeyById), {}, loadedBuckets) }
+          : {},
+      };
+    }
     const { lists, buckets } = await this.disk.mergeEdits(
       table,
       edits,
-      table === 'tasks' ? undefined : loadedBuckets,
+      loadedBuckets,
     );
-    if (!loadedBuckets) {
-      return { lists, tables: {} };
-    }
-    // Every pulled task enters memory, because it may have moved into a loaded scope.
-    const changedBuckets: Buckets =
-      table === 'tasks'
-        ? applyRowEdits(edits.map(rekeyById), {}, loadedBuckets)
-        : Object.fromEntries(
-            Object.entries(buckets).filter(([key]) =>
-              isLoaded(replica, table, key),
-            ),
-          );
-    return { lists, tables: { [table]: changedBuckets } };
+    const changedBuckets: Buckets = Object.fromEntries(
+      Object.entries(buckets).filter(([key]) =>
+        this.loader.isLoaded(table, key),
+      ),
+    );
+    return { lists, tables: loadedBuckets ? { [table]: changedBuckets } : {} };
   }
 }
 
 function rekeyById(edit: RowEdit): RowEdit {
   return { ...edit, storageKey: getIdBucketKey(edit.id) };
-}
-
-function getScopeKey(scope: TaskScope): string {
-  return 'projectId' in scope ? scope.projectId : scope.activeSince;
 }

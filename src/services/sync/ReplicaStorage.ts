@@ -1,20 +1,23 @@
 import type { Row, TableName } from '../../types';
-import type { Lists, ListStorage } from '../storage/ListStorage';
+import type {
+  Lists,
+  ListStorage,
+  ProgressListener,
+} from '../storage/ListStorage';
 import { ID_BUCKET_KEYS, isPartitioned, type Buckets } from '../store/buckets';
 import type { Checkpoint } from '../store/replicaSlice';
 import { applyRowEdits, listStorageKeys, type RowEdit } from './rowEdits';
-import { buildActivityEdits, type ProjectActivity } from './taskActivity';
+
+/** The layout that this module reads and writes. replicaMigration.ts converts the earlier one. */
+export const REPLICA_FORMAT = 2;
 
 const CHECKPOINT_LIST = 'checkpoint';
 const ROW_LIST_PREFIX = 'rows/';
 const STAGED_LIST_PREFIX = `${ROW_LIST_PREFIX}staged/`;
-const ACTIVITY_INDEX = 'task_activity';
 /** Bounds the memory that merging the staged pages takes. */
 const MAX_STAGED_BATCH_SIZE = 50_000;
 
-type StoredTable = TableName | typeof ACTIVITY_INDEX;
-
-/** The replica's format on disk: one list per bucket, the checkpoint, and the staged pages of a first pull. */
+/** The replica's format on disk: one list per bucket or segment, the checkpoint, and the staged pages of a first pull. */
 export class ReplicaStorage {
   /** Set when stored rows could not be read. The next pull starts again. */
   isUnreadable = false;
@@ -47,24 +50,24 @@ export class ReplicaStorage {
       : ID_BUCKET_KEYS;
   }
 
-  readRows<Item = Row>(table: StoredTable, keys: string[]): Promise<Item[][]> {
-    return this.readLists(keys.map(key => getListName(table, key)));
+  readRows(
+    table: TableName,
+    keys: string[],
+    onProgress?: ProgressListener,
+  ): Promise<Row[][]> {
+    const names = keys.map(key => getListName(table, key));
+    return this.readLists(names, onProgress);
   }
 
-  async readBuckets<Item extends { id: string } = Row>(
-    table: StoredTable,
+  async readBuckets(
+    table: TableName,
     keys: string[],
-  ): Promise<Record<string, Map<string, Item>>> {
-    const lists = await this.readRows<Item>(table, keys);
+    onProgress?: ProgressListener,
+  ): Promise<Record<string, Map<string, Row>>> {
+    const lists = await this.readRows(table, keys, onProgress);
     return Object.fromEntries(
       keys.map((key, index) => [key, indexById(lists[index])]),
     );
-  }
-
-  async readProjectActivities(): Promise<ProjectActivity[]> {
-    return (
-      await this.readRows<ProjectActivity>(ACTIVITY_INDEX, ID_BUCKET_KEYS)
-    ).flat();
   }
 
   /**
@@ -81,9 +84,7 @@ export class ReplicaStorage {
       listStorageKeys(edits).filter(key => !(key in loadedBuckets)),
     );
     const buckets = applyRowEdits(edits, storedBuckets, loadedBuckets);
-    const indexLists =
-      table === 'tasks' ? await this.buildActivityLists(buckets) : {};
-    return { buckets, lists: { ...buildLists(table, buckets), ...indexLists } };
+    return { buckets, lists: buildLists(table, buckets) };
   }
 
   /** Stores a page of the first pull apart from the buckets, since nearly every bucket would be rewritten for it. */
@@ -130,18 +131,12 @@ export class ReplicaStorage {
     this.isUnreadable = false;
   }
 
-  private async buildActivityLists(tasksByProjectId: Buckets): Promise<Lists> {
-    const edits = buildActivityEdits(tasksByProjectId);
-    const buckets = await this.readBuckets<ProjectActivity>(
-      ACTIVITY_INDEX,
-      listStorageKeys(edits),
-    );
-    return buildLists(ACTIVITY_INDEX, applyRowEdits(edits, buckets));
-  }
-
-  private async readLists<Item>(names: string[]): Promise<Item[][]> {
+  async readLists<Item>(
+    names: string[],
+    onProgress?: ProgressListener,
+  ): Promise<Item[][]> {
     try {
-      return await this.storage.readLists<Item>(names);
+      return await this.storage.readLists<Item>(names, onProgress);
     } catch (error) {
       this.isUnreadable = true;
       throw error;
@@ -149,14 +144,11 @@ export class ReplicaStorage {
   }
 }
 
-function getListName(table: StoredTable, storageKey: string): string {
+export function getListName(table: string, storageKey: string): string {
   return `${ROW_LIST_PREFIX}${table}/${storageKey}`;
 }
 
-function buildLists(
-  table: StoredTable,
-  buckets: Readonly<Record<string, ReadonlyMap<string, object>>>,
-): Lists {
+function buildLists(table: TableName, buckets: Buckets): Lists {
   return Object.fromEntries(
     Object.entries(buckets).map(([key, bucket]) => [
       getListName(table, key),
@@ -165,10 +157,8 @@ function buildLists(
   );
 }
 
-function indexById<Item extends { id: string }>(
-  rows: Item[],
-): Map<string, Item> {
-  const bucket = new Map<string, Item>();
+function indexById(rows: Row[]): Map<string, Row> {
+  const bucket = new Map<string, Row>();
   rows.forEach(row => bucket.set(row.id, row));
   return bucket;
 }

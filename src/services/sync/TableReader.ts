@@ -3,23 +3,27 @@ import { compareOldestFirst } from '../../domain/ordering';
 import type { FieldName, Row, TableName } from '../../types';
 import {
   getIdBucketKey,
+  NO_BUCKETS,
   type Bucket,
   type Buckets,
   type PartitionedTable,
   type Tables,
 } from '../store/buckets';
 import { LiveQuery, type RowQuery } from '../store/LiveQuery';
+import { LiveValueSet } from '../store/LiveValueSet';
 import type { QueuedChange } from '../store/queueSlice';
 import type { AppStore } from '../store/store';
 import type { Account } from './account';
 import { applyQueuedChanges } from './overlay';
 
-const NO_BUCKETS: Buckets = {};
 const EMPTY_BUCKET: Bucket = new Map();
 const ALL_ROWS: RowQuery = {};
 
 const listOldestFirst = cacheByIdentity((bucket: Bucket) =>
   Array.from(bucket.values()).sort(compareOldestFirst),
+);
+const listBucketRows = cacheByIdentity((buckets: Buckets) =>
+  Object.values(buckets).flatMap(bucket => Array.from(bucket.values())),
 );
 const getBucketIndexes = cacheByIdentity(
   (_: Bucket) => new Map<string, Map<unknown, Row[]>>(),
@@ -36,6 +40,7 @@ export class TableReader {
   private readonly liveQueries: Partial<
     Record<TableName, WeakMap<object, LiveQuery>>
   > = {};
+  private readonly liveValueSets: Record<string, LiveValueSet> = {};
 
   constructor(
     private readonly store: AppStore,
@@ -61,6 +66,24 @@ export class TableReader {
       tableQueries.get(untypedQuery) ?? new LiveQuery(untypedQuery);
     tableQueries.set(untypedQuery, liveQuery);
     return liveQuery.getRows(this.getBuckets(table)) as Row<Table>[];
+  }
+
+  /** Returns the rows that the server has confirmed, without the queue. */
+  listConfirmedRows<Table extends TableName>(
+    table: Table,
+  ): readonly Row<Table>[] {
+    const { tables } = this.store.getState().replica;
+    return listBucketRows(tables[table] ?? NO_BUCKETS) as Row<Table>[];
+  }
+
+  /** Returns the distinct values of field. */
+  getValueSet<Table extends TableName>(
+    table: Table,
+    field: FieldName<Table>,
+  ): ReadonlySet<unknown> {
+    const liveSet = (this.liveValueSets[`${table}.${field}`] ??=
+      new LiveValueSet(field));
+    return liveSet.getValues(this.getBuckets(table));
   }
 
   /** Returns a new array of the rows whose field equals value, oldest first. */

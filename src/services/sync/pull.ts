@@ -6,6 +6,7 @@ import { replicaUpdated, type Checkpoint } from '../store/replicaSlice';
 import { listChangedQueueLists } from './queueStorage';
 import { removeAcceptedChanges } from './queueTransitions';
 import { loadQueuedRows } from './queuedRows';
+import { REPLICA_FORMAT } from './ReplicaStorage';
 import type { SyncContext } from './SyncContext';
 
 const ENTRIES_PER_PAGE = 5000;
@@ -81,6 +82,7 @@ function storePages(
   const { storage, store, replica, services } = context;
   const lastPage = pages[pages.length - 1];
   const checkpoint: Checkpoint = {
+    format: REPLICA_FORMAT,
     cursor: lastPage.cursor,
     scopeKey: lastPage.scope_key,
     permissions: previous?.permissions ?? lastPage.permissions ?? {},

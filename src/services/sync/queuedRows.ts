@@ -1,34 +1,39 @@
 import { groupItems } from '../../domain/collections';
-import type { ChangeDraft } from '../store/queueSlice';
+import { isSegmented } from '../store/buckets';
+import type { QueuedChange } from '../store/queueSlice';
 import { getEffects } from './effects';
+import { OPEN_ROW_DATE } from './segments';
 import type { SyncContext } from './SyncContext';
-import { OPEN_TASK_DATE } from './taskActivity';
 
-/** Loads the rows that the effects of changes depend on. The caller holds the storage's lock. */
+/** Loads the rows that changes edit, and those that their effects depend on. The caller holds the storage's lock. */
 export async function loadQueuedRows(
   context: SyncContext,
-  changes: readonly ChangeDraft[],
+  changes: readonly QueuedChange[],
 ): Promise<void> {
-  const { replica } = context;
+  const { loader } = context.replica;
   try {
     for (const [table, tableChanges] of groupItems(
       changes,
       change => change.table,
     )) {
-      const requiredTables = getEffects(table).flatMap(
-        effect => effect.requiredTables,
-      );
-      if (table !== 'tasks') {
-        await replica.loadWhileExclusive(table, [
+      if (isSegmented(table)) {
+        for (const change of tableChanges) {
+          await loadSegmentedRow(context, change);
+        }
+      } else {
+        await loader.loadBuckets(table, [
           ...new Set(tableChanges.map(change => change.bucketKey)),
         ]);
       }
-      for (const name of requiredTables.filter(other => other !== 'tasks')) {
-        await replica.loadWhileExclusive(name);
-      }
-      if (table === 'tasks' || requiredTables.includes('tasks')) {
-        for (const change of tableChanges) {
-          await loadRelatedTasks(context, change);
+      for (const requiredTable of getEffects(table).flatMap(
+        effect => effect.requiredTables,
+      )) {
+        if (requiredTable === 'tasks') {
+          for (const change of tableChanges) {
+            await loader.load('tasks', { projectId: change.row.id });
+          }
+        } else {
+          await loader.load(requiredTable);
         }
       }
     }
@@ -37,18 +42,22 @@ export async function loadQueuedRows(
   }
 }
 
-/** Loads the tasks of change's project. For a task whose project is unknown, it tries the open tasks before all of them. */
-async function loadRelatedTasks(
+/** An ID does not tell a row's segment, so this tries the open rows before all of them. */
+async function loadSegmentedRow(
   { replica, store }: SyncContext,
-  { table, row, bucketKey }: ChangeDraft,
+  { table, op, row, bucketKey, sequenceNumber }: QueuedChange,
 ): Promise<void> {
-  const projectId = table === 'projects' ? row.id : row.project_id;
-  if (typeof projectId === 'string') {
-    return replica.loadTasksWhileExclusive({ projectId });
+  if (table === 'tasks' && typeof row.project_id === 'string') {
+    return replica.loader.load(table, { projectId: row.project_id });
   }
-  for (const scope of [{ activeSince: OPEN_TASK_DATE }, undefined]) {
-    if (!store.getState().replica.tables.tasks?.[bucketKey]?.has(row.id)) {
-      await replica.loadTasksWhileExclusive(scope);
+  // A pull can have stored an inserted row only if the server has accepted it.
+  const { acceptedSequenceNumber } = store.getState().queue;
+  if (op === 'insert' && sequenceNumber > acceptedSequenceNumber) {
+    return;
+  }
+  for (const scope of [{ activeSince: OPEN_ROW_DATE }, undefined]) {
+    if (!store.getState().replica.tables[table]?.[bucketKey]?.has(row.id)) {
+      await replica.loader.load(table, scope);
     }
   }
 }

@@ -1,11 +1,16 @@
 import type { PullResponse, Row, TableName } from '../../types';
-import { getIdBucketKey, getStorageKey } from '../store/buckets';
+import { getIdBucketKey, type Buckets } from '../store/buckets';
+import { getStorageKey } from './segments';
 
 /** A pulled row, or its removal if row is null. */
-export interface RowEdit<Item = Row> {
+export interface RowEdit {
   id: string;
   storageKey: string;
-  row: Item | null;
+  row: Row | null;
+}
+
+export function buildRowEdit(table: TableName, row: Row): RowEdit {
+  return { id: row.id, storageKey: getStorageKey(table, row), row };
 }
 
 /** Returns each table's edits in the order of pages, so that a row's latest state comes last. */
@@ -15,11 +20,7 @@ export function listRowEdits(pages: PullResponse[]): Map<TableName, RowEdit[]> {
     editsByTable.set(table, editsByTable.get(table)?.concat(edits) ?? edits);
   for (const { rows, removed, removed_partitions: partitionIds } of pages) {
     for (const table of Object.keys(rows) as TableName[]) {
-      const edits = (rows[table] as Row[]).map(row => ({
-        id: row.id,
-        storageKey: getStorageKey(table, row),
-        row,
-      }));
+      const edits = (rows[table] as Row[]).map(row => buildRowEdit(table, row));
       addEdits(table, edits);
     }
     for (const table of Object.keys(removed) as TableName[]) {
@@ -35,10 +36,10 @@ export function listRowEdits(pages: PullResponse[]): Map<TableName, RowEdit[]> {
 }
 
 /** Applies edits to buckets in place, and returns them. A missing bucket starts as a copy from baseBuckets. */
-export function applyRowEdits<Item>(
-  edits: readonly RowEdit<Item>[],
-  buckets: Record<string, Map<string, Item>>,
-  baseBuckets: Readonly<Record<string, ReadonlyMap<string, Item>>> = {},
+export function applyRowEdits(
+  edits: readonly RowEdit[],
+  buckets: Record<string, Map<string, Row>>,
+  baseBuckets: Buckets = {},
 ): typeof buckets {
   for (const { id, storageKey, row } of edits) {
     const bucket = (buckets[storageKey] ??= new Map(baseBuckets[storageKey]));
@@ -51,6 +52,6 @@ export function applyRowEdits<Item>(
   return buckets;
 }
 
-export function listStorageKeys(edits: readonly RowEdit<unknown>[]): string[] {
+export function listStorageKeys(edits: readonly RowEdit[]): string[] {
   return [...new Set(edits.map(edit => edit.storageKey))];
 }

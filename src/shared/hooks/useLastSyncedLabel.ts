@@ -4,6 +4,12 @@ import { useAppSelector, useFormatter } from './contexts';
 export function useLastSyncedLabel(): string | undefined {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
-  const syncedAt = useAppSelector(state => state.replica.checkpoint?.syncedAt);
-  return syncedAt && t('common.lastSynced', { time: formatDateTime(syncedAt) });
+  // The label has no seconds, so the pulls within a minute need not render it again.
+  const syncedMinute = useAppSelector(state =>
+    state.replica.checkpoint?.syncedAt.slice(0, 16),
+  );
+  return (
+    syncedMinute &&
+    t('common.lastSynced', { time: formatDateTime(`${syncedMinute}:00Z`) })
+  );
 }

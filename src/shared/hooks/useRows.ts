@@ -3,13 +3,13 @@ import { shallowEqual } from 'react-redux';
 import { cacheByIdentity } from '../../domain/collections';
 import {
   getIdBucketKey,
+  isSegmented,
   type Buckets,
   type PartitionedTable,
   type UnpartitionedTable,
 } from '../../services/store/buckets';
 import type { RowQuery } from '../../services/store/LiveQuery';
-import { isLoaded } from '../../services/store/replicaSlice';
-import type { SyncClient } from '../../services/sync/SyncClient';
+import type { TablePart } from '../../services/sync/ReplicaLoader';
 import type { TableReader } from '../../services/sync/TableReader';
 import type { FieldName, Row, TableName } from '../../types';
 import { useAppSelector, useSyncClient } from './contexts';
@@ -18,52 +18,38 @@ export type RowLookup<Table extends TableName> = (
   id: string | null | undefined,
 ) => Row<Table> | undefined;
 
-/** Returns the load to wait for, or null if the rows are in memory or the role cannot read them. */
-function startLoad(
-  client: SyncClient,
-  table: TableName,
-  bucketKey?: string,
-): Promise<void> | null {
-  const { replica } = client.store.getState();
-  const isReadable = replica.checkpoint?.permissions[table] !== undefined;
-  return isReadable && !isLoaded(replica, table, bucketKey)
-    ? client.replica.load(table, bucketKey)
-    : null;
-}
-
-/** Suspends until tables, or their bucket bucketKey, are in memory. The nearest LoadingBoundary shows a skeleton meanwhile. */
+/** Suspends until tables, or their part, are in memory. The nearest LoadingBoundary shows a skeleton meanwhile. */
 export function useLoadedTables(
   tables: readonly TableName[],
-  bucketKey?: string,
+  part?: TablePart,
 ): TableReader {
-  const client = useSyncClient();
+  const { replica, reader } = useSyncClient();
   for (const table of tables) {
-    const load = startLoad(client, table, bucketKey);
-    if (load) {
-      use(load);
+    if (!replica.isAvailable(table, part)) {
+      use(replica.load(table, part));
     }
   }
-  return client.reader;
+  return reader;
 }
 
-function useLoadedReader(table: TableName, bucketKey?: string): TableReader {
-  return useLoadedTables([table], bucketKey);
+function useLoadedReader(table: TableName, part?: TablePart): TableReader {
+  return useLoadedTables([table], part);
 }
 
-/** Loads nothing for a task that is in memory, because its ID does not tell which project to load. */
+/** Loads nothing for a segmented table's row that is in memory, because its ID does not tell which segment to load. */
 function useLoadedRowReader(
   table: TableName,
   id: string | null | undefined,
   bucketKey?: string,
 ): TableReader {
   const { reader, store } = useSyncClient();
-  const confirmedTasks = store.getState().replica.tables.tasks;
-  const isTaskInMemory =
-    table === 'tasks' &&
+  const confirmedBuckets = store.getState().replica.tables[table];
+  const needsNoLoad =
+    isSegmented(table) &&
     (!id ||
       reader.getRow(table, id) ||
-      confirmedTasks?.[getIdBucketKey(id)]?.has(id));
-  return useLoadedTables(isTaskInMemory ? [] : [table], bucketKey);
+      confirmedBuckets?.[getIdBucketKey(id)]?.has(id));
+  return useLoadedTables(needsNoLoad ? [] : [table], bucketKey);
 }
 
 /**
@@ -76,6 +62,24 @@ export function useRows<Table extends TableName>(
 ): readonly Row<Table>[] {
   const reader = useLoadedReader(table);
   return useAppSelector(() => reader.listRows(table, query));
+}
+
+/** Unlike useRows, it renders again only when the number of rows changes. */
+export function useRowCount<Table extends TableName>(
+  table: Table,
+  query?: RowQuery<Table>,
+): number {
+  const reader = useLoadedReader(table);
+  return useAppSelector(() => reader.listRows(table, query).length);
+}
+
+/** Returns the distinct values of field. It renders again only when one appears or disappears. */
+export function useValueSet<Table extends UnpartitionedTable>(
+  table: Table,
+  field: FieldName<Table>,
+): ReadonlySet<unknown> {
+  const reader = useLoadedReader(table);
+  return useAppSelector(() => reader.getValueSet(table, field));
 }
 
 export function useRow<Table extends UnpartitionedTable>(

@@ -1,10 +1,15 @@
-import { useMemo, useState } from 'react';
-import { searchCustomers } from '../../../domain/customers';
+import { useState } from 'react';
 import { compareByName } from '../../../domain/ordering';
 import type { RowQuery } from '../../../services/sync';
-import { useParamState, usePermissions, useRows } from '../../../shared/hooks';
+import {
+  useParamState,
+  usePermissions,
+  useRowCount,
+  useRows,
+} from '../../../shared/hooks';
 import { useAllowedRoutes, type TabParams } from '../../../shared/navigation';
 import type { CustomerType } from '../../../types';
+import { useSearchedCustomers } from './useSearchedCustomers';
 
 type CustomerFilter = CustomerType | 'all' | 'archived';
 
@@ -30,10 +35,7 @@ export function useCustomerList(params: TabParams['Customers']) {
     params?.type ?? 'all',
   );
   const filteredCustomers = useRows('customers', QUERIES[filter]);
-  const customers = useMemo(
-    () => searchCustomers(filteredCustomers, query),
-    [filteredCustomers, query],
-  );
+  const customers = useSearchedCustomers(filteredCustomers, query);
   const canAdd = usePermissions().can('insert', 'customers');
   const clearFilters = () => {
     setQuery('');
@@ -41,7 +43,7 @@ export function useCustomerList(params: TabParams['Customers']) {
   };
   return {
     customers,
-    hasCustomers: useRows('customers').length > 0,
+    hasCustomers: useRowCount('customers') > 0,
     canAdd,
     canImport: useAllowedRoutes().has('Import') && canAdd,
     query,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useRows } from '../../../shared/hooks';
+import { useOpenRows } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
 import { InvoiceRow } from '../../accounting';
 import { useOverdueInvoices } from '../hooks/useOverdueInvoices';
@@ -30,7 +30,7 @@ export function DraftInvoicesSection() {
   return (
     <PreviewSection
       title={t('dashboard.sections.draftInvoices')}
-      items={useRows('invoices', DRAFT_INVOICES)}
+      items={useOpenRows('invoices', DRAFT_INVOICES)}
       renderRow={invoice => <InvoiceRow invoice={invoice} showsCustomer />}
       onSeeAll={() => TILES.draftInvoices.openList(navigation)}
     />

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Badge, ListRow, RowGroup, Section } from '../../../shared/components';
-import { useRows } from '../../../shared/hooks';
+import { useRowCount } from '../../../shared/hooks';
 import { useFirstSteps } from '../hooks/useFirstSteps';
 
 /** The steps end with the first project, so an established company does not load their tables. */
 export function FirstStepsSection() {
-  return useRows('projects').length === 0 ? <FirstStepList /> : null;
+  return useRowCount('projects') === 0 ? <FirstStepList /> : null;
 }
 
 function FirstStepList() {

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   calculateReceivables,
@@ -14,7 +14,12 @@ import {
   LoadingBoundary,
   Touchable,
 } from '../../../shared/components';
-import { useFormatter, useRows } from '../../../shared/hooks';
+import {
+  useFormatter,
+  useOpenRows,
+  useRows,
+  useRowsSince,
+} from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
 import { createStyles, radius, spacing } from '../../../theme';
 import { useWidthClass } from '../hooks/useWidthClass';
@@ -42,16 +47,16 @@ export function MoneyCounters() {
 function RevenueCounter() {
   const { t } = useTranslation();
   const { formatWholeMoney, today } = useFormatter();
-  const query = useMemo((): RowQuery<'invoices'> => {
-    const month = getMonthRange(today);
-    return { filter: invoice => isRevenueInRange(invoice, month) };
-  }, [today]);
-  const invoices = useRows('invoices', query);
+  const month = useMemo(() => getMonthRange(today), [today]);
+  const query = useMemo<RowQuery<'invoices'>>(
+    () => ({ filter: invoice => isRevenueInRange(invoice, month) }),
+    [month],
+  );
+  const invoices = useRowsSince('invoices', month.start, query);
   const creditNotes = useRows('credit_notes');
   const documents = useMemo(
-    () =>
-      filterRevenueDocuments({ invoices, creditNotes }, getMonthRange(today)),
-    [invoices, creditNotes, today],
+    () => filterRevenueDocuments({ invoices, creditNotes }, month),
+    [invoices, creditNotes, month],
   );
   return (
     <Counter
@@ -67,7 +72,7 @@ function RevenueCounter() {
 function ReceivablesCounter() {
   const { t } = useTranslation();
   const { formatWholeMoney, today } = useFormatter();
-  const invoices = useRows('invoices', RECEIVABLE_INVOICES);
+  const invoices = useOpenRows('invoices', RECEIVABLE_INVOICES);
   const { total, overdue } = useMemo(
     () => calculateReceivables(invoices, today),
     [invoices, today],
@@ -118,38 +123,40 @@ interface CounterProps {
   onRetry?(): void;
 }
 
-function Counter({ filter, figure = '–', caption, onRetry }: CounterProps) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const navigation = useAppNavigation();
-  const isLong = figure.length > MAX_FIGURE_LENGTHS[useWidthClass()];
-  const label = t(`dashboard.counters.${filter}`);
-  const openList = () =>
-    navigation.navigate('Accounting', { invoiceFilter: filter });
-  return (
-    <Touchable
-      aria-label={`${label}: ${figure}, ${caption}`}
-      style={styles.counter}
-      onPress={onRetry ?? openList}
-    >
-      <AppText variant="secondary" color="headerSecondaryText">
-        {label}
-      </AppText>
-      <AppText
-        variant="figure"
-        color={filter === 'thisMonth' ? 'accent' : 'onHeader'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={isLong && styles.longFigure}
+const Counter = memo(
+  ({ filter, figure = '–', caption, onRetry }: CounterProps) => {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const navigation = useAppNavigation();
+    const isLong = figure.length > MAX_FIGURE_LENGTHS[useWidthClass()];
+    const label = t(`dashboard.counters.${filter}`);
+    const openList = () =>
+      navigation.navigate('Accounting', { invoiceFilter: filter });
+    return (
+      <Touchable
+        aria-label={`${label}: ${figure}, ${caption}`}
+        style={styles.counter}
+        onPress={onRetry ?? openList}
       >
-        {figure}
-      </AppText>
-      <AppText variant="secondary" color="headerSecondaryText">
-        {caption}
-      </AppText>
-    </Touchable>
-  );
-}
+        <AppText variant="secondary" color="headerSecondaryText">
+          {label}
+        </AppText>
+        <AppText
+          variant="figure"
+          color={filter === 'thisMonth' ? 'accent' : 'onHeader'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={isLong && styles.longFigure}
+        >
+          {figure}
+        </AppText>
+        <AppText variant="secondary" color="headerSecondaryText">
+          {caption}
+        </AppText>
+      </Touchable>
+    );
+  },
+);
 
 const useStyles = createStyles(colors => ({
   counter: {

@@ -1,10 +1,14 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { compareNewestFirst } from '../../../domain/ordering';
+import { isAwaitingProject, isFollowUpDue } from '../../../domain/quotes';
+import type { RowQuery } from '../../../services/sync';
 import {
-  isFollowUpDue,
-  listQuotesAwaitingProject,
-} from '../../../domain/quotes';
-import { useFormatter, useRow, useRows } from '../../../shared/hooks';
+  useFormatter,
+  useRow,
+  useRows,
+  useValueSet,
+} from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
 import type { Quote } from '../../../types';
 import { CustomerRow } from '../../customers';
@@ -17,12 +21,15 @@ import { PreviewSection } from './PreviewSection';
 export function WonQuotesSection() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const quotes = useRows('quotes');
-  const projects = useRows('projects');
-  const wonQuotes = useMemo(
-    () => listQuotesAwaitingProject(quotes, projects),
-    [quotes, projects],
+  const convertedIds = useValueSet('projects', 'quote_id');
+  const query = useMemo<RowQuery<'quotes'>>(
+    () => ({
+      filter: quote => isAwaitingProject(quote, convertedIds),
+      compare: compareNewestFirst,
+    }),
+    [convertedIds],
   );
+  const wonQuotes = useRows('quotes', query);
   return (
     <PreviewSection
       title={t('dashboard.sections.wonQuotes')}

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { groupItems } from '../../../domain/collections';
 import { sumDecimals } from '../../../domain/decimals';
 import { STAGES } from '../../../domain/progress';
 import { AppText, Card, Touchable } from '../../../shared/components';
@@ -23,9 +24,8 @@ export function StageChartCard() {
   if (projects.length === 0) {
     return null;
   }
-  const counts = STAGES.map(
-    stage => projects.filter(project => project.stage === stage).length,
-  );
+  const projectsByStage = groupItems(projects, project => project.stage);
+  const counts = STAGES.map(stage => projectsByStage.get(stage)?.length ?? 0);
   const totalKwp = sumDecimals(projects, project => project.system_kwp);
   return (
     <Card

@@ -1,5 +1,5 @@
 import type { IconName } from '../../../shared/components';
-import { useCompany, useRows } from '../../../shared/hooks';
+import { useCompany, useRowCount } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
 
 interface FirstStep {
@@ -22,19 +22,19 @@ export function useFirstSteps(): FirstStep[] {
     {
       name: 'team',
       icon: 'person-add-outline',
-      isDone: useRows('users').length > 1,
+      isDone: useRowCount('users') > 1,
       onPress: () => navigation.navigate('InviteUser'),
     },
     {
       name: 'customers',
       icon: 'people-outline',
-      isDone: useRows('customers').length > 0,
+      isDone: useRowCount('customers') > 0,
       onPress: () => navigation.navigate('Tabs', { screen: 'Customers' }),
     },
     {
       name: 'items',
       icon: 'cube-outline',
-      isDone: useRows('items').length > 0,
+      isDone: useRowCount('items') > 0,
       onPress: () => navigation.navigate('Tabs', { screen: 'Inventory' }),
     },
     {

@@ -1,12 +1,12 @@
 import { isInvoiceOverdue } from '../../../domain/invoices';
-import { useFormatter, useRows } from '../../../shared/hooks';
+import { useFormatter, useOpenRows } from '../../../shared/hooks';
 import type { Invoice } from '../../../types';
 import { UNPAID_INVOICES } from '../utils/queries';
 
 /** Returns the overdue invoices, longest overdue first. */
 export function useOverdueInvoices(): Invoice[] {
   const { today } = useFormatter();
-  return useRows('invoices', UNPAID_INVOICES).filter(invoice =>
+  return useOpenRows('invoices', UNPAID_INVOICES).filter(invoice =>
     isInvoiceOverdue(invoice, today),
   );
 }

@@ -1,5 +1,5 @@
 import type { IconName } from '../../../shared/components';
-import { useRows } from '../../../shared/hooks';
+import { useOpenRows, useRowCount } from '../../../shared/hooks';
 import type { AppNavigation } from '../../../shared/navigation';
 import type { Tone } from '../../../theme';
 import type { Role } from '../../../types';
@@ -30,7 +30,7 @@ export const TILES = {
   activeProjects: {
     icon: 'sunny-outline',
     tone: 'primary',
-    useCount: () => useRows('projects', ACTIVE_PROJECTS).length,
+    useCount: () => useRowCount('projects', ACTIVE_PROJECTS),
     openList: navigation =>
       navigation.navigate('Tabs', {
         screen: 'Projects',
@@ -47,7 +47,7 @@ export const TILES = {
   lowStockItems: {
     icon: 'cube-outline',
     tone: 'warning',
-    useCount: () => useRows('items', LOW_STOCK_ITEMS).length,
+    useCount: () => useRowCount('items', LOW_STOCK_ITEMS),
     openList: navigation =>
       navigation.navigate('Tabs', {
         screen: 'Inventory',
@@ -57,14 +57,14 @@ export const TILES = {
   openTickets: {
     icon: 'chatbubbles-outline',
     tone: 'violet',
-    useCount: () => useRows('tickets', OPEN_TICKETS).length,
+    useCount: () => useRowCount('tickets', OPEN_TICKETS),
     openList: navigation =>
       navigation.navigate('TicketList', { filter: 'open' }),
   },
   leads: {
     icon: 'person-add-outline',
     tone: 'warning',
-    useCount: () => useRows('customers', LEADS).length,
+    useCount: () => useRowCount('customers', LEADS),
     openList: navigation =>
       navigation.navigate('Tabs', {
         screen: 'Customers',
@@ -74,7 +74,7 @@ export const TILES = {
   openQuotes: {
     icon: 'document-text-outline',
     tone: 'success',
-    useCount: () => useRows('quotes', OPEN_QUOTES).length,
+    useCount: () => useRowCount('quotes', OPEN_QUOTES),
     openList: navigation =>
       navigation.navigate('QuoteList', { filter: 'open' }),
   },
@@ -87,7 +87,7 @@ export const TILES = {
   expectedOrders: {
     icon: 'download-outline',
     tone: 'success',
-    useCount: () => useRows('purchase_orders', EXPECTED_ORDERS).length,
+    useCount: () => useRowCount('purchase_orders', EXPECTED_ORDERS),
     openList: navigation =>
       navigation.navigate('PurchaseOrderList', { filter: 'expected' }),
   },
@@ -101,20 +101,20 @@ export const TILES = {
   draftInvoices: {
     icon: 'receipt-outline',
     tone: 'primary',
-    useCount: () => useRows('invoices', DRAFT_INVOICES).length,
+    useCount: () => useOpenRows('invoices', DRAFT_INVOICES).length,
     openList: navigation =>
       navigation.navigate('Accounting', { invoiceFilter: 'draft' }),
   },
   employees: {
     icon: 'id-card-outline',
     tone: 'violet',
-    useCount: () => useRows('employees', CURRENT_EMPLOYEES).length,
+    useCount: () => useRowCount('employees', CURRENT_EMPLOYEES),
     openList: navigation => navigation.navigate('Hr', { tab: 'employees' }),
   },
   pendingLeave: {
     icon: 'airplane-outline',
     tone: 'warning',
-    useCount: () => useRows('leave_requests', PENDING_LEAVE).length,
+    useCount: () => useRowCount('leave_requests', PENDING_LEAVE),
     openList: navigation =>
       navigation.navigate('Hr', { tab: 'leave', leaveStatus: 'pending' }),
   },

@@ -1,8 +1,6 @@
 import { useMemo } from 'react';
-import { cacheByIdentity } from '../../../domain/collections';
 import { compareByName } from '../../../domain/ordering';
 import { listReorderSuggestions } from '../../../domain/reorder';
-import { foldText, searchRows } from '../../../domain/search';
 import {
   isLowStock,
   isOverstocked,
@@ -12,6 +10,7 @@ import type { RowQuery } from '../../../services/sync';
 import { useParamState, useRows } from '../../../shared/hooks';
 import type { TabParams } from '../../../shared/navigation';
 import type { Item, ItemCategory } from '../../../types';
+import { useSearchedItems } from './useSearchedItems';
 import { useStockCommitments } from './useStockCommitments';
 
 export type StockFilter = 'any' | 'low' | 'overstock' | 'archived';
@@ -27,17 +26,6 @@ const STOCK_PREDICATES: Record<
   overstock: isOverstocked,
   archived: item => Boolean(item.archived_at),
 };
-
-const getSearchText = cacheByIdentity((item: Item) =>
-  foldText(`${item.name} ${item.sku}`),
-);
-
-export function searchItems(
-  items: readonly Item[],
-  query: string,
-): readonly Item[] {
-  return searchRows(items, query, getSearchText);
-}
 
 export function useItemList(params: TabParams['Inventory']) {
   const allItems = useRows('items', ITEMS_BY_NAME);
@@ -60,10 +48,7 @@ export function useItemList(params: TabParams['Inventory']) {
       ),
     [allItems, category, stockFilter, getCommitments],
   );
-  const items = useMemo(
-    () => searchItems(filteredItems, query),
-    [filteredItems, query],
-  );
+  const items = useSearchedItems(filteredItems, query);
   const reorderCount = useMemo(
     () =>
       isComplete ? listReorderSuggestions(allItems, getCommitments).length : 0,

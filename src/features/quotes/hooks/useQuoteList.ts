@@ -2,9 +2,9 @@ import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { compareNewestFirst } from '../../../domain/ordering';
 import {
+  isAwaitingProject,
   isFollowUpDue,
   isQuoteOpen,
-  listQuotesAwaitingProject,
 } from '../../../domain/quotes';
 import type { RowQuery } from '../../../services/sync';
 import {
@@ -14,6 +14,7 @@ import {
   useRowLookup,
   useRows,
   useSearchedRows,
+  useValueSet,
 } from '../../../shared/hooks';
 import type { StackParams } from '../../../shared/navigation';
 import type { Quote } from '../../../types';
@@ -35,7 +36,7 @@ export function useQuoteList(params: StackParams['QuoteList']) {
   const { t } = useTranslation();
   const { today } = useFormatter();
   const allQuotes = useRows('quotes', NEWEST_FIRST);
-  const projects = useRows('projects');
+  const convertedIds = useValueSet('projects', 'quote_id');
   const getCustomer = useRowLookup('customers');
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useParamState<QuoteFilter>(
@@ -47,11 +48,13 @@ export function useQuoteList(params: StackParams['QuoteList']) {
       all: allQuotes,
       open: allQuotes.filter(isQuoteOpen),
       followUpDue: allQuotes.filter(quote => isFollowUpDue(quote, today)),
-      awaitingProject: listQuotesAwaitingProject(allQuotes, projects),
+      awaitingProject: allQuotes.filter(quote =>
+        isAwaitingProject(quote, convertedIds),
+      ),
       won: allQuotes.filter(quote => quote.status === 'won'),
       lost: allQuotes.filter(quote => quote.status === 'lost'),
     }),
-    [allQuotes, projects, today],
+    [allQuotes, convertedIds, today],
   );
   const listTerms = useCallback(
     (quote: Quote) => [

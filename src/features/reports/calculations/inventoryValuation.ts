@@ -1,17 +1,21 @@
-import type Big from 'big.js';
+import Big from 'big.js';
 import { groupItems } from '../../../domain/collections';
-import { sumDecimals } from '../../../domain/decimals';
+import { roundMoney, sumDecimals } from '../../../domain/decimals';
 import { compareByName } from '../../../domain/ordering';
-import { reducesStock } from '../../../domain/stockMovements';
+import type { DateRange } from '../../../domain/periods';
+import {
+  isPendingMovement,
+  reducesStock,
+} from '../../../domain/stockMovements';
 import {
   zItemCategory,
   type Item,
   type ItemCategory,
-  type LocalDate,
   type StockMovement,
 } from '../../../types';
 import type { ReportPeriod } from '../utils/ranges';
-import type { TableRows } from '../utils/tableRows';
+import type { ReportRows } from '../utils/reportInputs';
+import { indexById } from '../utils/tableRows';
 import { sumFields, sumValueDeltas } from './aggregates';
 
 export const VALUATION_TABLES = ['items', 'stock_movements'] as const;
@@ -67,40 +71,83 @@ function sumQuantities(movements: readonly StockMovement[]): Big {
   );
 }
 
-/** Returns undefined for an item with no opening stock and no movement from rangeStart. */
+/** One item's movements, by how they enter its figures. */
+interface ItemMovements {
+  incoming: StockMovement[];
+  outgoing: StockMovement[];
+  /** Confirmed, and posted after the range. The item's stored balance includes them. */
+  later: StockMovement[];
+  /** Queued, and dated up to the range's end. The item's stored balance lacks them. */
+  pending: StockMovement[];
+}
+
+function classifyMovements(
+  movements: readonly StockMovement[],
+  range: DateRange,
+): ItemMovements {
+  const groups: ItemMovements = {
+    incoming: [],
+    outgoing: [],
+    later: [],
+    pending: [],
+  };
+  for (const movement of movements) {
+    const isLater = movement.posted_on > range.end;
+    const isPending = isPendingMovement(movement);
+    if (isLater && !isPending) {
+      groups.later.push(movement);
+    }
+    if (isPending && !isLater) {
+      groups.pending.push(movement);
+    }
+    if (!isLater && movement.posted_on >= range.start) {
+      (isOutgoing(movement) ? groups.outgoing : groups.incoming).push(movement);
+    }
+  }
+  return groups;
+}
+
+/** All of an item's movements add up to storedBalance, so working back from it needs none from before the range. */
+function buildFigures(
+  storedBalance: string,
+  groups: ItemMovements,
+  sumGroup: (group: StockMovement[]) => Big,
+): StockFigures {
+  const incoming = sumGroup(groups.incoming);
+  const outgoing = sumGroup(groups.outgoing).neg();
+  const closing = Big(storedBalance)
+    .minus(sumGroup(groups.later))
+    .plus(sumGroup(groups.pending));
+  return {
+    opening: closing.minus(incoming).plus(outgoing),
+    incoming,
+    outgoing,
+    closing,
+  };
+}
+
+/** Returns undefined for an item with no opening stock and no movement in the range. */
 function buildItemLine(
   item: Item,
-  movements: readonly StockMovement[],
-  rangeStart: LocalDate,
+  confirmedItem: Item | undefined,
+  groups: ItemMovements,
 ): ItemLine | undefined {
-  const groups = groupItems(movements, movement => {
-    if (movement.posted_on < rangeStart) {
-      return 'opening';
-    }
-    return isOutgoing(movement) ? 'outgoing' : 'incoming';
-  });
-  const buildFigures = (sumGroup: (group: StockMovement[]) => Big) => {
-    const opening = sumGroup(groups.get('opening') ?? []);
-    const incoming = sumGroup(groups.get('incoming') ?? []);
-    const outgoing = sumGroup(groups.get('outgoing') ?? []).neg();
-    return {
-      opening,
-      incoming,
-      outgoing,
-      closing: opening.plus(incoming).minus(outgoing),
-    };
+  const onHand = confirmedItem?.on_hand ?? '0';
+  const quantity = buildFigures(onHand, groups, sumQuantities);
+  const hasMovements = groups.incoming.length + groups.outgoing.length > 0;
+  if (!hasMovements && quantity.opening.eq(0)) {
+    return undefined;
+  }
+  const stockValue = roundMoney(
+    Big(onHand).times(confirmedItem?.unit_cost ?? 0),
+  );
+  return {
+    id: item.id,
+    item,
+    unit: item.unit,
+    quantity,
+    value: buildFigures(stockValue, groups, sumValueDeltas),
   };
-  const quantity = buildFigures(sumQuantities);
-  const hasMovements = groups.has('incoming') || groups.has('outgoing');
-  return hasMovements || !quantity.opening.eq(0)
-    ? {
-        id: item.id,
-        item,
-        unit: item.unit,
-        quantity,
-        value: buildFigures(sumValueDeltas),
-      }
-    : undefined;
 }
 
 function sumValues(lines: readonly StockLine[]): StockFigures {
@@ -127,7 +174,7 @@ function buildCategoryLine(
 }
 
 export function calculateInventoryValuation(
-  rows: TableRows<(typeof VALUATION_TABLES)[number]>,
+  rows: ReportRows<(typeof VALUATION_TABLES)[number]>,
   { range }: ReportPeriod,
 ): {
   itemLines: ItemLine[];
@@ -135,17 +182,18 @@ export function calculateInventoryValuation(
   total: StockFigures;
 } {
   const movementsByItemId = groupItems(
-    rows.stock_movements.filter(movement => movement.posted_on <= range.end),
+    rows.stock_movements,
     movement => movement.item_id,
   );
+  const confirmedItems = indexById(rows.confirmedItems);
   const itemLines = [...rows.items]
     .sort(compareByName)
     .flatMap(
       item =>
         buildItemLine(
           item,
-          movementsByItemId.get(item.id) ?? [],
-          range.start,
+          confirmedItems.get(item.id),
+          classifyMovements(movementsByItemId.get(item.id) ?? [], range),
         ) ?? [],
     );
   const linesByCategory = groupItems(itemLines, line => line.item.category);

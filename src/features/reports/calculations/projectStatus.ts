@@ -4,8 +4,8 @@ import { sumDecimals } from '../../../domain/decimals';
 import { compareByName } from '../../../domain/ordering';
 import { STAGES } from '../../../domain/progress';
 import {
+  calculateExpectedRevenue,
   calculateMarginAmount,
-  calculateProjectBilling,
   calculateProjectCosts,
 } from '../../../domain/projectCosts';
 import { countDaysLate, isOpenProject } from '../../../domain/projects';
@@ -120,7 +120,10 @@ export function calculateProjectStatus(
     const creditNotes = invoices.flatMap(
       ({ id }) => notesByInvoiceId.get(id) ?? [],
     );
-    const billing = calculateProjectBilling(project, { invoices, creditNotes });
+    const expectedRevenue = calculateExpectedRevenue(project, {
+      invoices,
+      creditNotes,
+    });
     const costs = calculateProjectCosts(
       project,
       expensesByProjectId.get(project.id) ?? [],
@@ -133,8 +136,8 @@ export function calculateProjectStatus(
       budget: project.budget ?? null,
       cost: costs.total,
       isOverBudget: costs.remainingBudget?.lt(0) ?? false,
-      expectedRevenue: billing.expectedRevenue,
-      margin: calculateMarginAmount(billing, costs),
+      expectedRevenue,
+      margin: calculateMarginAmount(expectedRevenue, costs),
     };
   };
   const projectLines = filterOverlappingProjects(rows.projects, period)

@@ -1,26 +1,44 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { AppText, Card, ScrollBody } from '../../../shared/components';
+import {
+  AppText,
+  Card,
+  ProgressBar,
+  ScrollBody,
+} from '../../../shared/components';
 import { spacing, useColors } from '../../../theme';
 
-/** The indicator is native, so it keeps turning while a calculation occupies the JavaScript thread. */
-export function CalculationProgress() {
+/** The rest of the bar stands for the calculation, which follows the loading. */
+const LOADING_PERCENT = 80;
+
+interface CalculationProgressProps {
+  /** The part of the report's rows that is in memory, from 0 to 1. */
+  loadedFraction: number;
+}
+
+/** The spinner is native, so it keeps turning while a calculation occupies the JavaScript thread. */
+export function CalculationProgress({
+  loadedFraction,
+}: CalculationProgressProps) {
   const label = useTranslation().t('reports.calculating');
   return (
     <ScrollBody>
       <Card>
-        <View
-          accessible
-          role="progressbar"
-          aria-label={label}
-          style={styles.content}
-        >
+        <View style={styles.content}>
           <ActivityIndicator
             aria-hidden
             size="large"
             color={useColors().primary}
           />
-          <AppText variant="secondary">{label}</AppText>
+          <AppText aria-hidden variant="secondary">
+            {label}
+          </AppText>
+          <View style={styles.bar}>
+            <ProgressBar
+              percent={loadedFraction * LOADING_PERCENT}
+              label={label}
+            />
+          </View>
         </View>
       </Card>
     </ScrollBody>
@@ -34,4 +52,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.md,
   },
+  bar: { width: '60%', flexDirection: 'row' },
 });

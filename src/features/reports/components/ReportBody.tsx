@@ -40,7 +40,7 @@ export function ReportBody({ reportId, range }: ReportBodyProps) {
   const formatter = useFormatter();
   const { width, fontScale } = useCardMetrics();
   const paddingBottom = useBottomInset() + spacing.xxl;
-  const view = useReportView(reportId, range);
+  const { view, loadedFraction } = useReportView(reportId, range);
   const fontSize = typography.label.fontSize * fontScale;
   const items = useMemo(
     () => listTableItems(view?.tables ?? [], { width, fontSize, formatter }),
@@ -54,7 +54,7 @@ export function ReportBody({ reportId, range }: ReportBodyProps) {
     [navigation, openRecord, range, reportId],
   );
   if (!view) {
-    return <CalculationProgress />;
+    return <CalculationProgress loadedFraction={loadedFraction} />;
   }
 
   const figureCard = items.length > 0 && <FigureCard figures={view.figures} />;

@@ -58,6 +58,7 @@ export const inventoryValuation = defineReport({
   tone: 'warning',
   defaultPreset: 'thisMonth',
   inputTables: VALUATION_TABLES,
+  rangeTables: ['stock_movements'],
   buildView(rows, context) {
     const { t } = context;
     const { itemLines, categoryLines, total } = calculateInventoryValuation(

@@ -104,6 +104,7 @@ export const profitAndLoss = defineReport({
   tone: 'success',
   defaultPreset: 'sixMonths',
   inputTables: PROFIT_AND_LOSS_TABLES,
+  rangeTables: ['stock_movements'],
   buildView(rows, context) {
     const { t, formatter } = context;
     const { lines, total } = calculateProfitAndLoss(rows, context);

@@ -25,6 +25,7 @@ export const taxSummary = defineReport({
   tone: 'violet',
   defaultPreset: 'thisYear',
   inputTables: TAX_TABLES,
+  rangeTables: ['stock_movements'],
   buildView(rows, context) {
     const { t, formatter } = context;
     const { lines, taxDue } = calculateTaxSummary(rows, context);

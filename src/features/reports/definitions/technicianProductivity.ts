@@ -16,6 +16,7 @@ export const technicianProductivity = defineReport({
   tone: 'success',
   defaultPreset: 'thisMonth',
   inputTables: PRODUCTIVITY_TABLES,
+  rangeTables: ['tasks'],
   buildView(rows, context) {
     const { t, formatter } = context;
     const { lines, total } = calculateTechnicianProductivity(rows, context);

@@ -44,7 +44,7 @@ export function useExportScreen(table: ExportTable) {
       shareCsv({
         title,
         range,
-        tables: joinedTables,
+        parts: joinedTables.map(joinedTable => ({ table: joinedTable })),
         buildFile: () => buildExportFile(table, rows, context),
       }),
   };

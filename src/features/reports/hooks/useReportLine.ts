@@ -59,10 +59,10 @@ export function useReportLine({
   lineId,
 }: StackParams['ReportLine']) {
   const formatter = useFormatter();
-  const view = useReportView(reportId, range);
+  const { view, loadedFraction } = useReportView(reportId, range);
   const details = useMemo(
     () => view && findLineDetails(view, lineId, formatter),
     [formatter, lineId, view],
   );
-  return { isCalculating: view === undefined, details };
+  return { isCalculating: view === undefined, loadedFraction, details };
 }

@@ -3,7 +3,7 @@ import { usePermissions } from '../../../shared/hooks';
 import type { ReportId } from '../../../shared/navigation/params/reports';
 import { isReportAllowed, REPORT_DEFINITIONS } from '../definitions';
 import { buildReportFile } from '../utils/reportFiles';
-import { readTableRows } from '../utils/tableRows';
+import { listInputParts, readReportRows } from '../utils/reportInputs';
 import { useRangeSelection } from './useRangeSelection';
 import { useReportContext } from './useReportView';
 import { useShareCsv } from './useShareCsv';
@@ -11,8 +11,8 @@ import { useShareCsv } from './useShareCsv';
 /** Loads no input table, so that the screen's header is drawn at once. */
 export function useReportScreen(reportId: ReportId) {
   const { t } = useTranslation();
-  const { defaultPreset, inputTables, buildView } =
-    REPORT_DEFINITIONS[reportId];
+  const definition = REPORT_DEFINITIONS[reportId];
+  const { defaultPreset, inputTables, buildView } = definition;
   const selection = useRangeSelection(defaultPreset);
   const context = useReportContext(selection.range);
   const shareCsv = useShareCsv();
@@ -25,10 +25,10 @@ export function useReportScreen(reportId: ReportId) {
       shareCsv({
         title,
         range: selection.range,
-        tables: inputTables,
+        parts: listInputParts(definition, selection.range),
         buildFile: reader =>
           buildReportFile(
-            buildView(readTableRows(reader, inputTables), context),
+            buildView(readReportRows(reader, inputTables), context),
           ),
       }),
   };

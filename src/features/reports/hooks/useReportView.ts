@@ -2,17 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { shallowEqual } from 'react-redux';
 import type { DateRange } from '../../../domain/periods';
-import {
-  useAppSelector,
-  useFormatter,
-  useLoadedTables,
-} from '../../../shared/hooks';
+import { useFormatter } from '../../../shared/hooks';
 import type { ReportId } from '../../../shared/navigation/params/reports';
 import { REPORT_DEFINITIONS } from '../definitions';
 import type { ReportContext, ReportView } from '../utils/reportView';
-import { readTableRows } from '../utils/tableRows';
+import { useReportInputs } from './useReportInputs';
 
 /** After a calculation, changed rows wait this many times its duration, so that a busy company cannot block the JavaScript thread. */
 const THROTTLE_RATIO = 4;
@@ -33,20 +28,16 @@ export function useReportContext(range: DateRange): ReportContext {
 }
 
 /**
- * Returns the report over the current rows. It is calculated after the screen is drawn, and is undefined
+ * Returns the report over the current rows. It is calculated after the screen is drawn, and view is undefined
  * until the first result for range. A screen that is covered by another calculates when it is back in front.
  */
 export function useReportView(
   reportId: ReportId,
   range: DateRange,
-): ReportView | undefined {
+): { view?: ReportView; loadedFraction: number } {
   const definition = REPORT_DEFINITIONS[reportId];
   const context = useReportContext(range);
-  const reader = useLoadedTables(definition.inputTables);
-  const rows = useAppSelector(
-    () => readTableRows(reader, definition.inputTables),
-    shallowEqual,
-  );
+  const { rows, loadedFraction } = useReportInputs(definition, range);
   const isFocused = useIsFocused();
   const { showBoundary } = useErrorBoundary();
   const [result, setResult] = useState<{
@@ -62,7 +53,7 @@ export function useReportView(
   useEffect(() => {
     const previousRun =
       lastRun.current?.context === context ? lastRun.current : null;
-    if (!isFocused || previousRun?.rows === rows) {
+    if (!rows || !isFocused || previousRun?.rows === rows) {
       return;
     }
     const calculateView = () => {
@@ -84,5 +75,8 @@ export function useReportView(
     return () => clearTimeout(timer);
   }, [context, definition, isFocused, rows, showBoundary]);
 
-  return result?.context === context ? result.view : undefined;
+  return {
+    view: result?.context === context ? result.view : undefined,
+    loadedFraction,
+  };
 }

@@ -7,14 +7,14 @@ import {
   useSyncClient,
 } from '../../../shared/hooks';
 import { showToast } from '../../../shared/utils';
-import type { TableName } from '../../../types';
 import { ALL_TIME } from '../utils/ranges';
+import type { InputPart } from '../utils/reportInputs';
 
 interface CsvRequest {
   title: string;
   range: DateRange;
-  /** The tables that buildFile reads. */
-  tables: readonly TableName[];
+  /** The rows that buildFile reads. */
+  parts: readonly InputPart[];
   buildFile(reader: TableReader): Uint8Array;
 }
 
@@ -24,10 +24,12 @@ export function useShareCsv(): (request: CsvRequest) => Promise<void> {
   const client = useSyncClient();
   const { share } = useDeviceServices();
   const { today } = useFormatter();
-  return async ({ title, range, tables, buildFile }) => {
+  return async ({ title, range, parts, buildFile }) => {
     const dates = range === ALL_TIME ? today : `${range.start}_${range.end}`;
     try {
-      await Promise.all(tables.map(table => client.replica.load(table)));
+      await Promise.all(
+        parts.map(({ table, scope }) => client.replica.load(table, scope)),
+      );
       // The button draws its spinner before a large file occupies the JavaScript thread.
       await new Promise<void>(resolve => setTimeout(resolve, 0));
       await share.shareFile({

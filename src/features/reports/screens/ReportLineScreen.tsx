@@ -17,7 +17,9 @@ export function ReportLineScreen({ route }: ScreenProps<'ReportLine'>) {
   const { t } = useTranslation();
   const { reportId } = route.params;
   const permissions = usePermissions();
-  const { isCalculating, details } = useReportLine(route.params);
+  const { isCalculating, loadedFraction, details } = useReportLine(
+    route.params,
+  );
   const reportTitle = t(`reports.${reportId}.title`);
   if (!isReportAllowed(permissions, reportId)) {
     return <UnavailableScreen title={reportTitle} reason="forbidden" />;
@@ -25,7 +27,7 @@ export function ReportLineScreen({ route }: ScreenProps<'ReportLine'>) {
   return (
     <Screen title={details?.title ?? reportTitle}>
       {isCalculating ? (
-        <CalculationProgress />
+        <CalculationProgress loadedFraction={loadedFraction} />
       ) : (
         <RecordList
           items={details?.sources ?? []}

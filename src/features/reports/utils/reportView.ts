@@ -6,7 +6,7 @@ import type { ColorName, Tone } from '../../../theme';
 import type { LocalDate, RecordKey, TableName } from '../../../types';
 import type { CellKind, CellValue, Column } from './csv';
 import type { RangePreset, ReportPeriod } from './ranges';
-import type { TableRows } from './tableRows';
+import type { ReportInputTables, ReportRows } from './reportInputs';
 
 export const SOURCE_TABLES = [
   'invoices',
@@ -96,15 +96,16 @@ export interface ReportContext extends ReportPeriod {
   formatter: Formatter;
 }
 
-export interface ReportDefinition<Table extends TableName = TableName> {
+export interface ReportDefinition<
+  Table extends TableName = TableName,
+> extends ReportInputTables<Table> {
   section: 'money' | 'operations';
   icon: IconName;
   tone: Tone;
   defaultPreset: RangePreset;
-  inputTables: readonly Table[];
   /** The input tables of which every reader holds all the rows that the report uses. */
   partialTables?: readonly Table[];
-  buildView(rows: TableRows<Table>, context: ReportContext): ReportView;
+  buildView(rows: ReportRows<Table>, context: ReportContext): ReportView;
 }
 
 /** Checks that buildView reads only inputTables. */

@@ -1,5 +1,4 @@
 import type { Permissions } from '../../../domain/permissions';
-import type { TableReader } from '../../../services/sync/TableReader';
 import {
   getTableFields,
   type FieldName,
@@ -10,15 +9,6 @@ import {
 export type TableRows<Table extends TableName = TableName> = {
   readonly [Name in Table]: readonly Row<Name>[];
 };
-
-/** tables must be in memory. */
-export function readTableRows<Table extends TableName>(
-  reader: TableReader,
-  tables: readonly Table[],
-): TableRows<Table> {
-  const entries = tables.map(table => [table, reader.listRows(table)]);
-  return Object.fromEntries(entries);
-}
 
 export function indexById<Item extends { id: string }>(
   items: readonly Item[],

@@ -7,20 +7,15 @@ import {
   listMemberIds,
 } from '../../../domain/tasks';
 import type { RowQuery } from '../../../services/sync';
-import {
-  useFormatter,
-  useRowLookup,
-  useRows,
-  useTasksSince,
-} from '../../../shared/hooks';
+import { useFormatter, useRows, useRowsSince } from '../../../shared/hooks';
 import type { CheckIn, LocalDate, Task } from '../../../types';
-import { useLeaveLookup } from '../../tasks';
+import { useLeaveLookup, useStoppedProjectIds } from '../../tasks';
 import { buildPersonSchedules, isScheduledOn } from '../utils/daySchedule';
 
 /** Returns the scheduled tasks of the week from monday, without the open ones of stopped projects. */
 function useWeekTasks(monday: LocalDate): Task[] {
   const { today } = useFormatter();
-  const getProject = useRowLookup('projects');
+  const stoppedProjectIds = useStoppedProjectIds();
   const query = useMemo((): RowQuery<'tasks'> => {
     const dates = new Set<LocalDate | null>(listWeekDates(monday));
     return {
@@ -31,11 +26,9 @@ function useWeekTasks(monday: LocalDate): Task[] {
       compare: compareByDueDate,
     };
   }, [monday, today]);
-  return useTasksSince(monday, query).filter(task => {
-    const status = getProject(task.project_id)?.status ?? 'cancelled';
-    const isStopped = status === 'on_hold' || status === 'cancelled';
-    return !(isStopped && isOpenTask(task));
-  });
+  return useRowsSince('tasks', monday, query).filter(
+    task => !(stoppedProjectIds.has(task.project_id) && isOpenTask(task)),
+  );
 }
 
 function useDayCheckIns(date: LocalDate): readonly CheckIn[] {
@@ -48,7 +41,7 @@ function useDayCheckIns(date: LocalDate): readonly CheckIn[] {
       compare: (first, second) => compareText(second.at, first.at),
     };
   }, [date, timeZone]);
-  return useRows('check_ins', query);
+  return useRowsSince('check_ins', date, query);
 }
 
 export function useSchedule(date: LocalDate) {

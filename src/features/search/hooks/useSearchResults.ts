@@ -1,11 +1,10 @@
-import { useMemo } from 'react';
-import { searchCustomers } from '../../../domain/customers';
 import { compareByName, compareNewestFirst } from '../../../domain/ordering';
 import type { RowQuery } from '../../../services/sync';
 import { useRows } from '../../../shared/hooks';
 import { useAllowedRoutes } from '../../../shared/navigation';
 import { useSearchedInvoices } from '../../accounting';
-import { searchItems } from '../../inventory';
+import { useSearchedCustomers } from '../../customers';
+import { useSearchedItems } from '../../inventory';
 import { useProjectSearch } from '../../projects';
 
 /** A table is searched only for the roles that can open its rows. */
@@ -36,29 +35,17 @@ export interface ResultGroup {
 /** Returns a group for each table that the role may search. Each matches query as its own list does. */
 export function useSearchResults(query: string): ResultGroup[] {
   const allowedRoutes = useAllowedRoutes();
-  const customers = useRows('customers', CUSTOMERS);
-  const items = useRows('items', ITEMS);
-  const matchingProjects = useProjectSearch(query);
-  const matchingInvoices = useSearchedInvoices(
-    useRows('invoices', INVOICES),
-    query,
-  );
-  return useMemo(() => {
-    const groups: ResultGroup[] = [
-      { table: 'customers', rows: searchCustomers(customers, query) },
-      { table: 'projects', rows: matchingProjects },
-      { table: 'invoices', rows: matchingInvoices },
-      { table: 'items', rows: searchItems(items, query) },
-    ];
-    return groups.filter(({ table }) =>
-      allowedRoutes.has(DETAIL_ROUTES[table]),
-    );
-  }, [
-    allowedRoutes,
-    customers,
-    items,
-    matchingProjects,
-    matchingInvoices,
-    query,
-  ]);
+  const groups: ResultGroup[] = [
+    {
+      table: 'customers',
+      rows: useSearchedCustomers(useRows('customers', CUSTOMERS), query),
+    },
+    { table: 'projects', rows: useProjectSearch(query) },
+    {
+      table: 'invoices',
+      rows: useSearchedInvoices(useRows('invoices', INVOICES), query),
+    },
+    { table: 'items', rows: useSearchedItems(useRows('items', ITEMS), query) },
+  ];
+  return groups.filter(({ table }) => allowedRoutes.has(DETAIL_ROUTES[table]));
 }

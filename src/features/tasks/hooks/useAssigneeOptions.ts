@@ -7,7 +7,7 @@ import {
 } from '../../../domain/tasks';
 import type { RowQuery } from '../../../services/sync';
 import type { SheetOption } from '../../../shared/components';
-import { useFormatter, useOpenTasks, useRows } from '../../../shared/hooks';
+import { useFormatter, useOpenRows, useRows } from '../../../shared/hooks';
 import { joinLabels } from '../../../shared/utils';
 import type { LocalDate } from '../../../types';
 import { useLeaveLookup } from './useLeaveLookup';
@@ -26,7 +26,7 @@ export function useAssigneeOptions(date: LocalDate | null): SheetOption[] {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const users = useRows('users', ASSIGNABLE_USERS);
-  const openTasks = useOpenTasks(OPEN_TASKS).filter(
+  const openTasks = useOpenRows('tasks', OPEN_TASKS).filter(
     task => task.due_date === date,
   );
   const findLeave = useLeaveLookup();

@@ -6,7 +6,7 @@ import {
   useCurrentUser,
   useFormatter,
   useRowLookup,
-  useTasksSince,
+  useRowsSince,
 } from '../../../shared/hooks';
 import {
   RECENT_DAY_COUNT,
@@ -26,7 +26,8 @@ export function useMyTasks(): SectionedTask[] {
     }),
     [userId],
   );
-  const tasks = useTasksSince(
+  const tasks = useRowsSince(
+    'tasks',
     addDays(formatter.today, -RECENT_DAY_COUNT),
     query,
   );

@@ -1,21 +1,14 @@
 import { useMemo } from 'react';
-import {
-  compareByDueDate,
-  isOverdueTask,
-  isPastDue,
-} from '../../../domain/tasks';
+import { compareByDueDate, isPastDue } from '../../../domain/tasks';
 import type { RowQuery } from '../../../services/sync';
-import {
-  useFormatter,
-  useOpenTasks,
-  useRowLookup,
-} from '../../../shared/hooks';
+import { useFormatter, useOpenRows } from '../../../shared/hooks';
 import type { Task } from '../../../types';
+import { useStoppedProjectIds } from './useStoppedProjectIds';
 
 /** Returns the overdue tasks that the signed-in user reads, longest overdue first. */
 export function useOverdueTasks(): Task[] {
   const { today } = useFormatter();
-  const getProject = useRowLookup('projects');
+  const stoppedProjectIds = useStoppedProjectIds();
   const query = useMemo<RowQuery<'tasks'>>(
     () => ({
       filter: task => isPastDue(task, today),
@@ -23,12 +16,9 @@ export function useOverdueTasks(): Task[] {
     }),
     [today],
   );
-  const openTasks = useOpenTasks(query);
+  const openTasks = useOpenRows('tasks', query);
   return useMemo(
-    () =>
-      openTasks.filter(task =>
-        isOverdueTask(task, getProject(task.project_id), today),
-      ),
-    [openTasks, getProject, today],
+    () => openTasks.filter(task => !stoppedProjectIds.has(task.project_id)),
+    [openTasks, stoppedProjectIds],
   );
 }

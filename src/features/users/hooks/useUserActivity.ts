@@ -10,7 +10,7 @@ import { getUserActivity } from '../../../services/api/endpoints/users.api';
 import type { RowQuery } from '../../../services/sync';
 import {
   useFormatter,
-  useOpenTasks,
+  useOpenRows,
   useServerQuery,
 } from '../../../shared/hooks';
 import type { Task } from '../../../types';
@@ -31,7 +31,7 @@ export function useUserActivity(userId: string): ActivitySummary {
     }),
     [userId],
   );
-  const openTasks = useOpenTasks(openTaskQuery);
+  const openTasks = useOpenRows('tasks', openTaskQuery);
   const fetchActivity = useCallback(
     (api: ApiClient) => getUserActivity(api, userId),
     [userId],

@@ -25,7 +25,7 @@ export interface EffectContext {
 /** Predicts what the server derives from a queued change of table, such as a movement's effect on on_hand. */
 export interface QueueEffect<Table extends TableName = TableName> {
   table: Table;
-  /** The other tables that apply reads or writes. They are loaded while the queue holds such a change; of tasks, only those of its project. */
+  /** The other tables that apply reads or writes. They are loaded while the queue holds such a change; tasks only for an effect of projects, and only that project's. */
   requiredTables: UnpartitionedTable[];
   /** previous is undefined for an insert, and current for a delete. It must not throw. */
   apply(

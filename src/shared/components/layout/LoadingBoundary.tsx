@@ -37,7 +37,7 @@ export function LoadingBoundary({
   // Rendering again on each load shows the content at once; React delays its own retry by up to 300 ms.
   useSyncExternalStore(
     client?.store.subscribe ?? subscribeToNothing,
-    () => client?.store.getState().replica.tables,
+    () => client?.store.getState().replica.loadCount,
   );
   const renderFramedFailure = ({
     resetErrorBoundary,
