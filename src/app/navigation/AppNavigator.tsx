@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType } from 'react';
 import { NotificationToasts } from '../../features/notifications';
+import { RoleChangeDialog } from '../../features/sync';
 import { usePermissions } from '../../shared/hooks';
 import { AllowedRoutesContext } from '../../shared/navigation';
 import { NavigationRoot } from './NavigationRoot';
@@ -41,6 +42,7 @@ export function AppNavigator() {
           ))}
         </Stack.Navigator>
         <NotificationToasts />
+        <RoleChangeDialog />
       </NavigationRoot>
     </AllowedRoutesContext>
   );

@@ -1,9 +1,10 @@
-import { useEffect } from 'react';
+import { use, useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useDefaultLanguage } from '../../features/settings';
 import { InitialSyncScreen, useConflictToasts } from '../../features/sync';
 import { LoadingBoundary } from '../../shared/components';
 import {
+  ReplicaIdentityContext,
   useAppSelector,
   useCompany,
   useCurrentUser,
@@ -14,6 +15,8 @@ import { navigationRef, NavigationRoot } from '../navigation/NavigationRoot';
 import { LaunchScreen } from './LaunchScreen';
 import { LocaleProvider } from './LocaleProvider';
 
+const NEVER_SETTLED = new Promise<never>(() => undefined);
+
 function openSyncScreen(): void {
   if (navigationRef.isReady()) {
     navigationRef.navigate('Sync');
@@ -22,8 +25,9 @@ function openSyncScreen(): void {
 
 export function SignedInApp() {
   const client = useSyncClient();
-  const hasReplica = useAppSelector(
-    state => state.replica.checkpoint?.isComplete === true,
+  // Each pull from the start brings a new permission table, which later pulls keep.
+  const replicaIdentity = useAppSelector(({ replica: { checkpoint } }) =>
+    checkpoint?.isComplete ? checkpoint.permissions : null,
   );
   useConflictToasts(openSyncScreen);
   useEffect(() => {
@@ -34,16 +38,34 @@ export function SignedInApp() {
     });
     return () => subscription.remove();
   }, [client]);
-  return hasReplica ? (
-    <LoadingBoundary fallback={<LaunchScreen />}>
-      <CompanyApp />
+  return (
+    <LoadingBoundary
+      fallback={replicaIdentity ? <LaunchScreen /> : <DownloadProgress />}
+    >
+      <ReplicaGate replicaIdentity={replicaIdentity} />
     </LoadingBoundary>
-  ) : (
+  );
+}
+
+function DownloadProgress() {
+  return (
     <LocaleProvider>
       <NavigationRoot>
         <InitialSyncScreen />
       </NavigationRoot>
     </LocaleProvider>
+  );
+}
+
+/** Suspends while there is no complete replica, as after a role change. Unlike unmounting, that keeps the open screens and their unsaved text. */
+function ReplicaGate({ replicaIdentity }: { replicaIdentity: object | null }) {
+  if (!replicaIdentity) {
+    use(NEVER_SETTLED);
+  }
+  return (
+    <ReplicaIdentityContext value={replicaIdentity}>
+      <CompanyApp />
+    </ReplicaIdentityContext>
   );
 }
 

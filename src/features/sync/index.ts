@@ -1,3 +1,4 @@
+export { RoleChangeDialog } from './components/RoleChangeDialog';
 export { useConflictToasts } from './hooks/useConflictToasts';
 export { useSyncNow } from './hooks/useSyncNow';
 export { syncRoutes } from './routes';

@@ -17,6 +17,8 @@ import type { Formatter } from '../utils/Formatter';
 export const DeviceServicesContext = createContext<DeviceServices | null>(null);
 export const SessionManagerContext = createContext<SessionManager | null>(null);
 export const SyncClientContext = createContext<SyncClient | null>(null);
+/** Its value changes when the replica has been erased and pulled again. */
+export const ReplicaIdentityContext = createContext<object | null>(null);
 export const FormatterContext = createContext<Formatter | null>(null);
 
 export function useRequiredContext<Value>(
@@ -47,7 +49,9 @@ export function useSessionState(): SessionState {
   );
 }
 
+/** The caller renders again after the replica is replaced, so that it loads its tables again. */
 export function useSyncClient(): SyncClient {
+  useContext(ReplicaIdentityContext);
   return useRequiredContext(SyncClientContext);
 }
 

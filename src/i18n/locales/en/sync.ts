@@ -92,6 +92,11 @@ export const sync = {
     merged: '{{name}}: your edit was merged with someone else’s.',
     many: '{{count, number}} records were also edited by someone else. The newer edits were kept.',
   },
+  roleChange: {
+    title: 'Your role is now {{role}}',
+    message:
+      'If a screen was open that this role can’t use, it was closed, along with anything you hadn’t saved on it.',
+  },
   initial: {
     title: 'Getting your company ready',
     message:

@@ -94,6 +94,11 @@ export const sync: typeof english = {
     merged: '{{name}}: tu cambio se combinó con el de otra persona.',
     many: 'Otra persona también cambió {{count, number}} registros. Se conservaron los cambios más recientes.',
   },
+  roleChange: {
+    title: 'Tu rol ahora es {{role}}',
+    message:
+      'Si había una pantalla abierta que este rol no puede usar, se cerró junto con lo que no habías guardado en ella.',
+  },
   initial: {
     title: 'Preparando tu empresa',
     message:

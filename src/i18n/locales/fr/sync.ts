@@ -96,6 +96,11 @@ export const sync: typeof english = {
       '{{name}} : votre modification a été fusionnée avec celle de quelqu’un d’autre.',
     many: '{{count, number}} fiches ont aussi été modifiées par quelqu’un d’autre. Les modifications les plus récentes ont été gardées.',
   },
+  roleChange: {
+    title: 'Votre rôle est désormais {{role}}',
+    message:
+      'Si un écran inaccessible à ce rôle était ouvert, il a été fermé, avec ce que vous n’y aviez pas enregistré.',
+  },
   initial: {
     title: 'Préparation de votre entreprise',
     message:
