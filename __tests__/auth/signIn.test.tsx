@@ -52,6 +52,42 @@ describe('Sign in', () => {
   });
 });
 
+describe('The email field of Sign in', () => {
+  async function expireSession() {
+    const { server, client, device } = await renderApp({
+      user: { email: EMAIL },
+    });
+    server.sessions.expireSessions();
+    await runAndFlush(() => client.requestSync());
+    return device;
+  }
+
+  test('is filled in after the session expired', async () => {
+    await expireSession();
+
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(EMAIL);
+  });
+
+  test('is still filled in after a restart', async () => {
+    const device = await expireSession();
+    await screen.unmountAsync();
+
+    await launchApp(device);
+
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(EMAIL);
+  });
+
+  test('is empty after a sign-out and a restart', async () => {
+    const { sessionManager, client, device } = await renderApp();
+    await runAndFlush(() => sessionManager.endSession(client, 'requested'));
+    await screen.unmountAsync();
+
+    await launchApp(device);
+
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('');
+  });
+});
+
 test('a wrong invite code is reported', async () => {
   await launchSignedOut();
   await fillField('Email', EMAIL);

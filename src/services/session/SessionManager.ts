@@ -9,6 +9,8 @@ import { SyncClient } from '../sync/SyncClient';
 import { eraseStaleReplicas } from './staleReplicas';
 
 const SERVER_URL_KEY = 'serverUrl';
+/** The signed-in user's email. It outlasts an expired session, to fill in Sign in. */
+const EMAIL_KEY = 'email';
 
 export type SignOutReason = 'requested' | 'expired' | 'deactivated';
 
@@ -16,7 +18,12 @@ export type SessionState =
   | { status: 'restoring' }
   /** The keychain or the queue could not be read. Nothing has been overwritten. */
   | { status: 'unreadable' }
-  | { status: 'signedOut'; serverUrl: string; reason?: SignOutReason }
+  | {
+      status: 'signedOut';
+      serverUrl: string;
+      reason?: SignOutReason;
+      email?: string | null;
+    }
   | { status: 'signedIn'; client: SyncClient };
 
 interface StoredSession {
@@ -27,6 +34,7 @@ interface StoredSession {
 /** Starts and ends sessions, and keeps the current one in the keychain. */
 export class SessionManager {
   private state: SessionState = { status: 'restoring' };
+  private email: string | null = null;
   private readonly listeners = new Set<() => void>();
   private readonly mutex = new Mutex();
 
@@ -47,8 +55,9 @@ export class SessionManager {
   restoreSession(): Promise<void> {
     return this.mutex.runExclusive(async () => {
       try {
-        const { [SERVER_URL_KEY]: serverUrl } =
-          await this.services.storage.getMany([SERVER_URL_KEY]);
+        const { [SERVER_URL_KEY]: serverUrl, [EMAIL_KEY]: email } =
+          await this.services.storage.getMany([SERVER_URL_KEY, EMAIL_KEY]);
+        this.email = email;
         // The iOS keychain outlives an uninstall. With no stored address, its session is an earlier install's.
         const secret = serverUrl
           ? await this.services.keychain.readSecret()
@@ -59,6 +68,7 @@ export class SessionManager {
           this.setState({
             status: 'signedOut',
             serverUrl: serverUrl ?? this.defaultServerUrl,
+            email,
           });
           await eraseStaleReplicas(this.services.storage);
         }
@@ -95,7 +105,11 @@ export class SessionManager {
     };
     return this.mutex.runExclusive(async () => {
       await this.services.keychain.writeSecret(JSON.stringify(session));
-      await this.services.storage.setMany({ [SERVER_URL_KEY]: serverUrl });
+      await this.services.storage.setMany({
+        [SERVER_URL_KEY]: serverUrl,
+        [EMAIL_KEY]: user.email,
+      });
+      this.email = user.email;
       await eraseStaleReplicas(this.services.storage, session.account);
       await this.openClient(session).catch(() =>
         this.setState({ status: 'unreadable' }),
@@ -103,7 +117,7 @@ export class SessionManager {
     });
   }
 
-  /** Ends client's session. Its queue is kept; its replica is erased unless the session only expired. */
+  /** Ends client's session. Its queue is kept; its replica and email are erased unless the session only expired. */
   endSession(client: SyncClient, reason: SignOutReason): Promise<void> {
     return this.mutex.runExclusive(async () => {
       if (this.state.status !== 'signedIn' || this.state.client !== client) {
@@ -111,7 +125,9 @@ export class SessionManager {
       }
       const { serverUrl } = client.account;
       await this.services.keychain.deleteSecret();
-      this.setState({ status: 'signedOut', serverUrl, reason });
+      const isExpired = reason === 'expired';
+      const email = isExpired ? this.email : null;
+      this.setState({ status: 'signedOut', serverUrl, reason, email });
       if (reason === 'requested') {
         // Offline, the server's session is left to expire; its tokens are gone from this phone.
         signOut(
@@ -120,7 +136,10 @@ export class SessionManager {
         ).catch(() => undefined);
       }
       try {
-        await client.stop({ erasesReplica: reason !== 'expired' });
+        await client.stop({ erasesReplica: !isExpired });
+        if (!isExpired) {
+          await this.services.storage.removeMany([EMAIL_KEY]);
+        }
       } finally {
         // A token refresh that was in flight may have stored the session again.
         await this.services.keychain.deleteSecret();

@@ -16,6 +16,7 @@ export function useAuthServer() {
     serverUrl,
     api,
     signOutReason: isSignedOut ? state.reason : undefined,
+    expiredEmail: (isSignedOut && state.email) || null,
     startSession: (session: Session) =>
       sessionManager.startSession(serverUrl, session),
   };

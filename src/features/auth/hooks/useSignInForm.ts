@@ -10,8 +10,11 @@ import { useAuthServer } from './useAuthServer';
 const credentialsSchema = zSignInRequest.extend({ email: zEmail });
 
 export function useSignInForm() {
-  const { api, startSession } = useAuthServer();
-  const form = useAppForm(credentialsSchema, { email: null, password: null });
+  const { api, expiredEmail, startSession } = useAuthServer();
+  const form = useAppForm(credentialsSchema, {
+    email: expiredEmail,
+    password: null,
+  });
   const { submitValues, failureMessage, isRetryable } = useOnlineSubmit(
     form,
     async credentials => startSession(await signIn(api, credentials)),
