@@ -10,17 +10,19 @@ export function isFinishedAction(action: object): boolean {
 }
 
 /**
- * Returns a function that removes the current screen, or replaces it with nextRoute. It is safe after an await:
- * if the user has left meanwhile, navigation.goBack would remove whichever screen is in front.
+ * Returns a function that removes the current screen, and opens nextRoute with the stack action named method.
+ * It is safe after an await: if the user has left meanwhile, navigation.goBack would remove whichever screen is in front.
  */
-export function useCloseScreen(): (nextRoute?: RecordRoute) => void {
+export function useCloseScreen<
+  Route extends { name: string; params?: object } = RecordRoute,
+>(): (nextRoute?: Route, method?: 'replace' | 'popTo') => void {
   const navigation = useAppNavigation();
   const routeKey = useRoute().key;
-  return nextRoute => {
+  return (nextRoute, method = 'replace') => {
     const stack = navigation.getState();
     if (stack.routes.some(route => route.key === routeKey)) {
       const action = nextRoute
-        ? StackActions.replace(nextRoute.name, nextRoute.params)
+        ? StackActions[method](nextRoute.name, nextRoute.params)
         : StackActions.pop();
       navigation.dispatch({
         ...action,

@@ -6,27 +6,25 @@ import {
   OnlineFormScreen,
   StepHeading,
 } from '../../../shared/components';
-import { useAppForm } from '../../../shared/hooks';
+import { useAppForm, useCloseScreen } from '../../../shared/hooks';
 import { zEmail } from '../../../types';
 import { AccountEmailField } from '../components/CredentialFields';
 import { useAuthServer } from '../hooks/useAuthServer';
-import type { AuthScreenProps } from '../utils/authParams';
+import type { AuthParams, AuthScreenProps } from '../utils/authParams';
 
 const emailSchema = z.object({ email: zEmail });
 
-export function RequestResetScreen({
-  route,
-  navigation,
-}: AuthScreenProps<'RequestReset'>) {
+export function RequestResetScreen({ route }: AuthScreenProps<'RequestReset'>) {
   const { t } = useTranslation();
   const { api } = useAuthServer();
+  const closeScreen = useCloseScreen<{
+    name: 'RedeemCode';
+    params: AuthParams['RedeemCode'];
+  }>();
   const form = useAppForm(emailSchema, route.params);
   const sendCode = async ({ email }: z.output<typeof emailSchema>) => {
     await requestReset(api, email);
-    // If the user has gone back meanwhile, replace would remove Sign in.
-    if (navigation.isFocused()) {
-      navigation.replace('RedeemCode', { purpose: 'reset', email });
-    }
+    closeScreen({ name: 'RedeemCode', params: { purpose: 'reset', email } });
   };
   return (
     <OnlineFormScreen

@@ -4,10 +4,11 @@ import { parseSerialNumber } from '../../../domain/equipment';
 import { buildInsert, buildUpdate, createId } from '../../../services/sync';
 import {
   useAppForm,
+  useCloseScreen,
   useFormatter,
   useSaveChanges,
 } from '../../../shared/hooks';
-import { useAppNavigation, type StackParams } from '../../../shared/navigation';
+import type { StackParams } from '../../../shared/navigation';
 import { zEquipment, type Equipment } from '../../../types';
 import { getTaskGroup } from '../utils/getTaskGroup';
 import { useDuplicateCheck } from './useDuplicateCheck';
@@ -23,7 +24,7 @@ export function useEquipmentForm(
   { mode, projectId, taskId }: StackParams['EquipmentForm'],
 ) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const { today } = useFormatter();
   const saveChanges = useSaveChanges();
   const describeDuplicate = useDuplicateCheck();
@@ -69,11 +70,13 @@ export function useEquipmentForm(
         successMessage: t('common.saved'),
       })
     ) {
-      navigation.popTo('EquipmentDetail', {
-        projectId,
-        taskId,
-        equipmentId: id,
-      });
+      closeScreen(
+        {
+          name: 'EquipmentDetail',
+          params: { projectId, taskId, equipmentId: id },
+        },
+        'popTo',
+      );
     }
   };
   return { form, fillSerialNumber, saveUnit };

@@ -13,7 +13,7 @@ import {
   useFormatter,
   usePermissions,
   useRows,
-  useSaveChanges,
+  useSaveAndClose,
 } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
 import { describeIssue } from '../../../shared/utils';
@@ -45,14 +45,14 @@ export function useReorderList() {
   const { t } = useTranslation();
   const { decimalSeparator } = useFormatter();
   const navigation = useAppNavigation();
-  const saveChanges = useSaveChanges();
+  const saveAndClose = useSaveAndClose();
   const suggestions = useReorderSuggestions();
   const [typedQuantities, setTypedQuantities] = useState<
     Partial<Record<string, string>>
   >({});
   const [fallbackSupplier, setFallbackSupplier] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const runSave = useDiscardGuard(
+  useDiscardGuard(
     Object.keys(typedQuantities).length > 0 || fallbackSupplier !== '',
   );
 
@@ -104,22 +104,16 @@ export function useReorderList() {
     const supplierChanges = fallbackRequests.map(({ item, supplier }) =>
       buildUpdate('items', item, { supplier }),
     );
-    if (
-      !(await saveChanges([...orderChanges, ...supplierChanges], {
-        successMessage: t('inventory.reorder.created', {
-          count: orders.length,
-        }),
-      }))
-    ) {
-      return;
-    }
-    if (orderChanges.length === 1) {
-      navigation.replace('PurchaseOrderDetail', {
-        purchaseOrderId: orderChanges[0].row.id,
-      });
-    } else {
-      navigation.replace('PurchaseOrderList');
-    }
+    await saveAndClose([...orderChanges, ...supplierChanges], {
+      successMessage: t('inventory.reorder.created', { count: orders.length }),
+      nextRoute:
+        orderChanges.length === 1
+          ? {
+              name: 'PurchaseOrderDetail',
+              params: { purchaseOrderId: orderChanges[0].row.id },
+            }
+          : { name: 'PurchaseOrderList' },
+    });
   };
   return {
     entries,
@@ -136,6 +130,6 @@ export function useReorderList() {
       tax_rate: null,
     }).subtotal,
     canOrder: usePermissions().can('insert', 'purchase_orders'),
-    createOrders: () => runSave(createOrders),
+    createOrders,
   };
 }

@@ -3,6 +3,7 @@ import { buildProjectName } from '../../../domain/projects';
 import { buildInsert, buildUpdate, createId } from '../../../services/sync';
 import {
   useAppForm,
+  useCloseScreen,
   useCurrentUser,
   useFormatter,
   useRowLookup,
@@ -10,7 +11,7 @@ import {
   useRowSnapshot,
   useSaveAndClose,
 } from '../../../shared/hooks';
-import { useAppNavigation, type StackParams } from '../../../shared/navigation';
+import type { StackParams } from '../../../shared/navigation';
 import { showToast } from '../../../shared/utils';
 import type { Project } from '../../../types';
 import {
@@ -26,7 +27,7 @@ import {
 
 export function useProjectForm(params: StackParams['ProjectForm'] = {}) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const saveAndClose = useSaveAndClose();
   const { today } = useFormatter();
   const user = useCurrentUser();
@@ -81,7 +82,10 @@ export function useProjectForm(params: StackParams['ProjectForm'] = {}) {
   const createProject = async (values: ProjectFormValues) => {
     if (quoteProject) {
       showToast('info', t('errors.quote_already_converted'));
-      navigation.replace('ProjectDetail', { projectId: quoteProject.id });
+      closeScreen({
+        name: 'ProjectDetail',
+        params: { projectId: quoteProject.id },
+      });
       return;
     }
     const id = createId();

@@ -5,10 +5,10 @@ import type { SyncError } from '../../../services/store/queueSelectors';
 import type { QueuedChange } from '../../../services/store/queueSlice';
 import {
   useAppForm,
+  useCloseScreen,
   useAppSelector,
   useSyncClient,
 } from '../../../shared/hooks';
-import { useAppNavigation } from '../../../shared/navigation';
 import { getErrorMessage } from '../utils/errorMessage';
 import {
   applyEditedValues,
@@ -44,7 +44,7 @@ function mapByChangeId(
 export function useRetryForm(error: SyncError) {
   const { t } = useTranslation();
   const { reader } = useSyncClient();
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const { retryErrors } = useQueueActions();
   const { needsTask, loadTaskMove } = useTaskMove(error);
   const getCurrentRow = ({ table, row, bucketKey }: QueuedChange) =>
@@ -114,7 +114,7 @@ export function useRetryForm(error: SyncError) {
       );
     });
     if (isStored) {
-      navigation.goBack();
+      closeScreen();
     }
   };
 

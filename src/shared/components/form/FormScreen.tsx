@@ -15,7 +15,7 @@ export interface FormScreenProps<
 > extends ScreenLayoutProps {
   form: AppForm<Values>;
   submitLabel?: string;
-  /** Receives valid values. It saves and then navigates, or calls form.setError. */
+  /** Receives valid values. It saves and then leaves through useCloseScreen, or calls form.setError. */
   onSubmit(values: Values): Promise<unknown>;
 }
 
@@ -34,10 +34,8 @@ export function FormScreen<Values extends FieldValues>({
     control: form.control,
   });
   const [inputRefs] = useState(() => new Set<never>());
-  const runSave = useDiscardGuard(isDirty);
-  const submitForm = form.handleSubmit(values =>
-    runSave(() => onSubmit(values)),
-  );
+  useDiscardGuard(isDirty);
+  const submitForm = form.handleSubmit(values => onSubmit(values));
 
   return (
     <Screen
