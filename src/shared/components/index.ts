@@ -18,6 +18,7 @@ export * from './form/SegmentField';
 export * from './form/SelectField';
 export * from './form/SignaturePad';
 export * from './form/SwitchField';
+export * from './form/SystemFields';
 export * from './form/TextBox';
 export * from './form/TextField';
 export * from './form/focusChain';

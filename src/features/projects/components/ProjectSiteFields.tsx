@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { buildProjectName } from '../../../domain/projects';
 import {
   Card,
-  Columns,
   CustomerField,
   DetailRow,
-  NumberField,
+  SystemFields,
   TextField,
 } from '../../../shared/components';
 import { useRowLookup, useRowsBy, type AppForm } from '../../../shared/hooks';
@@ -68,28 +67,7 @@ export function ProjectSiteFields({
         kind="name"
         label={t('projects.fields.site_address')}
       />
-      <Columns>
-        <NumberField
-          control={control}
-          name="system_kwp"
-          suffix={t('projects.kwpUnit')}
-          label={t('fields.system_kwp')}
-        />
-        <NumberField
-          control={control}
-          name="panel_count"
-          kind="integer"
-          label={t('projects.fields.panel_count')}
-          placeholder={t('projects.form.optional')}
-        />
-      </Columns>
-      <TextField
-        isOptional
-        control={control}
-        name="inverter_model"
-        kind="name"
-        label={t('fields.inverter_model')}
-      />
+      <SystemFields control={control} />
       <TextField
         isOptional
         control={control}

@@ -4,10 +4,9 @@ import { calculateEstimate } from '../../../domain/quotes';
 import {
   AppText,
   Card,
-  Columns,
   NumberField,
   Section,
-  TextField,
+  SystemFields,
   useDraftTotals,
 } from '../../../shared/components';
 import { useFormatter, type AppForm } from '../../../shared/hooks';
@@ -39,26 +38,7 @@ export function SystemSection({ form, monthlyKwh }: SystemSectionProps) {
     <>
       <Section title={t('quotes.system')}>
         <Card>
-          <Columns>
-            <NumberField
-              control={control}
-              name="system_kwp"
-              suffix={t('projects.kwpUnit')}
-              label={t('fields.system_kwp')}
-            />
-            <NumberField
-              control={control}
-              name="panel_count"
-              kind="integer"
-              label={t('quotes.fields.panel_count')}
-            />
-          </Columns>
-          <TextField
-            control={control}
-            name="inverter_model"
-            isOptional
-            label={t('fields.inverter_model')}
-          />
+          <SystemFields control={control} />
         </Card>
       </Section>
       <Section title={t('quotes.estimate.title')}>

@@ -4,8 +4,7 @@ import {
   DateField,
   FormScreen,
   Notice,
-  NumberField,
-  TextField,
+  SystemFields,
 } from '../../../shared/components';
 import type { ScreenProps } from '../../../shared/navigation';
 import { useExistingSystemForm } from '../hooks/useExistingSystemForm';
@@ -29,26 +28,7 @@ export function ExistingSystemFormScreen({
         message={t('tickets.system.explanation')}
       />
       <Card>
-        <NumberField
-          control={control}
-          name="system_kwp"
-          suffix={t('projects.kwpUnit')}
-          label={t('fields.system_kwp')}
-        />
-        <NumberField
-          control={control}
-          name="panel_count"
-          kind="integer"
-          isOptional
-          label={t('fields.panel_count')}
-        />
-        <TextField
-          control={control}
-          name="inverter_model"
-          kind="name"
-          isOptional
-          label={t('fields.inverter_model')}
-        />
+        <SystemFields control={control} />
         <DateField
           control={control}
           name="start_date"

@@ -1,41 +1,21 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing, type Tone } from '../../../theme';
-import { AppText } from './AppText';
+import { spacing } from '../../../theme';
 import { Button, type Action } from './Button';
-import type { IconName } from './Icon';
-import { IconTile } from './IconTile';
+import { StepHeading, type StepHeadingProps } from './StepHeading';
 
-export interface EmptyStateProps {
-  icon: IconName;
-  tone?: Tone;
-  title: string;
-  message: string;
+export interface EmptyStateProps extends Omit<StepHeadingProps, 'discSize'> {
   action?: Action;
   secondaryAction?: Action;
 }
 
 export function EmptyState({
-  icon,
-  tone,
-  title,
-  message,
   action,
   secondaryAction,
+  ...headingProps
 }: EmptyStateProps) {
   return (
     <View style={styles.container}>
-      <IconTile icon={icon} tone={tone} discSize={96} />
-      <AppText
-        role="heading"
-        variant="title"
-        align="center"
-        style={styles.title}
-      >
-        {title}
-      </AppText>
-      <AppText color="secondaryText" align="center" style={styles.message}>
-        {message}
-      </AppText>
+      <StepHeading {...headingProps} discSize={96} />
       <View style={styles.actions}>
         {action && <Button {...action} />}
         {secondaryAction && <Button variant="text" {...secondaryAction} />}
@@ -49,10 +29,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
-    padding: spacing.xxl,
+    gap: spacing.xs,
+    padding: spacing.sm,
+    paddingBottom: spacing.xxl,
   },
-  title: { marginTop: spacing.md },
-  message: { maxWidth: 300 },
-  actions: { minWidth: 208, gap: spacing.sm, marginTop: spacing.md },
+  actions: { minWidth: 208, gap: spacing.sm },
 });

@@ -4,17 +4,24 @@ import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 
-interface StepHeadingProps {
+export interface StepHeadingProps {
   icon: IconName;
   tone?: Tone;
   title: string;
   message: string;
+  discSize?: number;
 }
 
-export function StepHeading({ icon, tone, title, message }: StepHeadingProps) {
+export function StepHeading({
+  icon,
+  tone,
+  title,
+  message,
+  discSize = 72,
+}: StepHeadingProps) {
   return (
     <View style={styles.heading}>
-      <IconTile icon={icon} tone={tone} discSize={72} />
+      <IconTile icon={icon} tone={tone} discSize={discSize} />
       <AppText
         role="heading"
         variant="title"
@@ -23,7 +30,7 @@ export function StepHeading({ icon, tone, title, message }: StepHeadingProps) {
       >
         {title}
       </AppText>
-      <AppText color="secondaryText" align="center">
+      <AppText color="secondaryText" align="center" style={styles.message}>
         {message}
       </AppText>
     </View>
@@ -31,6 +38,7 @@ export function StepHeading({ icon, tone, title, message }: StepHeadingProps) {
 }
 
 const styles = StyleSheet.create({
-  heading: { alignItems: 'center', gap: spacing.xs, padding: spacing.lg },
+  heading: { alignItems: 'center', gap: spacing.sm, padding: spacing.lg },
   title: { marginTop: spacing.sm },
+  message: { maxWidth: 300 },
 });
