@@ -76,7 +76,9 @@ export const ProjectCard = memo(({ project }: ProjectCardProps) => {
             </AppText>
             <PendingMark recordId={project.id} />
           </View>
-          <AppText variant="secondary">{systemSummary}</AppText>
+          {systemSummary !== '' && (
+            <AppText variant="secondary">{systemSummary}</AppText>
+          )}
         </View>
         {isActiveProject(project) ? (
           <StatusBadge enumName="Stage" value={project.stage} tone="primary" />

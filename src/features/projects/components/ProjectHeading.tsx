@@ -21,6 +21,7 @@ export function ProjectHeading({ project }: ProjectHeadingProps) {
   const target =
     project.target_date &&
     t('projects.target', { date: formatDate(project.target_date) });
+  const subtitle = joinLabels(systemSummary, target);
   return (
     <View style={styles.heading}>
       <View style={styles.text}>
@@ -33,9 +34,11 @@ export function ProjectHeading({ project }: ProjectHeadingProps) {
         >
           {project.name}
         </AppText>
-        <AppText variant="secondary" color="headerSecondaryText">
-          {joinLabels(systemSummary, target)}
-        </AppText>
+        {subtitle !== '' && (
+          <AppText variant="secondary" color="headerSecondaryText">
+            {subtitle}
+          </AppText>
+        )}
         <View style={styles.badges}>
           <StatusBadge enumName="ProjectStatus" value={project.status} />
           {isOpenProject(project) && lateDayCount > 0 && (

@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../shared/hooks';
+import { hasSizeInName, joinLabels } from '../../../shared/utils';
 import type { Project } from '../../../types';
 
-/** Returns the size of project, such as "7.92 kWp · 18 panels". */
-export function useSystemSummary({ system_kwp, panel_count }: Project): string {
+/** Returns what the name of project does not say of its size, such as "7.92 kWp · 18 panels". It may be empty. */
+export function useSystemSummary(project: Project): string {
   const { t } = useTranslation();
-  const size = useFormatter().formatKwp(system_kwp);
-  return panel_count
-    ? `${size} · ${t('projects.panels', { count: panel_count })}`
-    : size;
+  const { formatKwp } = useFormatter();
+  const { system_kwp, panel_count } = project;
+  return joinLabels(
+    !hasSizeInName(project) && formatKwp(system_kwp),
+    panel_count ? t('projects.panels', { count: panel_count }) : null,
+  );
 }

@@ -1,7 +1,7 @@
 import type { Project } from '../../../types';
 import { useFormatter } from '../../hooks';
 import { useAppNavigation } from '../../navigation';
-import { joinLabels } from '../../utils';
+import { hasSizeInName, joinLabels } from '../../utils';
 import { ListRow } from './ListRow';
 
 interface ProjectLinkRowProps {
@@ -18,7 +18,7 @@ export function ProjectLinkRow({ project }: ProjectLinkRowProps) {
       tone="warning"
       title={project.name}
       subtitle={joinLabels(
-        formatKwp(project.system_kwp),
+        !hasSizeInName(project) && formatKwp(project.system_kwp),
         project.inverter_model,
       )}
       onPress={() =>
