@@ -22,12 +22,12 @@ const stepsArbitrary = fc.array(
 );
 
 function applyWrites(buckets, writes) {
-  const nextBuckets = { ...buckets };
+  const nextBuckets = new Map(buckets);
   for (const row of writes) {
     const key = getIdBucketKey(row.id);
-    nextBuckets[key] = new Map(nextBuckets[key]).set(row.id, row);
+    nextBuckets.set(key, new Map(nextBuckets.get(key)).set(row.id, row));
     if (row.rank === null) {
-      nextBuckets[key].delete(row.id);
+      nextBuckets.get(key).delete(row.id);
     }
   }
   return nextBuckets;
@@ -36,12 +36,12 @@ function applyWrites(buckets, writes) {
 function checkEachStep(query, check) {
   const property = fc.property(stepsArbitrary, steps => {
     const liveQuery = new LiveQuery(query);
-    let buckets = {};
+    let buckets = new Map();
     for (const writes of steps) {
       buckets = applyWrites(buckets, writes);
       check(
         liveQuery.getRows(buckets),
-        Object.values(buckets)
+        [...buckets.values()]
           .flatMap(bucket => [...bucket.values()])
           .sort(compareIds),
       );
@@ -64,7 +64,7 @@ test('without an order, the result holds exactly the matching rows', () => {
 
 test('a write to a row outside the filter keeps the identity of the result', () => {
   const liveQuery = new LiveQuery({ filter, compare });
-  const buckets = applyWrites({}, [{ id: '101', rank: 1 }]);
+  const buckets = applyWrites(new Map(), [{ id: '101', rank: 1 }]);
   const expected = liveQuery.getRows(buckets);
 
   expect(
@@ -74,19 +74,19 @@ test('a write to a row outside the filter keeps the identity of the result', () 
 
 test('erased buckets leave an empty result', () => {
   const liveQuery = new LiveQuery({ compare });
-  liveQuery.getRows(applyWrites({}, [{ id: '101', rank: 1 }]));
+  liveQuery.getRows(applyWrites(new Map(), [{ id: '101', rank: 1 }]));
 
-  expect(liveQuery.getRows({})).toEqual([]);
+  expect(liveQuery.getRows(new Map())).toEqual([]);
 });
 
 describe('LiveValueSet', () => {
   test('after any writes, it holds the distinct values of the field', () => {
     const property = fc.property(stepsArbitrary, steps => {
       const liveSet = new LiveValueSet('rank');
-      let buckets = {};
+      let buckets = new Map();
       for (const writes of steps) {
         buckets = applyWrites(buckets, writes);
-        const expected = Object.values(buckets).flatMap(bucket =>
+        const expected = [...buckets.values()].flatMap(bucket =>
           [...bucket.values()].map(row => row.rank),
         );
         expect(liveSet.getValues(buckets)).toEqual(new Set(expected));
@@ -97,7 +97,7 @@ describe('LiveValueSet', () => {
 
   test('an edit of another field keeps the identity of the set', () => {
     const liveSet = new LiveValueSet('rank');
-    const buckets = applyWrites({}, [{ id: '101', rank: 1 }]);
+    const buckets = applyWrites(new Map(), [{ id: '101', rank: 1 }]);
     const expected = liveSet.getValues(buckets);
 
     expect(

@@ -15,6 +15,14 @@ export function groupItems<Item, Key>(
   return groups;
 }
 
+export function indexById<Item extends { id: string }>(
+  items: readonly Item[],
+): Map<string, Item> {
+  const itemsById = new Map<string, Item>();
+  items.forEach(item => itemsById.set(item.id, item));
+  return itemsById;
+}
+
 export function splitIntoChunks<Item>(
   items: readonly Item[],
   chunkSize: number,

@@ -1,7 +1,7 @@
 import type { Customer } from '../types';
 import { cacheByIdentity } from './collections';
 import { getFoldedName } from './ordering';
-import { searchRows } from './search';
+import { getSearchIndex, searchRows } from './search';
 
 type Contact = Pick<Customer, 'phone' | 'email'>;
 
@@ -30,12 +30,15 @@ export function searchCustomers(
   if (digits === '') {
     return nameMatches;
   }
-  const phoneMatches = searchRows<Customer>(customers, digits, getPhoneDigits);
-  if (nameMatches.length === 0) {
-    return phoneMatches;
-  }
-  const matches = new Set([...nameMatches, ...phoneMatches]);
-  return customers.filter(customer => matches.has(customer));
+  const phones = getSearchIndex<Customer>(
+    customers,
+    getPhoneDigits,
+  ).listTexts();
+  const nameMatchSet = new Set(nameMatches);
+  return customers.filter(
+    (customer, index) =>
+      phones[index].includes(digits) || nameMatchSet.has(customer),
+  );
 }
 
 /** True if the phones are equal, apart from formatting and a country code. */

@@ -10,10 +10,13 @@ export function foldText(text: string): string {
     : lowerCaseText;
 }
 
-/** The folded texts of rows, in one array, so that a search visits only the rows that match. */
+/** Reading a row's text costs several times as much as reading it from the index, so narrowing pays only for few matches. */
+const MAX_NARROWED_SHARE = 0.2;
+
+/** The folded texts of rows, in one array, which is faster to scan than the rows. */
 class SearchIndex<Row> {
   private readonly texts: string[] = [];
-  private latest?: { foldedQuery: string; indexes: number[] };
+  private latest?: { foldedQuery: string; matches: Row[] };
 
   constructor(
     private readonly rows: readonly Row[],
@@ -33,30 +36,33 @@ class SearchIndex<Row> {
     }
   }
 
-  /** A query that extends the latest one searches only its matches. */
-  search(foldedQuery: string): Row[] {
+  /** Returns the text of each row, in their order. */
+  listTexts(): readonly string[] {
     this.addRows(Infinity);
-    const { rows, texts, latest } = this;
-    const [firstWord, ...laterWords] = foldedQuery.trim().split(/\s+/);
-    let indexes =
-      latest && foldedQuery.startsWith(latest.foldedQuery)
-        ? latest.indexes.filter(index => texts[index].includes(firstWord))
-        : this.findIndexes(firstWord);
-    for (const word of laterWords) {
-      indexes = indexes.filter(index => texts[index].includes(word));
-    }
-    this.latest = { foldedQuery, indexes };
-    return indexes.map(index => rows[index]);
+    return this.texts;
   }
 
-  private findIndexes(word: string): number[] {
-    const indexes: number[] = [];
-    this.texts.forEach((text, index) => {
-      if (text.includes(word)) {
-        indexes.push(index);
-      }
-    });
-    return indexes;
+  /** A query that extends the latest one searches only its matches, if they are few. */
+  search(foldedQuery: string): Row[] {
+    const { rows, latest, getFoldedText } = this;
+    const words = foldedQuery.trim().split(/\s+/);
+    const holdsWords = (text: string) =>
+      words.every(word => text.includes(word));
+    const isNarrowed =
+      latest &&
+      foldedQuery.startsWith(latest.foldedQuery) &&
+      latest.matches.length <= rows.length * MAX_NARROWED_SHARE;
+    const texts = this.listTexts();
+    const [firstWord] = words;
+    const matches = isNarrowed
+      ? latest.matches.filter(row => holdsWords(getFoldedText(row)))
+      : rows.filter(
+          (_, index) =>
+            texts[index].includes(firstWord) &&
+            (words.length === 1 || holdsWords(texts[index])),
+        );
+    this.latest = { foldedQuery, matches };
+    return matches;
   }
 }
 

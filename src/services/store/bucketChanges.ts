@@ -23,17 +23,18 @@ export function listRowChanges(previous: Buckets, next: Buckets): RowChanges {
 function compareVersions(previous: Buckets, next: Buckets): RowChanges {
   const removedRows: Row[] = [];
   const addedRows: Row[] = [];
-  for (const key of Object.keys(next)) {
-    if (previous[key] !== next[key]) {
-      appendAbsentRows(removedRows, previous[key], next[key]);
-      appendAbsentRows(addedRows, next[key], previous[key]);
+  next.forEach((bucket, key) => {
+    const previousBucket = previous.get(key);
+    if (previousBucket !== bucket) {
+      appendAbsentRows(removedRows, previousBucket, bucket);
+      appendAbsentRows(addedRows, bucket, previousBucket);
     }
-  }
-  for (const key of Object.keys(previous)) {
-    if (!next[key]) {
-      appendAbsentRows(removedRows, previous[key], undefined);
+  });
+  previous.forEach((bucket, key) => {
+    if (!next.has(key)) {
+      appendAbsentRows(removedRows, bucket, undefined);
     }
-  }
+  });
   return { removedRows, addedRows };
 }
 

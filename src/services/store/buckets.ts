@@ -25,10 +25,11 @@ export type SegmentedTable = (typeof SEGMENTED_TABLES)[number];
 
 /** Rows by ID. An edit copies one bucket, never a whole table. */
 export type Bucket = ReadonlyMap<string, Row>;
-export type Buckets = Readonly<Record<string, Bucket>>;
+export type Buckets = ReadonlyMap<string, Bucket>;
+export type WritableBuckets = Map<string, Map<string, Row>>;
 export type Tables = Readonly<Partial<Record<TableName, Buckets>>>;
 
-export const NO_BUCKETS: Buckets = {};
+export const NO_BUCKETS: Buckets = new Map();
 
 interface KeyFields {
   id: string;
@@ -51,6 +52,24 @@ export function isSegmented(table: TableName): table is SegmentedTable {
 
 export function getIdBucketKey(id: string): string {
   return id.slice(-2);
+}
+
+/** Returns the bucket of key in buckets. A missing one is added as a copy from baseBuckets. */
+export function getWritableBucket(
+  buckets: WritableBuckets,
+  key: string,
+  baseBuckets: Buckets = NO_BUCKETS,
+): Map<string, Row> {
+  let bucket = buckets.get(key);
+  if (!bucket) {
+    bucket = new Map(baseBuckets.get(key));
+    buckets.set(key, bucket);
+  }
+  return bucket;
+}
+
+export function listBucketRows(buckets: Buckets = NO_BUCKETS): Row[] {
+  return [...buckets.values()].flatMap(bucket => [...bucket.values()]);
 }
 
 /** Returns the key of row's bucket in memory. */

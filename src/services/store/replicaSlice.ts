@@ -55,7 +55,9 @@ const initialState: ReplicaState = {
 function mergeTables(tables: Tables, changes: Tables): Tables {
   let merged = tables;
   for (const table of Object.keys(changes) as TableName[]) {
-    merged = { ...merged, [table]: { ...merged[table], ...changes[table] } };
+    const buckets = new Map(merged[table]);
+    changes[table]?.forEach((bucket, key) => buckets.set(key, bucket));
+    merged = { ...merged, [table]: buckets };
   }
   // Immer does not traverse a frozen object, which spares it every row.
   return Object.freeze(merged);
@@ -105,6 +107,6 @@ export function isLoaded(
     replica.loadedTables[table] ??
     (bucketKey !== undefined &&
       !isSegmented(table) &&
-      replica.tables[table]?.[bucketKey] !== undefined)
+      replica.tables[table]?.has(bucketKey) === true)
   );
 }

@@ -141,7 +141,13 @@ export class Replica {
         lists: await this.segments.mergeEdits(table, edits),
         // Every pulled row enters memory, because it may have moved into a loaded scope.
         tables: loadedBuckets
-          ? { [table]: applyRowEdits(edits.map(rekeyById), {}, loadedBuckets) }
+          ? {
+              [table]: applyRowEdits(
+                edits.map(rekeyById),
+                new Map(),
+                loadedBuckets,
+              ),
+            }
           : {},
       };
     }
@@ -150,10 +156,8 @@ export class Replica {
       edits,
       loadedBuckets,
     );
-    const changedBuckets: Buckets = Object.fromEntries(
-      Object.entries(buckets).filter(([key]) =>
-        this.loader.isLoaded(table, key),
-      ),
+    const changedBuckets: Buckets = new Map(
+      [...buckets].filter(([key]) => this.loader.isLoaded(table, key)),
     );
     return { lists, tables: loadedBuckets ? { [table]: changedBuckets } : {} };
   }

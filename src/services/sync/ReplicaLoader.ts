@@ -1,9 +1,11 @@
-import type { LocalDate, Row, TableName } from '../../types';
+import type { LocalDate, TableName } from '../../types';
 import type { ProgressListener } from '../storage/ListStorage';
 import {
   getIdBucketKey,
+  getWritableBucket,
   isSegmented,
   type SegmentedTable,
+  type WritableBuckets,
 } from '../store/buckets';
 import { isLoaded, rowsLoaded } from '../store/replicaSlice';
 import type { AppStore } from '../store/store';
@@ -102,11 +104,11 @@ export class ReplicaLoader {
     const missingKeys = keys.filter(key => !loaded.keys.has(key));
     const segments = await this.disk.readRows(table, missingKeys, onProgress);
     const loadedBuckets = this.store.getState().replica.tables[table];
-    const buckets: Record<string, Map<string, Row>> = {};
+    const buckets: WritableBuckets = new Map();
     for (const rows of segments) {
       rows.forEach(row => {
         const key = getIdBucketKey(row.id);
-        (buckets[key] ??= new Map(loadedBuckets?.[key])).set(row.id, row);
+        getWritableBucket(buckets, key, loadedBuckets).set(row.id, row);
       });
     }
     missingKeys.forEach(key => loaded.keys.add(key));

@@ -1,10 +1,17 @@
+import { indexById } from '../../domain/collections';
 import type { Row, TableName } from '../../types';
 import type {
   Lists,
   ListStorage,
   ProgressListener,
 } from '../storage/ListStorage';
-import { ID_BUCKET_KEYS, isPartitioned, type Buckets } from '../store/buckets';
+import {
+  ID_BUCKET_KEYS,
+  isPartitioned,
+  NO_BUCKETS,
+  type Buckets,
+  type WritableBuckets,
+} from '../store/buckets';
 import type { Checkpoint } from '../store/replicaSlice';
 import { applyRowEdits, listStorageKeys, type RowEdit } from './rowEdits';
 
@@ -63,11 +70,9 @@ export class ReplicaStorage {
     table: TableName,
     keys: string[],
     onProgress?: ProgressListener,
-  ): Promise<Record<string, Map<string, Row>>> {
+  ): Promise<WritableBuckets> {
     const lists = await this.readRows(table, keys, onProgress);
-    return Object.fromEntries(
-      keys.map((key, index) => [key, indexById(lists[index])]),
-    );
+    return new Map(keys.map((key, index) => [key, indexById(lists[index])]));
   }
 
   /**
@@ -77,11 +82,11 @@ export class ReplicaStorage {
   async mergeEdits(
     table: TableName,
     edits: RowEdit[],
-    loadedBuckets: Buckets = {},
+    loadedBuckets: Buckets = NO_BUCKETS,
   ): Promise<{ buckets: Buckets; lists: Lists }> {
     const storedBuckets = await this.readBuckets(
       table,
-      listStorageKeys(edits).filter(key => !(key in loadedBuckets)),
+      listStorageKeys(edits).filter(key => !loadedBuckets.has(key)),
     );
     const buckets = applyRowEdits(edits, storedBuckets, loadedBuckets);
     return { buckets, lists: buildLists(table, buckets) };
@@ -150,15 +155,9 @@ export function getListName(table: string, storageKey: string): string {
 
 function buildLists(table: TableName, buckets: Buckets): Lists {
   return Object.fromEntries(
-    Object.entries(buckets).map(([key, bucket]) => [
+    Array.from(buckets, ([key, bucket]) => [
       getListName(table, key),
       Array.from(bucket.values()),
     ]),
   );
-}
-
-function indexById(rows: Row[]): Map<string, Row> {
-  const bucket = new Map<string, Row>();
-  rows.forEach(row => bucket.set(row.id, row));
-  return bucket;
 }

@@ -34,7 +34,7 @@ export class SegmentStorage {
       table,
       await this.locateRemovals(table, edits),
     );
-    const times = Object.entries(buckets).map(([key, bucket]): IndexEdit => [
+    const times = Array.from(buckets, ([key, bucket]): IndexEdit => [
       key,
       // An emptied month stays listed, so that an interrupted removal is located again.
       table === 'tasks' && bucket.size === 0

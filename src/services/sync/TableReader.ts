@@ -3,6 +3,7 @@ import { compareOldestFirst } from '../../domain/ordering';
 import type { FieldName, Row, TableName } from '../../types';
 import {
   getIdBucketKey,
+  listBucketRows,
   NO_BUCKETS,
   type Bucket,
   type Buckets,
@@ -22,8 +23,8 @@ const ALL_ROWS: RowQuery = {};
 const listOldestFirst = cacheByIdentity((bucket: Bucket) =>
   Array.from(bucket.values()).sort(compareOldestFirst),
 );
-const listBucketRows = cacheByIdentity((buckets: Buckets) =>
-  Object.values(buckets).flatMap(bucket => Array.from(bucket.values())),
+const listAllRows = cacheByIdentity((buckets: Buckets) =>
+  listBucketRows(buckets),
 );
 const getBucketIndexes = cacheByIdentity(
   (_: Bucket) => new Map<string, Map<unknown, Row[]>>(),
@@ -53,7 +54,8 @@ export class TableReader {
     id: string,
     bucketKey = getIdBucketKey(id),
   ): Row<Table> | undefined {
-    return this.getBuckets(table)[bucketKey]?.get(id) as Row<Table> | undefined;
+    return this.getBuckets(table).get(bucketKey)?.get(id) as
+      Row<Table> | undefined;
   }
 
   listRows<Table extends TableName>(
@@ -73,7 +75,7 @@ export class TableReader {
     table: Table,
   ): readonly Row<Table>[] {
     const { tables } = this.store.getState().replica;
-    return listBucketRows(tables[table] ?? NO_BUCKETS) as Row<Table>[];
+    return listAllRows(tables[table] ?? NO_BUCKETS) as Row<Table>[];
   }
 
   /** Returns the distinct values of field. */
@@ -92,7 +94,7 @@ export class TableReader {
     field: FieldName<Table>,
     value: string,
   ): Row<Table>[] {
-    const rows = Object.values(this.getBuckets(table)).flatMap(bucket => {
+    const rows = [...this.getBuckets(table).values()].flatMap(bucket => {
       const indexes = getBucketIndexes(bucket);
       if (!indexes.has(field)) {
         indexes.set(
@@ -111,7 +113,7 @@ export class TableReader {
     partitionId: string,
   ): readonly Row<Table>[] {
     return listOldestFirst(
-      this.getBuckets(table)[partitionId] ?? EMPTY_BUCKET,
+      this.getBuckets(table).get(partitionId) ?? EMPTY_BUCKET,
     ) as Row<Table>[];
   }
 

@@ -1,5 +1,10 @@
 import { getTableFields, type Row, type TableName } from '../../types';
-import { getIdBucketKey, type Buckets, type Tables } from '../store/buckets';
+import {
+  getIdBucketKey,
+  listBucketRows,
+  type Tables,
+  type WritableBuckets,
+} from '../store/buckets';
 import type { QueuedChange } from '../store/queueSlice';
 import type { Account } from './account';
 import { getEffects } from './effects';
@@ -10,7 +15,7 @@ const insertedRows = new WeakMap<QueuedChange, Row>();
 
 /** Applies queued changes, with their effects, on top of base. It copies only the buckets that it changes. */
 class Overlay implements EffectContext {
-  readonly tables: Partial<Record<TableName, Record<string, Map<string, Row>>>>;
+  readonly tables: Partial<Record<TableName, WritableBuckets>>;
   change!: QueuedChange;
 
   constructor(
@@ -52,15 +57,12 @@ class Overlay implements EffectContext {
     table: Table,
     id: string,
   ): Row<Table> | undefined {
-    return this.tables[table]?.[this.getBucketKey(id)]?.get(id) as
+    return this.tables[table]?.get(this.getBucketKey(id))?.get(id) as
       Row<Table> | undefined;
   }
 
   listRows<Table extends TableName>(table: Table): Row<Table>[] {
-    const buckets: Buckets = this.tables[table] ?? {};
-    return Object.values(buckets).flatMap(bucket =>
-      Array.from(bucket.values()),
-    ) as Row<Table>[];
+    return listBucketRows(this.tables[table]) as Row<Table>[];
   }
 
   putRow<Table extends TableName>(
@@ -88,12 +90,14 @@ class Overlay implements EffectContext {
     const key = this.getBucketKey(id);
     let buckets = this.tables[table];
     if (!buckets || buckets === this.base[table]) {
-      buckets = this.tables[table] = { ...buckets };
+      buckets = this.tables[table] = new Map(buckets);
     }
-    if (buckets[key] === this.base[table]?.[key]) {
-      buckets[key] = new Map(buckets[key]);
+    let bucket = buckets.get(key);
+    if (!bucket || bucket === this.base[table]?.get(key)) {
+      bucket = new Map(bucket);
+      buckets.set(key, bucket);
     }
-    return buckets[key];
+    return bucket;
   }
 
   private createDefaultRow(table: TableName): Record<string, unknown> {

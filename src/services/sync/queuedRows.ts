@@ -56,7 +56,7 @@ async function loadSegmentedRow(
     return;
   }
   for (const scope of [{ activeSince: OPEN_ROW_DATE }, undefined]) {
-    if (!store.getState().replica.tables[table]?.[bucketKey]?.has(row.id)) {
+    if (!store.getState().replica.tables[table]?.get(bucketKey)?.has(row.id)) {
       await replica.loader.load(table, scope);
     }
   }

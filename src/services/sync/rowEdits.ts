@@ -1,5 +1,10 @@
 import type { PullResponse, Row, TableName } from '../../types';
-import { getIdBucketKey, type Buckets } from '../store/buckets';
+import {
+  getIdBucketKey,
+  getWritableBucket,
+  type Buckets,
+  type WritableBuckets,
+} from '../store/buckets';
 import { getStorageKey } from './segments';
 
 /** A pulled row, or its removal if row is null. */
@@ -38,11 +43,11 @@ export function listRowEdits(pages: PullResponse[]): Map<TableName, RowEdit[]> {
 /** Applies edits to buckets in place, and returns them. A missing bucket starts as a copy from baseBuckets. */
 export function applyRowEdits(
   edits: readonly RowEdit[],
-  buckets: Record<string, Map<string, Row>>,
-  baseBuckets: Buckets = {},
-): typeof buckets {
+  buckets: WritableBuckets,
+  baseBuckets?: Buckets,
+): WritableBuckets {
   for (const { id, storageKey, row } of edits) {
-    const bucket = (buckets[storageKey] ??= new Map(baseBuckets[storageKey]));
+    const bucket = getWritableBucket(buckets, storageKey, baseBuckets);
     if (row) {
       bucket.set(id, row);
     } else {

@@ -21,7 +21,7 @@ async function findRow(
   if (!isPartitioned(table) && !client.reader.getRow(table, id)) {
     await client.replica.load(table);
   }
-  const buckets = Object.values(client.reader.getBuckets(table));
+  const buckets = [...client.reader.getBuckets(table).values()];
   return buckets.find(bucket => bucket.has(id))?.get(id);
 }
 

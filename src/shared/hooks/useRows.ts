@@ -1,4 +1,4 @@
-import { use, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { cacheByIdentity } from '../../domain/collections';
 import {
@@ -13,6 +13,7 @@ import type { TablePart } from '../../services/sync/ReplicaLoader';
 import type { TableReader } from '../../services/sync/TableReader';
 import type { FieldName, Row, TableName } from '../../types';
 import { useAppSelector, useSyncClient } from './contexts';
+import { suspendUntilLoaded } from './suspendUntilLoaded';
 
 export type RowLookup<Table extends TableName> = (
   id: string | null | undefined,
@@ -26,7 +27,7 @@ export function useLoadedTables(
   const { replica, reader } = useSyncClient();
   for (const table of tables) {
     if (!replica.isAvailable(table, part)) {
-      use(replica.load(table, part));
+      suspendUntilLoaded(replica.load(table, part));
     }
   }
   return reader;
@@ -48,7 +49,7 @@ function useLoadedRowReader(
     isSegmented(table) &&
     (!id ||
       reader.getRow(table, id) ||
-      confirmedBuckets?.[getIdBucketKey(id)]?.has(id));
+      confirmedBuckets?.get(getIdBucketKey(id))?.has(id));
   return useLoadedTables(needsNoLoad ? [] : [table], bucketKey);
 }
 
@@ -144,7 +145,7 @@ export function useRowLookup<Table extends UnpartitionedTable>(
   return useMemo(
     () => id =>
       id
-        ? (buckets[getIdBucketKey(id)]?.get(id) as Row<Table> | undefined)
+        ? (buckets.get(getIdBucketKey(id))?.get(id) as Row<Table> | undefined)
         : undefined,
     [buckets],
   );

@@ -1,10 +1,11 @@
-import { use, useDeferredValue, useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { compareOldestFirst } from '../../domain/ordering';
 import type { SegmentedTable } from '../../services/store/buckets';
 import type { RowQuery } from '../../services/sync';
 import { OPEN_ROW_DATE, type Scope } from '../../services/sync/segments';
 import type { LocalDate, Row, Task } from '../../types';
 import { useAppSelector, useSyncClient } from './contexts';
+import { suspendUntilLoaded } from './suspendUntilLoaded';
 
 /** Suspends until the rows of scopes are in memory. Unlike useRows, it does not load the table's history. */
 function useScopedRows<Table extends SegmentedTable>(
@@ -16,8 +17,8 @@ function useScopedRows<Table extends SegmentedTable>(
   const loads = scopes
     .filter(scope => !replica.isAvailable(table, scope))
     .map(scope => replica.load(table, scope));
-  for (const load of loads) {
-    use(load);
+  if (loads.length > 0) {
+    suspendUntilLoaded(loads[0]);
   }
   return useAppSelector(() => reader.listRows(table, query));
 }

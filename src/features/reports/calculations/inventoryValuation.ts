@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { groupItems } from '../../../domain/collections';
+import { groupItems, indexById } from '../../../domain/collections';
 import { roundMoney, sumDecimals } from '../../../domain/decimals';
 import { compareByName } from '../../../domain/ordering';
 import type { DateRange } from '../../../domain/periods';
@@ -15,7 +15,6 @@ import {
 } from '../../../types';
 import type { ReportPeriod } from '../utils/ranges';
 import type { ReportRows } from '../utils/reportInputs';
-import { indexById } from '../utils/tableRows';
 import { sumFields, sumValueDeltas } from './aggregates';
 
 export const VALUATION_TABLES = ['items', 'stock_movements'] as const;

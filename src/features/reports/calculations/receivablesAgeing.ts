@@ -1,5 +1,5 @@
 import Big, { type BigSource } from 'big.js';
-import { groupItems } from '../../../domain/collections';
+import { groupItems, indexById } from '../../../domain/collections';
 import { countDaysBetween } from '../../../domain/dates';
 import { sumDecimals } from '../../../domain/decimals';
 import {
@@ -11,7 +11,7 @@ import {
 import { isInRange, type DateRange } from '../../../domain/periods';
 import type { Invoice, LocalDate } from '../../../types';
 import { getBalanceDate, type ReportPeriod } from '../utils/ranges';
-import { indexById, type TableRows } from '../utils/tableRows';
+import type { TableRows } from '../utils/tableRows';
 import { sumAmounts, sumFields } from './aggregates';
 
 export const AGEING_TABLES = [

@@ -1,11 +1,11 @@
 import Big, { type BigSource } from 'big.js';
-import { groupItems } from '../../../domain/collections';
+import { groupItems, indexById } from '../../../domain/collections';
 import { filterRevenueDocuments } from '../../../domain/invoices';
 import { isInRange, type DateRange } from '../../../domain/periods';
 import { calculateReceiptTax } from '../../../domain/purchaseOrders';
 import type { LocalDate } from '../../../types';
 import type { ReportPeriod } from '../utils/ranges';
-import { indexById, type TableRows } from '../utils/tableRows';
+import type { TableRows } from '../utils/tableRows';
 import { sumFields } from './aggregates';
 
 export const TAX_TABLES = [
@@ -105,7 +105,7 @@ function listPurchaseEntries(rows: InputRows, range: DateRange): TaxEntry[] {
   return rows.stock_movements
     .filter(movement => isInRange(movement.posted_on, range))
     .flatMap(movement => {
-      const order = taxedOrders.get(movement.purchase_order_id);
+      const order = taxedOrders.get(movement.purchase_order_id ?? '');
       if (!order) {
         return [];
       }

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { groupItems } from '../../../domain/collections';
+import { groupItems, indexById } from '../../../domain/collections';
 import { MILLISECONDS_PER_HOUR } from '../../../domain/dates';
 import { compareByName } from '../../../domain/ordering';
 import { groupByMemberId } from '../../../domain/tasks';
@@ -17,7 +17,7 @@ import {
   isInInstantRange,
   type ReportPeriod,
 } from '../utils/ranges';
-import { indexById, type TableRows } from '../utils/tableRows';
+import type { TableRows } from '../utils/tableRows';
 import { calculateShare, sumFields } from './aggregates';
 
 export const PRODUCTIVITY_TABLES = [
@@ -72,7 +72,7 @@ function buildOnTimeCalculator(
 /** A timer that still runs counts up to the completion of its task, where the server will end it. */
 function sumHours(
   entries: readonly TimeEntry[],
-  tasksById: ReadonlyMap<string | null, CompletedTask>,
+  tasksById: ReadonlyMap<string, CompletedTask>,
 ): Big {
   const duration = entries.reduce((sum, entry) => {
     const endedAt =

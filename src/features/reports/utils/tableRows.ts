@@ -10,12 +10,6 @@ export type TableRows<Table extends TableName = TableName> = {
   readonly [Name in Table]: readonly Row<Name>[];
 };
 
-export function indexById<Item extends { id: string }>(
-  items: readonly Item[],
-): ReadonlyMap<string | null, Item> {
-  return new Map(items.map(item => [item.id, item]));
-}
-
 /** True if the role reads every row and every field of table. */
 export function canReadWholeTable(
   permissions: Permissions,

@@ -1,12 +1,14 @@
 import {
   Suspense,
   useContext,
-  useSyncExternalStore,
+  useLayoutEffect,
+  useReducer,
   type ComponentType,
   type ReactNode,
   Fragment,
 } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import type { AppStore } from '../../../services/store/store';
 import { SyncClientContext } from '../../hooks/contexts';
 import { Skeleton } from '../ui/Skeleton';
 import { FailureState } from './FailureState';
@@ -21,10 +23,31 @@ interface LoadingBoundaryProps {
   children: ReactNode;
 }
 
-const subscribeToNothing = () => () => undefined;
+const getLoadCount = (store: AppStore) => store.getState().replica.loadCount;
 const renderFailureState = (retry: () => void) => (
   <FailureState onRetry={retry} />
 );
+
+interface LoadListenerProps {
+  store: AppStore;
+  /** The count when the boundary last rendered. */
+  loadCount: number;
+  onLoad(): void;
+}
+
+/** Rendering a suspended boundary again on each load shows its content at once; React delays its own retry by up to 300 ms. */
+function LoadListener({ store, loadCount, onLoad }: LoadListenerProps) {
+  useLayoutEffect(() => {
+    const checkLoadCount = () => {
+      if (getLoadCount(store) !== loadCount) {
+        onLoad();
+      }
+    };
+    checkLoadCount();
+    return store.subscribe(checkLoadCount);
+  }, [store, loadCount, onLoad]);
+  return null;
+}
 
 /** Shows a skeleton while its children load tables, and an error with Retry if they fail. */
 export function LoadingBoundary({
@@ -34,11 +57,7 @@ export function LoadingBoundary({
   children,
 }: LoadingBoundaryProps) {
   const client = useContext(SyncClientContext);
-  // Rendering again on each load shows the content at once; React delays its own retry by up to 300 ms.
-  useSyncExternalStore(
-    client?.store.subscribe ?? subscribeToNothing,
-    () => client?.store.getState().replica.loadCount,
-  );
+  const [, renderAgain] = useReducer((count: number) => count + 1, 0);
   const renderFramedFailure = ({
     resetErrorBoundary,
   }: {
@@ -49,7 +68,20 @@ export function LoadingBoundary({
       fallbackRender={renderFramedFailure}
       onReset={() => client?.replica.clearFailedLoads()}
     >
-      <Suspense fallback={<Frame>{fallback ?? <Skeleton />}</Frame>}>
+      <Suspense
+        fallback={
+          <>
+            {client && (
+              <LoadListener
+                store={client.store}
+                loadCount={getLoadCount(client.store)}
+                onLoad={renderAgain}
+              />
+            )}
+            <Frame>{fallback ?? <Skeleton />}</Frame>
+          </>
+        }
+      >
         {children}
       </Suspense>
     </ErrorBoundary>
