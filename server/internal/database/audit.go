@@ -33,8 +33,8 @@ func (tx *Tx) deferAuditRecords() error {
 	}
 	tx.ExecuteAtCommit(`
 		INSERT INTO audit_logs (company_id, user_id, entity, entity_id, action, at, fields)
-		SELECT ?, ?, entity, entity_id, action, at, coalesce(fields, '[]')
-		FROM json_to_recordset(?::json) AS record (entity text, entity_id uuid, action text, at timestamptz, fields jsonb)`,
+		SELECT $1, $2, entity, entity_id, action, at, coalesce(fields, '[]')
+		FROM json_to_recordset($3::json) AS record (entity text, entity_id uuid, action text, at timestamptz, fields jsonb)`,
 		tx.Actor.CompanyID, tx.Actor.UserID, string(records))
 	return nil
 }

@@ -9,6 +9,9 @@ func FormatDocumentNumber(prefix string, sequenceNumber int) string {
 
 // AllocateDocumentNumber returns the company's next number with prefix. A deleted document's number is not reused.
 func (tx *Tx) AllocateDocumentNumber(prefix string) (string, error) {
+	if err := tx.Flush(); err != nil {
+		return "", err
+	}
 	var sequenceNumber int
 	err := tx.db.Raw(`
 		INSERT INTO document_counters (company_id, prefix, last_number) VALUES (?, ?, 1)

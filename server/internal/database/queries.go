@@ -9,14 +9,20 @@ import (
 
 	"gorm.io/gorm"
 
-	"sunwright/server/internal/apperror"
 	"sunwright/server/internal/model"
 )
+
+const companyTableFormat = "(SELECT * FROM %s WHERE company_id = %s) AS %[1]s"
+
+// FormatCompanyTable returns the FROM item of the company's rows of table, for QueueQuery.
+func FormatCompanyTable(table string) string {
+	return fmt.Sprintf(companyTableFormat, table, "@company_id")
+}
 
 // Query starts a read of the company's rows of table. The company filter is a FROM subquery, so no OR can
 // escape it. A table added with Joins is not filtered: use another Query as a subquery instead.
 func (tx *Tx) Query(table string) *gorm.DB {
-	query := tx.db.Table(fmt.Sprintf("(SELECT * FROM %s WHERE company_id = ?) AS %[1]s", table), tx.Actor.CompanyID)
+	query := tx.db.Table(fmt.Sprintf(companyTableFormat, table, "?"), tx.Actor.CompanyID)
 	_ = query.AddError(tx.Flush()) // The query returns this error when it runs.
 	return query
 }
@@ -46,24 +52,9 @@ func Find[T model.Row](tx *Tx, condition any, arguments ...any) (T, error) {
 	return row, nil
 }
 
-// Get returns the row of type T with id, or a not_found error.
-func Get[T model.Row](tx *Tx, id string) (T, error) {
-	row, err := Find[T](tx, "id = ?", id)
-	if err == nil && model.IsNil(row) {
-		return row, apperror.NewNotFound(row.TableName())
-	}
-	return row, err
-}
-
 // GetCompany returns the transaction's company.
-func (tx *Tx) GetCompany() (company *model.Company, err error) {
-	if tx.company == nil {
-		tx.company, err = Get[*model.Company](tx, tx.Actor.CompanyID)
-		if err != nil {
-			return nil, err
-		}
-	}
-	return model.Clone(tx.company), nil
+func (tx *Tx) GetCompany() (*model.Company, error) {
+	return Get[*model.Company](tx, tx.Actor.CompanyID)
 }
 
 // GetLocalDate returns the calendar day of instant in the company's time zone.

@@ -1,7 +1,6 @@
 package database
 
 import (
-	"context"
 	"slices"
 	"time"
 
@@ -26,13 +25,6 @@ type SyncEntry struct {
 type SyncClock struct {
 	SyncedAt time.Time
 	Epoch    string
-}
-
-// GetSyncClock reads the committed clock of a company.
-func (s *Store) GetSyncClock(ctx context.Context, companyID string) (clock SyncClock, err error) {
-	err = s.pool.QueryRowContext(ctx, "SELECT synced_at, epoch FROM sync_clocks WHERE company_id = $1", companyID).
-		Scan(&clock.SyncedAt, &clock.Epoch)
-	return clock, err
 }
 
 // AddSyncEntry buffers entry until commit.
@@ -69,8 +61,8 @@ func (tx *Tx) deferEntries() {
 		return
 	}
 	tx.entries = removeSupersededEntries(tx.entries)
-	var tables, rowIDs, userIDs, partitionIDs Array[string]
-	var deletedFlags Array[bool]
+	var tables, rowIDs, userIDs, partitionIDs []string
+	var deletedFlags []bool
 	for _, entry := range tx.entries {
 		tables = append(tables, entry.Table)
 		rowIDs = append(rowIDs, entry.RowID)
@@ -78,13 +70,13 @@ func (tx *Tx) deferEntries() {
 		partitionIDs = append(partitionIDs, entry.PartitionID)
 		deletedFlags = append(deletedFlags, entry.Deleted)
 	}
-	tx.ExecuteAtCommit("UPDATE sync_clocks SET synced_at = ? WHERE company_id = ?",
+	tx.ExecuteAtCommit("UPDATE sync_clocks SET synced_at = $1 WHERE company_id = $2",
 		tx.getEntryTime(len(tx.entries)-1), tx.Actor.CompanyID)
 	tx.ExecuteAtCommit(`
 		INSERT INTO sync_entries (company_id, synced_at, table_name, row_id, user_id, partition_id, deleted)
-		SELECT ?, ?::timestamptz + (ordinal - 1) * interval '1 microsecond',
+		SELECT $1, $2::timestamptz + (ordinal - 1) * interval '1 microsecond',
 			table_name, row_id::uuid, user_id::uuid, nullif(partition_id, '')::uuid, deleted
-		FROM unnest( ?::text[], ?::text[], ?::text[], ?::text[], ?::boolean[])
+		FROM unnest($3::text[], $4::text[], $5::text[], $6::text[], $7::boolean[])
 			WITH ORDINALITY AS entry (table_name, row_id, user_id, partition_id, deleted, ordinal)
 		ON CONFLICT (company_id, row_id, table_name, user_id)
 		DO UPDATE SET synced_at = excluded.synced_at, partition_id = excluded.partition_id,

@@ -3,15 +3,22 @@ package database
 import (
 	"context"
 	"database/sql"
+	"database/sql/driver"
 	"fmt"
 	"time"
 
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
 	"gorm.io/gorm"
 
+	"sunwright/server/api"
 	"sunwright/server/internal/model"
 )
 
+const rollbackTimeout = 5 * time.Second
+
 // Tx is a transaction that reads and writes the rows of one company.
+// It queues its writes, and sends them together before the next read.
 type Tx struct {
 	Actor model.Actor
 	// Now is the server's time at the start of the transaction, later than every cursor handed out before it.
@@ -19,13 +26,16 @@ type Tx struct {
 	// Change describes the user's edit that is being applied. Outside a push, only its Time is set, to Now.
 	Change Change
 
-	store              *Store
-	db                 *gorm.DB
-	company            *model.Company
-	pendingInserts     []model.Row
-	entries            []SyncEntry
-	auditRecords       []auditRecord
-	deferredStatements []deferredStatement
+	store      *Store
+	db         *gorm.DB
+	connection *sql.Conn
+	// batch holds the unsent statements. pendingInserts follow them, and commitBatch is sent last.
+	batch          pgx.Batch
+	pendingInserts []model.Row
+	commitBatch    pgx.Batch
+	cachedRows     map[rowKey]model.Row
+	entries        []SyncEntry
+	auditRecords   []auditRecord
 }
 
 // Change describes one pushed edit to the rules and observers that it triggers.
@@ -40,57 +50,95 @@ type Change struct {
 
 // Read runs work in a read-only snapshot of actor's company.
 func (s *Store) Read(ctx context.Context, actor model.Actor, work func(tx *Tx) error) error {
-	return s.QueryAllCompanies(ctx).Transaction(func(db *gorm.DB) error {
-		return work(s.newTx(db, actor, s.Now()))
-	}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
+	return s.runTransaction(ctx, actor, "BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY", work)
 }
 
 // Write runs work while holding the sync clock of actor's company, so that the company's writes are serial.
 // The first write of a company creates its clock.
 func (s *Store) Write(ctx context.Context, actor model.Actor, work func(tx *Tx) error) error {
-	var tx *Tx
-	err := s.QueryAllCompanies(ctx).Transaction(func(db *gorm.DB) error {
-		now, err := s.lockClock(db, actor.CompanyID)
-		if err != nil {
+	var messages []api.LiveMessage
+	err := s.runTransaction(ctx, actor, "BEGIN", func(tx *Tx) error {
+		if err := tx.lockClock(); err != nil {
 			return err
 		}
-		tx = s.newTx(db, actor, now)
 		if err := work(tx); err != nil {
 			return err
 		}
-		if err := tx.Flush(); err != nil {
-			return err
-		}
-		if err := tx.deferAuditRecords(); err != nil {
-			return err
-		}
 		tx.deferEntries()
-		return tx.executeDeferredStatements()
+		messages = tx.buildLiveMessages()
+		return tx.deferAuditRecords()
 	})
-	if err == nil && len(tx.entries) > 0 && s.options.Publish != nil {
-		s.options.Publish(actor.CompanyID, tx.buildLiveMessages())
+	if err == nil && len(messages) > 0 && s.options.Publish != nil {
+		s.options.Publish(actor.CompanyID, messages)
 	}
 	return err
 }
 
-func (s *Store) newTx(db *gorm.DB, actor model.Actor, now time.Time) *Tx {
-	return &Tx{Actor: actor, Now: now, Change: Change{Time: now}, store: s, db: db}
+// runTransaction sends beginStatement and COMMIT in the batches of work's statements, which saves two round trips.
+func (s *Store) runTransaction(ctx context.Context, actor model.Actor, beginStatement string, work func(tx *Tx) error) error {
+	return s.QueryAllCompanies(ctx).Connection(func(db *gorm.DB) error {
+		tx := &Tx{
+			Actor: actor, store: s, cachedRows: map[rowKey]model.Row{},
+			db: db.Session(&gorm.Session{NewDB: true}), connection: db.Statement.ConnPool.(*sql.Conn),
+		}
+		tx.setNow(s.Now())
+		tx.batch.Queue(beginStatement)
+		isCommitted := false
+		defer func() {
+			if !isCommitted {
+				tx.rollBack(ctx)
+			}
+		}()
+		if err := work(tx); err != nil {
+			return err
+		}
+		err := tx.commit()
+		isCommitted = err == nil
+		return err
+	})
 }
 
-// lockClock locks the company's sync clock and returns a time after its value.
-func (s *Store) lockClock(db *gorm.DB, companyID string) (time.Time, error) {
+func (tx *Tx) setNow(now time.Time) { tx.Now, tx.Change.Time = now, now }
+
+func (tx *Tx) commit() error {
+	if err := tx.queuePendingInserts(); err != nil {
+		return err
+	}
+	tx.batch.QueuedQueries = append(tx.batch.QueuedQueries, tx.commitBatch.QueuedQueries...)
+	tx.batch.Queue("COMMIT").Exec(func(tag pgconn.CommandTag) error {
+		if tag.String() == "ROLLBACK" { // An earlier statement failed.
+			return pgx.ErrTxCommitRollback
+		}
+		return nil
+	})
+	return tx.Flush()
+}
+
+// rollBack outlives ctx, so that the connection never returns to the pool with the company's lock.
+func (tx *Tx) rollBack(ctx context.Context) {
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), rollbackTimeout)
+	defer cancel()
+	if _, err := tx.connection.ExecContext(ctx, "ROLLBACK"); err != nil {
+		_ = tx.connection.Raw(func(any) error { return driver.ErrBadConn }) // This error makes the pool close the connection.
+	}
+}
+
+// lockClock locks the company's sync clock and sets Now to a time after its value.
+func (tx *Tx) lockClock() error {
 	var syncedAt time.Time
-	err := db.Raw(`
-		INSERT INTO sync_clocks (company_id, synced_at) VALUES (?, 'epoch')
+	tx.batch.Queue(`
+		INSERT INTO sync_clocks (company_id, synced_at) VALUES ($1, 'epoch')
 		ON CONFLICT (company_id) DO UPDATE SET synced_at = sync_clocks.synced_at
-		RETURNING synced_at`, companyID).Row().Scan(&syncedAt)
-	if err != nil {
-		return time.Time{}, fmt.Errorf("lock sync clock: %w", err)
+		RETURNING synced_at`, tx.Actor.CompanyID).QueryRow(func(row pgx.Row) error { return row.Scan(&syncedAt) })
+	if err := tx.Flush(); err != nil {
+		return fmt.Errorf("lock sync clock: %w", err)
 	}
-	if now := s.Now(); now.After(syncedAt) {
-		return now, nil
+	now := tx.store.Now()
+	if !now.After(syncedAt) {
+		now = syncedAt.Add(time.Microsecond)
 	}
-	return syncedAt.Add(time.Microsecond), nil
+	tx.setNow(now)
+	return nil
 }
 
 // RunInSavepoint runs work and undoes its writes if it fails. workErr is work's failure, after which
@@ -101,22 +149,13 @@ func (tx *Tx) RunInSavepoint(work func() error) (workErr, err error) {
 	}
 	entryCount, auditCount := len(tx.entries), len(tx.auditRecords)
 	if workErr = work(); workErr == nil {
-		workErr = tx.Flush()
+		workErr = tx.Execute("RELEASE SAVEPOINT change")
 	}
-	if workErr != nil {
-		tx.entries, tx.auditRecords = tx.entries[:entryCount], tx.auditRecords[:auditCount]
-		tx.pendingInserts, tx.company = nil, nil
-		if err := tx.Execute("ROLLBACK TO SAVEPOINT change"); err != nil {
-			return nil, err
-		}
+	if workErr == nil {
+		return nil, nil
 	}
-	return workErr, tx.Execute("RELEASE SAVEPOINT change")
-}
-
-// Execute runs a statement on a server-only table. It applies no company filter and records no sync entry.
-func (tx *Tx) Execute(statement string, arguments ...any) error {
-	if err := tx.Flush(); err != nil {
-		return err
-	}
-	return tx.db.Exec(statement, arguments...).Error
+	tx.entries, tx.auditRecords = tx.entries[:entryCount], tx.auditRecords[:auditCount]
+	tx.batch, tx.pendingInserts = pgx.Batch{}, nil
+	clear(tx.cachedRows)
+	return workErr, tx.db.Exec("ROLLBACK TO SAVEPOINT change; RELEASE SAVEPOINT change").Error
 }

@@ -5,6 +5,7 @@ import (
 	"reflect"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"sunwright/server/internal/model"
 )
@@ -13,7 +14,7 @@ import (
 const insertBatchSize = 500
 
 // Insert adds row to the company. It fills in a missing ID and timestamps.
-// Consecutive inserts into one table are sent as one statement, before the next read or other write,
+// Consecutive inserts into one table become one statement. Like every write, it is sent before the next read,
 // so a constraint violation can surface at a later call: check uniqueness with Exists first.
 func (tx *Tx) Insert(row model.Row) error {
 	base := row.GetBase()
@@ -24,8 +25,8 @@ func (tx *Tx) Insert(row model.Row) error {
 	if base.CreatedAt.IsZero() {
 		base.CreatedAt, base.UpdatedAt = tx.Change.Time, tx.Change.Time
 	}
-	if len(tx.pendingInserts) > 0 && tx.pendingInserts[0].TableName() != row.TableName() {
-		if err := tx.Flush(); err != nil {
+	if count := len(tx.pendingInserts); count == insertBatchSize || count > 0 && tx.pendingInserts[0].TableName() != row.TableName() {
+		if err := tx.queuePendingInserts(); err != nil {
 			return err
 		}
 	}
@@ -33,8 +34,7 @@ func (tx *Tx) Insert(row model.Row) error {
 	return tx.recordWrite(nil, row)
 }
 
-// Flush sends the buffered inserts.
-func (tx *Tx) Flush() error {
+func (tx *Tx) queuePendingInserts() error {
 	if len(tx.pendingInserts) == 0 {
 		return nil
 	}
@@ -44,10 +44,7 @@ func (tx *Tx) Flush() error {
 		rows = reflect.Append(rows, reflect.ValueOf(row))
 	}
 	tx.pendingInserts = nil
-	if err := tx.db.CreateInBatches(rows.Interface(), insertBatchSize).Error; err != nil {
-		return fmt.Errorf("insert into %s: %w", first.TableName(), err)
-	}
-	return nil
+	return tx.queueStatement(func(session *gorm.DB) *gorm.DB { return session.Create(rows.Interface()) })
 }
 
 // Update stores the columns in which current differs from previous. It is the write of a table's
@@ -57,11 +54,12 @@ func (tx *Tx) Update(previous, current model.Row) error {
 	if len(columns) == 0 {
 		return nil
 	}
-	if err := tx.Flush(); err != nil {
-		return err
-	}
-	err := tx.db.Model(current).Where("company_id = ? AND id = ?", tx.Actor.CompanyID, previous.GetBase().ID).
-		Select(columns).UpdateColumns(current).Error
+	// The values are encoded when the batch is sent, and the caller may change current before then.
+	values := model.Clone(current)
+	err := tx.queueStatement(func(session *gorm.DB) *gorm.DB {
+		return session.Model(values).Where("company_id = ? AND id = ?", tx.Actor.CompanyID, previous.GetBase().ID).
+			Select(columns).UpdateColumns(values)
+	})
 	if err != nil {
 		return fmt.Errorf("update %s: %w", current.TableName(), err)
 	}
@@ -82,7 +80,10 @@ func (tx *Tx) Modify(row model.Row, mutate func()) error {
 // Delete removes row.
 func (tx *Tx) Delete(row model.Row) error {
 	statement := fmt.Sprintf("DELETE FROM %s WHERE company_id = ? AND id = ?", row.TableName())
-	if err := tx.Execute(statement, tx.Actor.CompanyID, row.GetBase().ID); err != nil {
+	err := tx.queueStatement(func(session *gorm.DB) *gorm.DB {
+		return session.Exec(statement, tx.Actor.CompanyID, row.GetBase().ID)
+	})
+	if err != nil {
 		return fmt.Errorf("delete from %s: %w", row.TableName(), err)
 	}
 	return tx.recordWrite(row, nil)
@@ -108,9 +109,7 @@ func (tx *Tx) recordWrite(previous, current model.Row) error {
 	if row == nil {
 		row = previous
 	}
-	if _, isCompany := row.(*model.Company); isCompany {
-		tx.company = nil
-	}
+	delete(tx.cachedRows, getRowKey(row))
 	entry := SyncEntry{Table: row.TableName(), RowID: row.GetBase().ID, UserID: AllUsersID, Deleted: current == nil}
 	if partitionedRow, isPartitioned := row.(model.PartitionedRow); isPartitioned {
 		entry.PartitionID = partitionedRow.PartitionID()

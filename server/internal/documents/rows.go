@@ -10,7 +10,7 @@ func findReference[T model.Row](tx *database.Tx, id *string) (row T, err error) 
 	if id == nil {
 		return row, nil
 	}
-	return database.Find[T](tx, "id = ?", *id)
+	return database.FindByID[T](tx, *id)
 }
 
 // mapRowsByID returns the rows of type T that match condition.

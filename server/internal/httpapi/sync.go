@@ -22,7 +22,7 @@ func (h *handlers) PullChanges(c *gin.Context, params api.PullChangesParams) {
 		abortWithError(c, err)
 		return
 	}
-	page, err := h.Engine.Pull(c.Request.Context(), getActor(c), params.Since, limit)
+	page, err := h.Engine.Pull(c.Request.Context(), getActor(c), getPrincipal(c).SyncClock, params.Since, limit)
 	if err != nil {
 		abortWithError(c, err)
 		return

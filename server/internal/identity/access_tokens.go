@@ -6,6 +6,7 @@ import (
 
 	"github.com/golang-jwt/jwt/v5"
 
+	"sunwright/server/internal/database"
 	"sunwright/server/internal/model"
 )
 
@@ -23,7 +24,9 @@ type accessClaims struct {
 type Principal struct {
 	model.Actor
 	// ExpiresAt is when the access token expires.
-	ExpiresAt    time.Time
+	ExpiresAt time.Time
+	// SyncClock is the company's. It is read with the session, so that a pull with nothing new needs no other query.
+	SyncClock    database.SyncClock
 	lastSyncedAt time.Time
 }
 
@@ -36,11 +39,13 @@ func (s *Service) Authenticate(ctx context.Context, accessToken string) (Princip
 	if err != nil {
 		return Principal{}, ErrUnauthorized
 	}
-	state, err := s.getActiveSession(ctx, "sessions.id = ?", claims.SessionID)
+	state, err := s.getActiveSession(ctx, "sessions.id = $1", claims.SessionID)
 	if err != nil {
 		return Principal{}, err
 	}
-	return Principal{Actor: state.Actor, ExpiresAt: claims.ExpiresAt.Time, lastSyncedAt: state.LastSyncedAt}, nil
+	return Principal{
+		Actor: state.Actor, ExpiresAt: claims.ExpiresAt.Time, SyncClock: state.SyncClock, lastSyncedAt: state.LastSyncedAt,
+	}, nil
 }
 
 func (s *Service) signAccessToken(actor model.Actor, sessionID string) (string, error) {

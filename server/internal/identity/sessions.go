@@ -5,10 +5,12 @@ import (
 	"context"
 	"crypto/rand"
 	"crypto/sha256"
+	"errors"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"sunwright/server/api"
 	"sunwright/server/internal/apperror"
@@ -30,19 +32,23 @@ type sessionState struct {
 	SessionID    string
 	Active       bool
 	LastSyncedAt time.Time
+	SyncClock    database.SyncClock
 }
 
 // getActiveSession returns the session that matches condition, unless its user is deactivated.
 func (s *Service) getActiveSession(ctx context.Context, condition string, arguments ...any) (state sessionState, err error) {
-	result := s.store.QueryAllCompanies(ctx).Raw(`
-		SELECT sessions.id AS session_id, users.company_id, user_id, role, scope_version, active, last_synced_at
-		FROM sessions JOIN users ON users.id = user_id LEFT JOIN user_activity USING (user_id)
-		WHERE `+condition, arguments...).Scan(&state)
+	err = s.store.ScanRow(ctx, `
+		SELECT sessions.id, company_id, users.id, role, scope_version, active, synced_at, epoch,
+			coalesce((SELECT last_synced_at FROM user_activity WHERE user_id = users.id), 'epoch')
+		FROM sessions JOIN users ON users.id = user_id JOIN sync_clocks USING (company_id)
+		WHERE `+condition, arguments,
+		&state.SessionID, &state.CompanyID, &state.UserID, &state.Role, &state.ScopeVersion, &state.Active,
+		&state.SyncClock.SyncedAt, &state.SyncClock.Epoch, &state.LastSyncedAt)
 	switch {
-	case result.Error != nil:
-		return state, result.Error
-	case result.RowsAffected == 0:
+	case errors.Is(err, pgx.ErrNoRows):
 		return state, ErrUnauthorized
+	case err != nil:
+		return state, err
 	case !state.Active:
 		return state, errAccountDeactivated
 	default:
@@ -55,7 +61,7 @@ func (s *Service) getActiveSession(ctx context.Context, condition string, argume
 func (s *Service) RefreshSession(ctx context.Context, refreshToken string) (session api.Session, err error) {
 	tokenHash := hashRefreshToken(refreshToken)
 	state, err := s.getActiveSession(ctx,
-		"sessions.id = (SELECT session_id FROM refresh_tokens WHERE token_hash = ? AND expires_at > ?)", tokenHash, s.store.Now())
+		"sessions.id = (SELECT session_id FROM refresh_tokens WHERE token_hash = $1 AND expires_at > $2)", tokenHash, s.store.Now())
 	if err != nil {
 		return session, err
 	}

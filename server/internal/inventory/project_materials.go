@@ -48,7 +48,7 @@ func deleteMaterial(tx *database.Tx, material *model.ProjectMaterial) error {
 
 func getOrInsertMaterial(tx *database.Tx, projectID, itemID string) (*model.ProjectMaterial, error) {
 	id := syncengine.BuildNaturalID(projectID, itemID)
-	material, err := database.Find[*model.ProjectMaterial](tx, "id = ?", id)
+	material, err := database.FindByID[*model.ProjectMaterial](tx, id)
 	if err != nil || material != nil {
 		return material, err
 	}

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"maps"
 	"reflect"
+	"slices"
 	"sync"
 	"time"
 
@@ -17,6 +18,12 @@ var schemaCache sync.Map
 // NewRow allocates a zero row of type T.
 func NewRow[T Row]() T {
 	return reflect.New(reflect.TypeFor[T]().Elem()).Interface().(T)
+}
+
+// NewRowOfTable allocates a zero row of the synced table with that name.
+func NewRowOfTable(table string) Row {
+	index := slices.IndexFunc(Prototypes, func(prototype Row) bool { return prototype.TableName() == table })
+	return reflect.New(reflect.TypeOf(Prototypes[index]).Elem()).Interface().(Row)
 }
 
 // GetTableName returns the table of row type T.

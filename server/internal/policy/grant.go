@@ -30,13 +30,18 @@ func (p Predicate) Or(other Predicate) Predicate {
 	}
 }
 
+// FormatSQL returns the predicate as an operand of AND, with its parameters unbound.
+func (p Predicate) FormatSQL() string {
+	if p == "" {
+		return "FALSE"
+	}
+	return "(" + string(p) + ")"
+}
+
 // Bind returns the predicate as a query condition for actor.
 func (p Predicate) Bind(actor model.Actor) clause.Expression {
-	if p == "" {
-		return clause.Expr{SQL: "FALSE"}
-	}
 	return clause.NamedExpr{
-		SQL:  "(" + string(p) + ")",
+		SQL:  p.FormatSQL(),
 		Vars: []any{sql.Named("user_id", actor.UserID), sql.Named("company_id", actor.CompanyID)},
 	}
 }

@@ -10,28 +10,21 @@ import (
 // updateLabourCost keeps a project's labour_cost equal to the sum over its time entries.
 func updateLabourCost(tx *database.Tx, previous, current *model.TimeEntry) error {
 	projectID := cmp.Or(current, previous).ProjectID
-	cost, err := sumProjectRows(tx, "time_entries", "labour_cost", projectID)
+	var sum struct{ Cost model.Money }
+	err := tx.Query("time_entries").Select("coalesce(sum(labour_cost), 0) AS cost").Where("project_id = ?", projectID).Scan(&sum).Error
 	if err != nil {
 		return err
 	}
-	return modifyProject(tx, projectID, func(project *model.Project) { project.LabourCost = cost })
+	return modifyProject(tx, projectID, func(project *model.Project) { project.LabourCost = sum.Cost })
 }
 
 // updateMaterialCost keeps a project's material_cost equal to the value that its movements took out of stock.
-func updateMaterialCost(tx *database.Tx, previous, current *model.StockMovement) error {
-	projectID := cmp.Or(current, previous).ProjectID
-	if projectID == nil {
+// Movements are append-only, so every write is an insert.
+func updateMaterialCost(tx *database.Tx, _, movement *model.StockMovement) error {
+	if movement.ProjectID == nil {
 		return nil
 	}
-	cost, err := sumProjectRows(tx, "stock_movements", "-value_delta", *projectID)
-	if err != nil {
-		return err
-	}
-	return modifyProject(tx, *projectID, func(project *model.Project) { project.MaterialCost = cost })
-}
-
-func sumProjectRows(tx *database.Tx, table, expression, projectID string) (model.Money, error) {
-	var result struct{ Total model.Money }
-	err := tx.Query(table).Select("coalesce(sum("+expression+"), 0) AS total").Where("project_id = ?", projectID).Scan(&result).Error
-	return result.Total, err
+	return modifyProject(tx, *movement.ProjectID, func(project *model.Project) {
+		project.MaterialCost = project.MaterialCost.Minus(movement.ValueDelta)
+	})
 }

@@ -80,7 +80,7 @@ func updateProgress(tx *database.Tx, previous, current *model.Task) error {
 
 // modifyProject makes a derived write. It skips a deleted project, whose rows are being removed after it.
 func modifyProject(tx *database.Tx, projectID string, mutate func(project *model.Project)) error {
-	project, err := database.Find[*model.Project](tx, "id = ?", projectID)
+	project, err := database.FindByID[*model.Project](tx, projectID)
 	if err != nil || project == nil {
 		return err
 	}

@@ -25,11 +25,20 @@ func GetReadable[T model.Row](tx *database.Tx, id string) (row T, err error) {
 // reads or once read. The engine calls it for every x-references field that a change sets.
 func RequireReference(tx *database.Tx, table, id, field string) error {
 	predicate := policy.GetGrant(tx.Actor.Role, table).KnownRows()
-	isKnown, err := tx.Exists(table, "id = ? AND ?", id, predicate.Bind(tx.Actor))
+	isKnown, err := hasMatchingRow(tx, table, id, predicate)
 	if err == nil && !isKnown {
 		return apperror.NewNotFound(table).WithField(field)
 	}
 	return err
+}
+
+// hasMatchingRow loads the whole row if every row matches, since the rules that follow usually read it.
+func hasMatchingRow(tx *database.Tx, table, id string, predicate policy.Predicate) (bool, error) {
+	if predicate != policy.AllRows {
+		return tx.Exists(table, "id = ? AND ?", id, predicate.Bind(tx.Actor))
+	}
+	row, err := tx.FindRow(table, id)
+	return row != nil, err
 }
 
 // RequirePermission returns a forbidden error unless predicate matches the stored row.
@@ -54,6 +63,9 @@ func InsertAuthorizedRow(tx *database.Tx, row model.Row) error {
 }
 
 func getMatching[T model.Row](tx *database.Tx, id string, predicate policy.Predicate) (T, error) {
+	if predicate == policy.AllRows {
+		return database.Get[T](tx, id)
+	}
 	row, err := database.Find[T](tx, "id = ? AND ?", id, predicate.Bind(tx.Actor))
 	if err == nil && model.IsNil(row) {
 		return row, apperror.NewNotFound(row.TableName())

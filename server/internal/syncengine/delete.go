@@ -8,11 +8,11 @@ import (
 )
 
 func (r Rules[T]) applyDelete(tx *database.Tx, grant policy.Grant, change change) error {
-	isStored, err := tx.Exists(r.getName(), "id = ?", change.rowID)
+	stored, err := tx.FindRow(r.getName(), change.rowID)
 	if err != nil {
 		return err
 	}
-	if !isStored {
+	if stored == nil {
 		return acceptRepeatedDelete(tx, r.getName(), change.rowID)
 	}
 	row, err := getMatching[T](tx, change.rowID, grant.KnownRows())

@@ -14,12 +14,8 @@ import (
 const MaxPullLimit = 5000
 
 // Pull returns the PullResponse JSON for the entries after since, or from the start if since is nil.
-// limit must be from 1 to MaxPullLimit.
-func (e *Engine) Pull(ctx context.Context, actor model.Actor, since *time.Time, limit int) ([]byte, error) {
-	clock, err := e.store.GetSyncClock(ctx, actor.CompanyID)
-	if err != nil {
-		return nil, err
-	}
+// clock is a committed value of the company's sync clock, read after the request arrived. limit must be from 1 to MaxPullLimit.
+func (e *Engine) Pull(ctx context.Context, actor model.Actor, clock database.SyncClock, since *time.Time, limit int) ([]byte, error) {
 	page := newPullPage(fmt.Sprintf("%s.%d.%s.%s", actor.Role, actor.ScopeVersion, policy.GetHash(), clock.Epoch))
 	page.cursor = clock.SyncedAt
 	if since != nil && !clock.SyncedAt.After(*since) {
@@ -29,12 +25,12 @@ func (e *Engine) Pull(ctx context.Context, actor model.Actor, since *time.Time, 
 		return nil, err
 	}
 	defer e.pullSlots.Release(1)
-	err = e.store.Read(ctx, actor, func(tx *database.Tx) error {
+	err := e.store.Read(ctx, actor, func(tx *database.Tx) error {
 		if since != nil {
 			return page.read(tx, *since, limit)
 		}
 		page.Permissions = policy.GetPermissions(actor.Role)
-		if err := queryEntries(tx, time.Time{}).Count(&page.EntryCount).Error; err != nil {
+		if err := page.queueEntryCount(tx); err != nil {
 			return err
 		}
 		return page.read(tx, time.Time{}, limit)

@@ -6,7 +6,7 @@ import (
 	"time"
 
 	"github.com/go-faster/jx"
-	"gorm.io/gorm"
+	"github.com/jackc/pgx/v5"
 
 	"sunwright/server/api"
 	"sunwright/server/internal/database"
@@ -31,9 +31,10 @@ type pullPage struct {
 
 // tableSummary describes one table's entries in a page.
 type tableSummary struct {
-	TableName    string
-	EntryCount   int
-	LastSyncedAt time.Time
+	TableName     string
+	EntryCount    int
+	FirstSyncedAt time.Time
+	LastSyncedAt  time.Time
 	// MayRemove is true if an entry is a delete or a scope entry.
 	MayRemove bool
 }
@@ -46,65 +47,90 @@ func newPullPage(scopeKey string) *pullPage {
 	return page
 }
 
-// queryEntries selects the entries after since that concern the actor.
-func queryEntries(tx *database.Tx, since time.Time) *gorm.DB {
-	return tx.Query("sync_entries").Where("synced_at > ? AND user_id IN (?, ?) AND table_name = ANY(?)",
-		since, database.AllUsersID, tx.Actor.UserID, getRoleView(tx.Actor.Role).tableNames)
+func buildRoleArguments(tx *database.Tx, since time.Time) pgx.NamedArgs {
+	return pgx.NamedArgs{"since": since, "table_names": getRoleView(tx.Actor.Role).tableNames}
 }
 
+func (p *pullPage) queueEntryCount(tx *database.Tx) error {
+	return tx.QueueQuery(entryCountQuery, buildRoleArguments(tx, time.Time{}), func(rows pgx.Rows) (err error) {
+		p.EntryCount, err = pgx.CollectOneRow(rows, pgx.RowTo[int64])
+		return err
+	})
+}
+
+// read finds the page's tables and queues their reads, so the page is complete once tx has committed.
 func (p *pullPage) read(tx *database.Tx, since time.Time, limit int) error {
-	var summaries []tableSummary
-	entries := queryEntries(tx, since).Order("synced_at").Limit(limit)
-	err := entries.Session(&gorm.Session{NewDB: true}).Table("(?) AS entries", entries).
-		Select(`table_name, count(*) AS entry_count, max(synced_at) AS last_synced_at,
-			bool_or(deleted OR user_id = ?) AS may_remove`, tx.Actor.UserID).
-		Group("table_name").Order("last_synced_at DESC").Scan(&summaries).Error
+	summaries, err := listSummaries(tx, since, limit)
 	if err != nil || len(summaries) == 0 {
 		return err
 	}
 	lastSyncedAt, entryCount := summaries[0].LastSyncedAt, 0
 	for _, summary := range summaries {
 		entryCount += summary.EntryCount
-		if err := p.readTable(tx, since, summary); err != nil {
+		if err := p.queueTable(tx, summary, summary.MayRemove && !since.IsZero()); err != nil {
 			return err
 		}
 	}
-	if entryCount == limit {
-		var nextRowIDs []string
-		err = queryEntries(tx, lastSyncedAt).Order("synced_at").Limit(1).Pluck("row_id", &nextRowIDs).Error
-		p.HasMore = len(nextRowIDs) > 0
-	}
-	if p.HasMore || lastSyncedAt.After(p.cursor) {
+	if lastSyncedAt.After(p.cursor) {
 		p.cursor = lastSyncedAt
 	}
-	return err
+	if entryCount < limit {
+		return nil
+	}
+	return tx.QueueQuery(nextEntryQuery, buildRoleArguments(tx, lastSyncedAt), func(rows pgx.Rows) error {
+		if p.HasMore = rows.Next(); p.HasMore {
+			p.cursor = lastSyncedAt
+		}
+		return nil
+	})
 }
 
-func (p *pullPage) readTable(tx *database.Tx, since time.Time, summary tableSummary) error {
-	table := summary.TableName
-	queryTableEntries := func() *gorm.DB {
-		return tx.Query("sync_entries").Where("synced_at > ? AND synced_at <= ? AND table_name = ? AND user_id IN (?, ?)",
-			since, summary.LastSyncedAt, table, database.AllUsersID, tx.Actor.UserID)
+// listSummaries describes the first limit entries after since, starting with the table of the latest.
+func listSummaries(tx *database.Tx, since time.Time, limit int) (summaries []tableSummary, err error) {
+	arguments := buildRoleArguments(tx, since)
+	arguments["limit"] = limit
+	err = tx.QueueQuery(summaryQuery, arguments, func(rows pgx.Rows) (err error) {
+		summaries, err = pgx.CollectRows(rows, pgx.RowToStructByPos[tableSummary])
+		return err
+	})
+	if err == nil {
+		err = tx.Flush()
 	}
-	rows := tx.Query(table).Where("id = ANY(ARRAY(?))", queryTableEntries().Select("row_id"))
-	p.output.Grow(summary.EntryCount * typicalRowSize)
-	sentIDs, err := getRoleView(tx.Actor.Role).encoders[table].encodeRows(tx, rows, &p.output)
-	if err != nil || !summary.MayRemove || since.IsZero() {
+	return summaries, err
+}
+
+func (p *pullPage) queueTable(tx *database.Tx, summary tableSummary, listsRemovals bool) error {
+	table := summary.TableName
+	encoder := getRoleView(tx.Actor.Role).encoders[table]
+	arguments := pgx.NamedArgs{
+		"table_name": table, "since": summary.FirstSyncedAt.Add(-time.Microsecond), "last_synced_at": summary.LastSyncedAt,
+	}
+	var sentIDs []string
+	err := tx.QueueQuery(encoder.pageQuery, arguments, func(rows pgx.Rows) (err error) {
+		p.output.Grow(summary.EntryCount * typicalRowSize)
+		sentIDs, err = encoder.encodeRows(rows, tx.Cipher(), &p.output)
+		return err
+	})
+	if err != nil || !listsRemovals {
 		return err
 	}
-	var candidates []database.SyncEntry
-	err = queryTableEntries().Where("deleted OR user_id = ?", tx.Actor.UserID).
-		Distinct("row_id", "partition_id").Scan(&candidates).Error
+	return tx.QueueQuery(removalQuery, arguments, func(rows pgx.Rows) error { return p.addRemovals(table, rows, sentIDs) })
+}
+
+// addRemovals lists the candidates, from removalQuery, that are not among sentIDs.
+func (p *pullPage) addRemovals(table string, candidates pgx.Rows, sentIDs []string) error {
 	slices.Sort(sentIDs)
-	for _, entry := range candidates {
-		if _, wasSent := slices.BinarySearch(sentIDs, entry.RowID); wasSent {
-			continue
+	var rowID, partitionID string
+	_, err := pgx.ForEachRow(candidates, []any{&rowID, &partitionID}, func() error {
+		if _, wasSent := slices.BinarySearch(sentIDs, rowID); wasSent {
+			return nil
 		}
-		p.Removed[table] = append(p.Removed[table], entry.RowID)
-		if entry.PartitionID != "" {
-			p.RemovedPartitions[entry.RowID] = entry.PartitionID
+		p.Removed[table] = append(p.Removed[table], rowID)
+		if partitionID != "" {
+			p.RemovedPartitions[rowID] = partitionID
 		}
-	}
+		return nil
+	})
 	return err
 }
 

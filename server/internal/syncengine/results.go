@@ -44,7 +44,7 @@ func loadResults(tx *database.Tx, changes []change) (map[string]api.ChangeResult
 }
 
 func storeResults(tx *database.Tx, results []api.ChangeResult) error {
-	var ids, encodedResults database.Array[string]
+	var ids, encodedResults []string
 	for _, result := range results {
 		encodedResult, err := json.Marshal(result)
 		if err != nil {
@@ -54,7 +54,7 @@ func storeResults(tx *database.Tx, results []api.ChangeResult) error {
 	}
 	tx.ExecuteAtCommit(`
 		INSERT INTO change_results (company_id, user_id, id, result)
-		SELECT ?, ?, * FROM unnest(?::text[], ?::text[])`,
+		SELECT $1, $2, * FROM unnest($3::text[], $4::text[])`,
 		tx.Actor.CompanyID, tx.Actor.UserID, ids, encodedResults)
 	return nil
 }

@@ -9,9 +9,8 @@ import (
 	"time"
 
 	"github.com/go-faster/jx"
+	"github.com/jackc/pgx/v5"
 	"github.com/shopspring/decimal"
-	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 	"gorm.io/gorm/schema"
 
 	"sunwright/server/api"
@@ -31,11 +30,13 @@ type rowEncoder struct {
 	table   string
 	grant   policy.Grant
 	columns []*schema.Field
+	// pageQuery selects the visible rows of a pull page.
+	pageQuery string
 }
 
 // roleView holds the encoders of the tables that a role reads.
 type roleView struct {
-	tableNames database.Array[string]
+	tableNames []string
 	encoders   map[string]rowEncoder
 }
 
@@ -53,6 +54,7 @@ func getRoleView(role api.Role) roleView {
 				encoder.columns = append(encoder.columns, field)
 			}
 		}
+		encoder.pageQuery = encoder.buildQuery(isInPageCondition)
 		view.encoders[encoder.table] = encoder
 		if encoder.grant.Read != "" {
 			view.tableNames = append(view.tableNames, encoder.table)
@@ -65,18 +67,24 @@ func getRoleView(role api.Role) roleView {
 // EncodeRow returns the row of table with id as the actor would pull it.
 func EncodeRow(tx *database.Tx, table, id string) (json.RawMessage, error) {
 	var output jx.Encoder
-	err := getRoleView(tx.Actor.Role).encoders[table].encodeEach(tx, tx.Query(table).Where("id = ?", id), &output, func(string) {})
+	encoder := getRoleView(tx.Actor.Role).encoders[table]
+	err := tx.QueueQuery(encoder.buildQuery("id = @id"), pgx.NamedArgs{"id": id}, func(rows pgx.Rows) error {
+		return encoder.encodeEach(rows, tx.Cipher(), &output, func(string) {})
+	})
+	if err == nil {
+		err = tx.Flush()
+	}
 	if err == nil && len(output.Bytes()) == 0 {
 		return nil, apperror.NewNotFound(table)
 	}
 	return output.Bytes(), err
 }
 
-// encodeRows writes query's visible rows as an object field named after the table, or nothing
+// encodeRows writes the rows of buildQuery as an object field named after the table, or nothing
 // if there are none. It returns their IDs.
-func (e rowEncoder) encodeRows(tx *database.Tx, query *gorm.DB, output *jx.Encoder) ([]string, error) {
+func (e rowEncoder) encodeRows(rows pgx.Rows, cipher *encryption.Cipher, output *jx.Encoder) ([]string, error) {
 	var ids []string
-	err := e.encodeEach(tx, query, output, func(id string) {
+	err := e.encodeEach(rows, cipher, output, func(id string) {
 		if len(ids) == 0 {
 			output.FieldStart(e.table)
 			output.ArrStart()
@@ -89,27 +97,18 @@ func (e rowEncoder) encodeRows(tx *database.Tx, query *gorm.DB, output *jx.Encod
 	return ids, err
 }
 
-// encodeEach calls beforeRow and then writes an object, for each of query's visible rows.
-func (e rowEncoder) encodeEach(tx *database.Tx, query *gorm.DB, output *jx.Encoder, beforeRow func(id string)) error {
-	rows, err := query.Where(e.grant.Read.Bind(tx.Actor)).Clauses(e.buildSelect(tx.Actor)).Rows()
-	if err != nil {
-		return fmt.Errorf("read %s: %w", e.table, err)
-	}
-	defer rows.Close()
-	values := make([]any, len(e.columns))
-	targets := make([]any, len(e.columns))
-	for index := range values {
-		targets[index] = &values[index]
-	}
+// encodeEach calls beforeRow and then writes an object, for each row of buildQuery.
+func (e rowEncoder) encodeEach(rows pgx.Rows, cipher *encryption.Cipher, output *jx.Encoder, beforeRow func(id string)) error {
 	for rows.Next() {
-		if err := rows.Scan(targets...); err != nil {
+		values, err := rows.Values()
+		if err != nil {
 			return err
 		}
 		beforeRow(values[0].(string)) // model.Base puts the ID first.
 		output.ObjStart()
 		for index, column := range e.columns {
 			output.FieldStart(column.DBName)
-			if err := encodeValue(output, tx.Cipher(), column, values[index]); err != nil {
+			if err := encodeValue(output, cipher, column, values[index]); err != nil {
 				return fmt.Errorf("encode %s.%s: %w", e.table, column.DBName, err)
 			}
 		}
@@ -118,21 +117,31 @@ func (e rowEncoder) encodeEach(tx *database.Tx, query *gorm.DB, output *jx.Encod
 	return rows.Err()
 }
 
-func (e rowEncoder) buildSelect(actor model.Actor) clause.Select {
+// buildQuery selects the visible columns of the visible rows that match condition.
+func (e rowEncoder) buildQuery(condition string) string {
 	expressions := make([]string, len(e.columns))
-	var maskConditions []any
 	for index, column := range e.columns {
-		expression := `"` + column.DBName + `"`
-		if column.IndirectFieldType == reflect.TypeFor[decimal.Decimal]() {
-			expression = "trim_scale(" + expression + ")"
-		}
+		expressions[index] = buildColumnExpression(column)
 		if predicate, isMasked := e.grant.MaskedFields[column.DBName]; isMasked {
-			expression = "CASE WHEN ? THEN " + expression + " END"
-			maskConditions = append(maskConditions, predicate.Bind(actor))
+			expressions[index] = fmt.Sprintf("CASE WHEN %s THEN %s END", predicate.FormatSQL(), expressions[index])
 		}
-		expressions[index] = expression
 	}
-	return clause.Select{Expression: clause.Expr{SQL: strings.Join(expressions, ", "), Vars: maskConditions}}
+	return fmt.Sprintf("SELECT %s FROM %s WHERE %s AND %s",
+		strings.Join(expressions, ", "), database.FormatCompanyTable(e.table), condition, e.grant.Read.FormatSQL())
+}
+
+// buildColumnExpression casts UUIDs, numerics and jsonb to text, which pgx would otherwise parse.
+func buildColumnExpression(column *schema.Field) string {
+	name := `"` + column.DBName + `"`
+	switch fieldType := column.IndirectFieldType; {
+	case fieldType == reflect.TypeFor[decimal.Decimal]():
+		return "trim_scale(" + name + ")::text"
+	case model.IsEncrypted(column), fieldType == reflect.TypeFor[model.Date](), fieldType == reflect.TypeFor[time.Time](),
+		fieldType.Kind() == reflect.Int, fieldType.Kind() == reflect.Bool:
+		return name
+	default:
+		return name + "::text"
+	}
 }
 
 func encodeValue(output *jx.Encoder, cipher *encryption.Cipher, column *schema.Field, value any) error {
@@ -140,19 +149,19 @@ func encodeValue(output *jx.Encoder, cipher *encryption.Cipher, column *schema.F
 	case nil:
 		output.Null()
 	case string:
-		output.Str(typedValue)
-	case int64:
-		output.Int64(typedValue)
+		if column.Serializer != nil {
+			output.RawStr(typedValue) // A jsonb column.
+		} else {
+			output.Str(typedValue)
+		}
+	case int32:
+		output.Int32(typedValue)
 	case bool:
 		output.Bool(typedValue)
 	case time.Time:
 		var buffer [len(time.RFC3339Nano)]byte
 		output.ByteStr(appendTime(buffer[:0], column, typedValue))
 	case []byte:
-		if !model.IsEncrypted(column) {
-			output.Raw(typedValue) // A jsonb column.
-			return nil
-		}
 		plaintext, err := cipher.Decrypt(typedValue)
 		output.ByteStr(plaintext)
 		return err

@@ -86,7 +86,7 @@ func setTaskMembership(tx *database.Tx, task *model.Task, userID string, isCurre
 	if err != nil || hasOtherTask {
 		return err
 	}
-	project, err := database.Find[*model.Project](tx, "id = ?", task.ProjectID)
+	project, err := database.FindByID[*model.Project](tx, task.ProjectID)
 	if err != nil || project == nil { // trackProjectCustomer handles a deleted project.
 		return err
 	}

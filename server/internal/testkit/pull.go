@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"sunwright/server/api"
+	"sunwright/server/internal/database"
 	"sunwright/server/internal/syncengine"
 )
 
@@ -25,7 +26,9 @@ type Replica struct {
 // PullPage returns one page of the entries after since.
 func (u *User) PullPage(since *time.Time, limit int) api.PullResponse {
 	u.t.Helper()
-	encoded, err := Engine.Pull(u.t.Context(), u.GetActor(), since, limit)
+	var clock database.SyncClock
+	require.NoError(u.t, Store.QueryAllCompanies(u.t.Context()).Table("sync_clocks").Where("company_id = ?", u.Company.ID).Scan(&clock).Error)
+	encoded, err := Engine.Pull(u.t.Context(), u.GetActor(), clock, since, limit)
 	require.NoError(u.t, err)
 	var page api.PullResponse
 	require.NoError(u.t, json.Unmarshal(encoded, &page))
