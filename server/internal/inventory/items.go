@@ -55,7 +55,9 @@ func requireUniqueSKU(tx *database.Tx, item *model.Item) error {
 func requireUnused(tx *database.Tx, item *model.Item, inUseErr error) error {
 	isInUse, err := tx.IsReferenced("item_id", item.ID, "stock_movements", "project_materials")
 	if err == nil && !isInUse {
-		isInUse, err = tx.Exists("purchase_orders", model.HasItemLineCondition, item.ID)
+		var orderCount int64 // With a LIMIT, the planner would scan every order in the hope of an early match.
+		err = tx.Query("purchase_orders").Where(model.HasItemLineCondition, item.ID).Count(&orderCount).Error
+		isInUse = orderCount > 0
 	}
 	if isInUse {
 		return inUseErr

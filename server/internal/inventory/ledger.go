@@ -51,11 +51,11 @@ func (l *ledger) valueMovement(movement *model.StockMovement) error {
 		movement.UnitCost = l.balance.unitCost
 	}
 	if movement.Type == api.MovementTypeReturn {
-		issued, err := l.loadProjectBalance(*movement.ProjectID)
+		issued, err := l.loadProjectBalances([]string{*movement.ProjectID}, l.latest.SequenceNumber)
 		if err != nil {
 			return err
 		}
-		movement.UnitCost = issued.getUnitCost()
+		movement.UnitCost = issued[*movement.ProjectID].getUnitCost()
 	}
 	next := l.balance.applyMovement(movement)
 	if next.qty.IsNegative() {
@@ -65,13 +65,19 @@ func (l *ledger) valueMovement(movement *model.StockMovement) error {
 	return nil
 }
 
-func (l *ledger) loadProjectBalance(projectID string) (projectBalance, error) {
-	movements, err := database.List[*model.StockMovement](l.tx, "project_id = ? AND item_id = ?", projectID, l.item.ID)
-	var result projectBalance
-	for _, movement := range movements {
-		result = result.applyMovement(movement)
+// loadProjectBalances returns what each of the projects held after the movement with lastSequenceNumber.
+func (l *ledger) loadProjectBalances(projectIDs database.Array[string], lastSequenceNumber int) (map[string]projectBalance, error) {
+	balances := map[string]projectBalance{}
+	if len(projectIDs) == 0 {
+		return balances, nil
 	}
-	return result, err
+	// The cast keeps the planner off the item's index, which would read the item's whole history.
+	movements, err := database.List[*model.StockMovement](l.tx, "project_id = ANY(?) AND item_id::text = ? AND sequence_number <= ?",
+		projectIDs, l.item.ID, lastSequenceNumber)
+	for _, movement := range movements {
+		balances[*movement.ProjectID] = balances[*movement.ProjectID].applyMovement(movement)
+	}
+	return balances, err
 }
 
 // appendMovement inserts a valued movement after the latest one. Without At, it takes the change's time.

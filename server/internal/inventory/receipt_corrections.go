@@ -22,7 +22,15 @@ func insertCorrection(tx *database.Tx, correction *model.ReceiptCorrection) erro
 	if receipt.Type != api.MovementTypeReceive {
 		return apperror.NewValidation("stock_movement_id", "must name a movement of type receive")
 	}
-	corrections, err := loadLatestCorrections(tx, receipt.ItemID)
+	itemLedger, err := openLedger(tx, receipt.ItemID)
+	if err != nil {
+		return err
+	}
+	posted, err := loadHistory(itemLedger, receipt)
+	if err != nil {
+		return err
+	}
+	corrections, err := loadLatestCorrections(tx, posted.listReceiptIDs())
 	if err != nil {
 		return err
 	}
@@ -32,16 +40,26 @@ func insertCorrection(tx *database.Tx, correction *model.ReceiptCorrection) erro
 		correction.UpdatedAt = correction.CreatedAt
 	}
 	corrections[receipt.ID] = correction
-	if err := postDifferences(tx, receipt, corrections); err != nil {
+	corrected := replayHistory(posted, corrections)
+	if corrected.balance.qty.IsNegative() {
+		return errInsufficientStock
+	}
+	var endSequenceNumber *int
+	if corrected.isFinal {
+		endSequenceNumber = new(itemLedger.latest.SequenceNumber)
+	}
+	if err := storeReplayedRange(tx, receipt.ItemID, posted.startSequenceNumber, endSequenceNumber); err != nil {
+		return err
+	}
+	if err := postDifferences(itemLedger, receipt, sumCosts(posted), corrected); err != nil {
 		return err
 	}
 	return tx.Insert(correction)
 }
 
-// loadLatestCorrections returns the latest correction of each corrected receipt of an item, by receipt ID.
-func loadLatestCorrections(tx *database.Tx, itemID string) (map[string]*model.ReceiptCorrection, error) {
-	corrections, err := database.List[*model.ReceiptCorrection](tx, "stock_movement_id IN (?)",
-		tx.Query("stock_movements").Select("id").Where("item_id = ?", itemID))
+// loadLatestCorrections returns the latest correction of each of the receipts that has one, by receipt ID.
+func loadLatestCorrections(tx *database.Tx, receiptIDs database.Array[string]) (map[string]*model.ReceiptCorrection, error) {
+	corrections, err := database.List[*model.ReceiptCorrection](tx, "stock_movement_id = ANY(?)", receiptIDs)
 	byReceiptID := map[string]*model.ReceiptCorrection{}
 	for _, correction := range corrections {
 		byReceiptID[correction.StockMovementID] = correction
@@ -50,35 +68,22 @@ func loadLatestCorrections(tx *database.Tx, itemID string) (map[string]*model.Re
 }
 
 // postDifferences brings the item, its projects and receipt's order to what the corrected history gives.
-func postDifferences(tx *database.Tx, receipt *model.StockMovement, corrections map[string]*model.ReceiptCorrection) error {
-	itemLedger, err := openLedger(tx, receipt.ItemID)
-	if err != nil {
-		return err
-	}
-	var history []*model.StockMovement
-	err = tx.Query("stock_movements").Where("item_id = ?", receipt.ItemID).Order("sequence_number").Find(&history).Error
-	if err != nil {
-		return err
-	}
-	corrected, correctedCosts := replayHistory(history, corrections)
-	if corrected.qty.IsNegative() {
-		return errInsufficientStock
-	}
-	costDifferences := buildCostDifferences(sumCosts(history), correctedCosts)
-	receiptDifference := buildReceiptDifference(receipt, itemLedger.balance, corrected, costDifferences)
-	if err := correctOrder(tx, receiptDifference); err != nil {
+func postDifferences(itemLedger *ledger, receipt *model.StockMovement, postedCosts costTotals, corrected replayResult) error {
+	costDifferences := buildCostDifferences(postedCosts, corrected.costs)
+	receiptDifference := buildReceiptDifference(receipt, itemLedger.balance, corrected.balance, costDifferences)
+	if err := correctOrder(itemLedger.tx, receiptDifference); err != nil {
 		return err
 	}
 	for _, movement := range slices.Insert(costDifferences, 0, receiptDifference) {
 		if movement.Qty.IsZero() && movement.ValueDelta.IsZero() {
 			continue
 		}
-		movement.At, movement.UnitCost = tx.Now, corrected.unitCost
+		movement.At, movement.UnitCost = itemLedger.tx.Now, corrected.balance.unitCost
 		if err := itemLedger.appendMovement(movement); err != nil {
 			return err
 		}
 	}
-	itemLedger.balance = corrected
+	itemLedger.balance = corrected.balance
 	return itemLedger.storeBalance()
 }
 

@@ -1,6 +1,7 @@
 package inventory
 
 import (
+	"maps"
 	"slices"
 
 	"sunwright/server/api"
@@ -14,9 +15,9 @@ type costTotals struct {
 	stockLoss model.Money
 }
 
-func sumCosts(movements []*model.StockMovement) costTotals {
-	totals := costTotals{byProjectID: map[string]projectBalance{}}
-	for _, movement := range movements {
+func sumCosts(posted history) costTotals {
+	totals := costTotals{byProjectID: maps.Clone(posted.openingProjectBalances)}
+	for _, movement := range posted.movements {
 		totals.addMovement(movement)
 	}
 	return totals
@@ -31,37 +32,49 @@ func (c *costTotals) addMovement(movement *model.StockMovement) {
 	}
 }
 
-// replayHistory values an item's history again, as if each receipt had been entered with the values of its
-// correction. It changes no row of history.
-func replayHistory(history []*model.StockMovement, correctionsByReceiptID map[string]*model.ReceiptCorrection) (balance, costTotals) {
-	var current balance
-	totals := sumCosts(nil)
-	queue := slices.Clone(history)
-	previous := &model.StockMovement{}
+// replayResult is the state at the end of a corrected history.
+type replayResult struct {
+	balance balance
+	costs   costTotals
+	// isFinal is true if a longer replay would pass through this state and continue as the ledger does. It would not
+	// if stock ran short, since those movements then draw on a future receipt, and may not if no stock is left,
+	// since it can only infer an edit of the cost.
+	isFinal bool
+}
+
+// replayHistory values posted again, as if each receipt had been entered with the values of its
+// correction. It changes no movement of posted.
+func replayHistory(posted history, correctionsByReceiptID map[string]*model.ReceiptCorrection) replayResult {
+	current, currentValue := posted.openingBalance, posted.openingBalance.getValue()
+	totals := costTotals{byProjectID: maps.Clone(posted.openingProjectBalances)}
+	queue := slices.Clone(posted.movements)
+	previousUnitCost, hasRunShort := current.unitCost, false
 	for len(queue) > 0 {
 		index := findNextIndex(queue, current)
-		movement := model.Clone(queue[index])
+		movement := *queue[index]
 		correction := correctionsByReceiptID[movement.ID]
 		switch {
 		case correction != nil:
 			movement.Qty, movement.UnitCost = correction.Qty, correction.UnitCost
 		case movement.Type == api.MovementTypeReturn:
 			movement.UnitCost = totals.byProjectID[*movement.ProjectID].getUnitCost()
-		case usesAverageCost(movement) && current.qty.IsZero() && !movement.UnitCost.Equal(previous.UnitCost):
+		case usesAverageCost(&movement) && current.qty.IsZero() && !movement.UnitCost.Equal(previousUnitCost):
 			// The cost was edited while the item was out of stock, which writes no revalue.
 			current.unitCost = movement.UnitCost
 		}
-		if !isDifference(movement) {
-			next := current.applyMovement(movement)
-			movement.ValueDelta, current = next.getValue().Minus(current.getValue()), next
-			totals.addMovement(movement)
+		if !isDifference(&movement) {
+			current = current.applyMovement(&movement)
+			nextValue := current.getValue()
+			movement.ValueDelta, currentValue = nextValue.Minus(currentValue), nextValue
+			totals.addMovement(&movement)
+			hasRunShort = hasRunShort || current.qty.IsNegative()
 		}
-		previous = queue[index]
+		previousUnitCost = queue[index].UnitCost
 		// Remove queue[index] by shifting the elements before it, so that index 0 takes constant time.
 		copy(queue[1:], queue[:index])
 		queue = queue[1:]
 	}
-	return current, totals
+	return replayResult{balance: current, costs: totals, isFinal: !hasRunShort && current.qty.IsPositive()}
 }
 
 // findNextIndex returns 0, unless a lowered receipt leaves too little stock for the first movement of queue.
