@@ -1,6 +1,7 @@
 package database_test
 
 import (
+	"context"
 	"errors"
 	"testing"
 
@@ -77,4 +78,109 @@ func TestDerivedWriteIsPulledAndLeavesUpdatedAt(t *testing.T) {
 	replica.Pull(syncengine.MaxPullLimit)
 
 	require.Subset(t, replica.Rows["items"][itemID], expected)
+}
+
+func getCustomerName(t *testing.T, tx *database.Tx, id string) string {
+	customer, err := database.Get[*model.Customer](tx, id)
+	require.NoError(t, err)
+	return customer.Name
+}
+
+func renameCustomer(t *testing.T, tx *database.Tx, id, name string) *model.Customer {
+	customer, err := database.Get[*model.Customer](tx, id)
+	require.NoError(t, err)
+	require.NoError(t, tx.Modify(customer, func() { customer.Name = name }))
+	return customer
+}
+
+func TestGetSeesTheTransactionsOwnWrite(t *testing.T) {
+	company := testkit.NewCompany(t)
+	id := company.AddCustomer()
+
+	company.Write(func(tx *database.Tx) error {
+		renameCustomer(t, tx, id, "Renamed")
+		require.Equal(t, "Renamed", getCustomerName(t, tx, id))
+		return nil
+	})
+}
+
+func TestGetForgetsTheWriteOfAFailedSavepoint(t *testing.T) {
+	company := testkit.NewCompany(t)
+	id := company.AddCustomer(testkit.Row{"name": "Stored"})
+
+	company.Write(func(tx *database.Tx) error {
+		_, err := tx.RunInSavepoint(func() error {
+			renameCustomer(t, tx, id, "Undone")
+			require.Equal(t, "Undone", getCustomerName(t, tx, id))
+			return errWorkFailed
+		})
+		require.Equal(t, "Stored", getCustomerName(t, tx, id))
+		return err
+	})
+}
+
+func TestChangingARowInMemoryDoesNotChangeTheNextGet(t *testing.T) {
+	company := testkit.NewCompany(t)
+	id := company.AddCustomer(testkit.Row{"name": "Stored"})
+
+	company.Write(func(tx *database.Tx) error {
+		customer, err := database.Get[*model.Customer](tx, id)
+		customer.Name = "Unsaved"
+		require.Equal(t, "Stored", getCustomerName(t, tx, id))
+		return err
+	})
+}
+
+func TestQueuedUpdateKeepsTheValuesOfItsCall(t *testing.T) {
+	company := testkit.NewCompany(t)
+	id := company.Admin.Insert("quotes", testkit.Row{"customer_id": company.AddCustomer(), "lines": testkit.BuildQuoteLines("500")})
+
+	company.Write(func(tx *database.Tx) error {
+		quote, err := database.Get[*model.Quote](tx, id)
+		require.NoError(t, err)
+		err = tx.Modify(quote, func() { quote.Lines[0].Desc = "Saved" })
+		quote.Lines[0].Desc = "Unsaved"
+		return err
+	})
+
+	require.Equal(t, "Saved", company.Admin.GetRow("quotes", id)["lines"].([]any)[0].(testkit.Row)["desc"])
+}
+
+func TestWriteFailsIfItsWorkIgnoredAFailedStatement(t *testing.T) {
+	company := testkit.NewCompany(t)
+
+	err := testkit.Store.Write(t.Context(), company.Admin.GetActor(), func(tx *database.Tx) error {
+		require.Error(t, tx.Execute("SELECT 1 / 0"))
+		return nil
+	})
+
+	require.Error(t, err)
+}
+
+func TestCancelledWriteStoresNothingAndReleasesTheCompany(t *testing.T) {
+	company := testkit.NewCompany(t)
+	ctx, cancel := context.WithCancel(t.Context())
+
+	err := testkit.Store.Write(ctx, company.Admin.GetActor(), func(tx *database.Tx) error {
+		defer cancel()
+		return errors.Join(insertCustomer(tx, "Cancelled"), tx.Flush())
+	})
+	company.AddCustomer(testkit.Row{"name": "Next"})
+
+	require.ErrorIs(t, err, context.Canceled)
+	require.Equal(t, []any{"Next"}, testkit.CollectField(company.Admin.ListRows("customers"), "name"))
+}
+
+func TestReadKeepsItsSnapshotAcrossRoundTrips(t *testing.T) {
+	company := testkit.NewCompany(t)
+	company.AddCustomer()
+
+	require.NoError(t, testkit.Store.Read(t.Context(), company.Admin.GetActor(), func(tx *database.Tx) error {
+		expected, err := database.List[*model.Customer](tx, "TRUE")
+		require.NoError(t, err)
+		company.AddCustomer()
+		actual, err := database.List[*model.Customer](tx, "TRUE")
+		require.Equal(t, expected, actual)
+		return err
+	}))
 }

@@ -15,6 +15,8 @@ type Notification struct {
 	RowID      string               `json:"row_id"`
 	Parameters map[string]string    `json:"parameters" gorm:"serializer:json"`
 	ReadAt     *time.Time           `json:"read_at"`
+	// IdempotencyID identifies the user and the event, if the user is notified of it at most once.
+	IdempotencyID *string `json:"-"`
 }
 
 // TableName implements Row.

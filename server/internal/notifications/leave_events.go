@@ -34,16 +34,23 @@ func updateManagerNotifications(tx *database.Tx, request *model.LeaveRequest, em
 	if request.Status != api.LeaveStatusApproved {
 		return database.DeleteAll[*model.Notification](tx, "row_id = ? AND kind = ?", request.ID, api.NotificationKindLeaveAffectsTasks)
 	}
+	if employee.UserID == nil {
+		return nil
+	}
 	taskIDs := tx.Query("task_members").Select("task_id").Where("user_id = ? AND is_current", employee.UserID)
-	projectIDs := tx.Query("tasks").Select("project_id").
-		Where("id IN (?) AND due_date BETWEEN ? AND ? AND "+model.IsOpenTaskCondition, taskIDs, request.From, request.To)
-	affectedProjects, err := database.List[*model.Project](tx, "id IN (?)", projectIDs)
+	var projectIDs []string
+	err := tx.Query("tasks").Where("id IN (?) AND due_date BETWEEN ? AND ? AND "+model.IsOpenTaskCondition, taskIDs, request.From, request.To).
+		Distinct().Pluck("project_id", &projectIDs).Error
 	if err != nil {
 		return err
 	}
 	leaveEvent := buildLeaveEvent(api.NotificationKindLeaveAffectsTasks, request, employee)
 	leaveEvent.idempotencyKey = request.ID
-	for _, project := range affectedProjects {
+	for _, projectID := range projectIDs {
+		project, err := database.Get[*model.Project](tx, projectID)
+		if err != nil {
+			return err
+		}
 		if err := notifyManager(tx, project.ManagerID, leaveEvent); err != nil {
 			return err
 		}

@@ -3,6 +3,8 @@ package notifications
 import (
 	"slices"
 
+	"github.com/google/uuid"
+
 	"sunwright/server/api"
 	"sunwright/server/internal/database"
 	"sunwright/server/internal/model"
@@ -28,7 +30,7 @@ type event struct {
 const isActiveUser = "active AND NOT invite_pending"
 
 func notifyUsers(tx *database.Tx, userIDs []string, event event) error {
-	users, err := database.List[*model.User](tx, "id IN ? AND active", userIDs)
+	users, err := listRecipients(tx, "id IN ? AND active", userIDs)
 	if err != nil {
 		return err
 	}
@@ -47,9 +49,9 @@ func notifyManager(tx *database.Tx, managerID *string, event event) error {
 }
 
 func notifyMatchesOrAdmins(tx *database.Tx, event event, condition string, arguments ...any) error {
-	users, err := database.List[*model.User](tx, condition+" AND "+isActiveUser, arguments...)
+	users, err := listRecipients(tx, condition+" AND "+isActiveUser, arguments...)
 	if err == nil && len(users) == 0 {
-		users, err = database.List[*model.User](tx, "role = ? AND "+isActiveUser, api.RoleAdmin)
+		users, err = listRecipients(tx, "role = ? AND "+isActiveUser, api.RoleAdmin)
 	}
 	if err != nil {
 		return err
@@ -57,7 +59,12 @@ func notifyMatchesOrAdmins(tx *database.Tx, event event, condition string, argum
 	return deliverEvent(tx, users, event)
 }
 
-// deliverEvent notifies each of users but the actor.
+// listRecipients returns the ID and role of each user who matches condition.
+func listRecipients(tx *database.Tx, condition string, arguments ...any) (users []*model.User, err error) {
+	err = tx.Query("users").Select("id, role").Where(condition, arguments...).Find(&users).Error
+	return users, err
+}
+
 // deliverEvent notifies users, except the actor, those who cannot read the event's record, and those who
 // already have the idempotent event.
 func deliverEvent(tx *database.Tx, users []*model.User, event event) error {
@@ -68,27 +75,37 @@ func deliverEvent(tx *database.Tx, users []*model.User, event event) error {
 	rowID := event.record.GetBase().ID
 	var deliveredIDs []string
 	if event.idempotencyKey != "" {
-		if err := tx.Query("notifications").Where("row_id = ?", rowID).Pluck("id", &deliveredIDs).Error; err != nil {
+		err := tx.Query("notifications").Where("row_id = ? AND kind = ? AND idempotency_id IS NOT NULL", rowID, event.kind).
+			Pluck("idempotency_id", &deliveredIDs).Error
+		if err != nil {
 			return err
 		}
 	}
+	eventID := uuid.New()
 	for _, user := range readers {
 		notification := &model.Notification{
-			UserID: user.ID, Kind: event.kind, Parameters: event.parameters,
+			Base: model.Base{ID: generateAdjacentID(eventID)}, UserID: user.ID, Kind: event.kind, Parameters: event.parameters,
 			RowTable: api.TableName(event.record.TableName()), RowID: rowID,
 		}
 		if event.idempotencyKey != "" {
-			notification.ID = syncengine.BuildNaturalID(user.ID, string(event.kind), rowID, event.idempotencyKey)
-		}
-		if slices.Contains(deliveredIDs, notification.ID) {
-			continue
+			notification.IdempotencyID = new(syncengine.BuildNaturalID(user.ID, string(event.kind), rowID, event.idempotencyKey))
+			if slices.Contains(deliveredIDs, *notification.IdempotencyID) {
+				continue
+			}
 		}
 		if err := tx.Insert(notification); err != nil {
 			return err
 		}
-		deliveredIDs = append(deliveredIDs, notification.ID)
 	}
 	return nil
+}
+
+// generateAdjacentID returns a random UUID with the first half of eventID. The notifications of one event then share
+// a page of each index on their IDs, where unrelated IDs would make a large company read and log a page for each.
+func generateAdjacentID(eventID uuid.UUID) string {
+	id := uuid.New()
+	copy(id[:len(id)/2], eventID[:])
+	return id.String()
 }
 
 // listReaders returns those of users, other than the actor, who read record. A deleted record has none.

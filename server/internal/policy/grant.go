@@ -80,7 +80,13 @@ type Grant struct {
 func GetGrant(role api.Role, table string) Grant { return matrix[role][table] }
 
 // KnownRows matches the rows that the user may name in a change.
-func (g Grant) KnownRows() Predicate { return g.Read.Or(g.FormerRead) }
+func (g Grant) KnownRows() Predicate {
+	// Alone, a predicate is one index probe. Under OR, PostgreSQL reads all of the user's memberships.
+	if superset, hasSuperset := supersets[g.Read]; hasSuperset && superset == g.FormerRead {
+		return superset
+	}
+	return g.Read.Or(g.FormerRead)
+}
 
 // IsHidden reports whether field is withheld from the role.
 func (g Grant) IsHidden(field string) bool { return slices.Contains(g.HiddenFields, field) }

@@ -4,6 +4,7 @@ import (
 	"crypto/sha256"
 	"fmt"
 	"slices"
+	"strings"
 	"sync"
 
 	"sunwright/server/api"
@@ -39,6 +40,16 @@ func (g grants) hideFields(fieldSets ...fieldSet) grants {
 		}
 	}
 	return g
+}
+
+// ListRolesReadingBy returns the roles for which column decides whether they read a row of table.
+func ListRolesReadingBy(table, column string) (roles []api.Role) {
+	for role, roleGrants := range matrix {
+		if strings.Contains(string(roleGrants[table].Read), column) {
+			roles = append(roles, role)
+		}
+	}
+	return roles
 }
 
 // GetPermissions returns role's part of the matrix in the form that the app reads.

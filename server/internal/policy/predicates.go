@@ -40,3 +40,9 @@ const (
 	isOwnRowOnFormerTask = isOwnRow + " AND " + onFormerTask
 	isOwnPendingLeave    = ofOwnEmployee + " AND status = 'pending'"
 )
+
+// supersets maps a predicate on current memberships to the one that adds the former memberships.
+var supersets = map[Predicate]Predicate{
+	isOwnTask: isFormerTask, onOwnTask: onFormerTask, isOwnRowOnOwnTask: isOwnRowOnFormerTask,
+	isOwnProject: isFormerProject, inOwnProject: inFormerProject,
+}

@@ -26,6 +26,7 @@ func (e *Engine) Pull(ctx context.Context, actor model.Actor, clock database.Syn
 	}
 	defer e.pullSlots.Release(1)
 	err := e.store.Read(ctx, actor, func(tx *database.Tx) error {
+		tx.UseGenericPlans()
 		if since != nil {
 			return page.read(tx, *since, limit)
 		}

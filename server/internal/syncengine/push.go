@@ -17,6 +17,9 @@ import (
 // MaxPushChangeCount is the most changes that one push may hold.
 const MaxPushChangeCount = 500
 
+// bulkChangeCount is the size from which a push is taken for part of an import, which outgrows cached plans.
+const bulkChangeCount = 100
+
 var errRejectedWithoutSavepoint = errors.New("a change was rejected in a transaction without savepoints")
 
 // push is one attempt at applying a request's changes.
@@ -52,6 +55,9 @@ func (e *Engine) Push(ctx context.Context, actor model.Actor, request api.PushRe
 }
 
 func (p *push) applyChanges(tx *database.Tx) error {
+	if len(p.changes) >= bulkChangeCount {
+		tx.DiscardPlans()
+	}
 	resultsByID, err := loadResults(tx, p.changes)
 	if err != nil {
 		return err

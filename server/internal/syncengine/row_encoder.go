@@ -126,7 +126,8 @@ func (e rowEncoder) buildQuery(condition string) string {
 			expressions[index] = fmt.Sprintf("CASE WHEN %s THEN %s END", predicate.FormatSQL(), expressions[index])
 		}
 	}
-	return fmt.Sprintf("SELECT %s FROM %s WHERE %s AND %s",
+	// OFFSET makes the plan start from condition, and not from everything that the user reads.
+	return fmt.Sprintf("SELECT %s FROM (SELECT * FROM %s WHERE %s OFFSET 0) AS matches WHERE %s",
 		strings.Join(expressions, ", "), database.FormatCompanyTable(e.table), condition, e.grant.Read.FormatSQL())
 }
 

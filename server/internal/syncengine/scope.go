@@ -124,12 +124,13 @@ func trackEmployeeUser(tx *database.Tx, previous, current *model.Employee) error
 
 // newVisibilityObserver watches a field that decides who reads its own row.
 func newVisibilityObserver[T model.Row](field string) database.Observer {
+	roles := policy.ListRolesReadingBy(model.GetTableName[T](), field)
 	return database.NewObserver(func(tx *database.Tx, previous, current T) error {
 		if model.IsNil(previous) || model.IsNil(current) || model.HasEqualField(previous, current, field) {
 			return nil
 		}
-		users, err := database.List[*model.User](tx, "active")
-		if err != nil {
+		var users []*model.User
+		if err := tx.Query("users").Select("id, role").Where("active AND role IN ?", roles).Find(&users).Error; err != nil {
 			return err
 		}
 		return addScopeEntries(tx, []dependentRows{{current, "id = ?"}}, current.GetBase().ID, users...)
