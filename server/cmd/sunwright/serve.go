@@ -17,7 +17,7 @@ import (
 
 const (
 	// defaultMemoryLimit is the garbage collector's soft limit, unless GOMEMLIMIT sets another.
-	defaultMemoryLimit = 160 << 20
+	defaultMemoryLimit = 144 << 20
 	// defaultGCPercent spares a small heap a collection for every page of a pull, unless GOGC sets another.
 	defaultGCPercent = 400
 	passwordCost     = 12

@@ -86,11 +86,10 @@ func getCustomerName(t *testing.T, tx *database.Tx, id string) string {
 	return customer.Name
 }
 
-func renameCustomer(t *testing.T, tx *database.Tx, id, name string) *model.Customer {
+func renameCustomer(t *testing.T, tx *database.Tx, id, name string) {
 	customer, err := database.Get[*model.Customer](tx, id)
 	require.NoError(t, err)
 	require.NoError(t, tx.Modify(customer, func() { customer.Name = name }))
-	return customer
 }
 
 func TestGetSeesTheTransactionsOwnWrite(t *testing.T) {

@@ -6,6 +6,8 @@ import (
 	"fmt"
 	"net/http"
 
+	"golang.org/x/sync/semaphore"
+
 	"github.com/gin-gonic/gin"
 	"github.com/klauspost/compress/gzhttp"
 
@@ -33,7 +35,8 @@ type Dependencies struct {
 // handlers implements api.ServerInterface.
 type handlers struct {
 	Dependencies
-	renderer *documents.Renderer
+	renderer  *documents.Renderer
+	pullSlots *semaphore.Weighted
 }
 
 // NewHandler returns the API. It reads X-Forwarded-For only from trustedProxies, which are IP addresses or CIDR ranges.
@@ -46,8 +49,9 @@ func NewHandler(dependencies Dependencies, trustedProxies []string) (http.Handle
 	h := &handlers{
 		Dependencies: dependencies,
 		renderer:     &documents.Renderer{Store: dependencies.Store, ReadPhoto: dependencies.Photos.ReadImage},
+		pullSlots:    semaphore.NewWeighted(maxAdmittedPullCount),
 	}
-	router.Use(logRequest, setDefaultHeaders, writeError, recoverPanic, removeEmptyParameters, h.authenticate)
+	router.Use(logRequest, setDefaultHeaders, writeError, h.queuePulls, recoverPanic, removeEmptyParameters, h.authenticate)
 	router.NoRoute(func(c *gin.Context) { abortWithError(c, apperror.New(api.ErrorCodeNotFound, "Route not found")) })
 	api.RegisterHandlersWithOptions(router, h, api.GinServerOptions{ErrorHandler: rejectMalformedParameter})
 

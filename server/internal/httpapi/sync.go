@@ -27,6 +27,7 @@ func (h *handlers) PullChanges(c *gin.Context, params api.PullChangesParams) {
 		abortWithError(c, err)
 		return
 	}
+	releasePullSlot(c)
 	c.Data(http.StatusOK, "application/json; charset=utf-8", page)
 }
 

@@ -82,3 +82,13 @@ func TestPushIsLimitedTo4MB(t *testing.T) {
 	signInAsNewAdmin(t).Post("/sync", testkit.Row{"changes": []any{strings.Repeat("a", 4<<20)}}).
 		RequireError(http.StatusRequestEntityTooLarge, api.ErrorCodePayloadTooLarge)
 }
+
+func TestRefusedPullsDoNotBlockLaterOnes(t *testing.T) {
+	admin := signInAsNewAdmin(t)
+	for range 20 { // More than are admitted at a time.
+		admin.WithSession(api.Session{AccessToken: "invalid"}).Get("/sync").RequireError(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+		admin.Get("/sync?limit=0").RequireError(http.StatusBadRequest, api.ErrorCodeValidationFailed)
+	}
+
+	require.NotEmpty(t, pullPage(admin, "").Rows)
+}

@@ -70,7 +70,7 @@ func (h *Hub) Accept(writer http.ResponseWriter, request *http.Request) error {
 	if err != nil {
 		return apperror.New(api.ErrorCodeValidationFailed, "The request is not a WebSocket handshake")
 	}
-	go serveSocket(h, connection, openedAt)
+	go openSocket(h, connection, openedAt)
 	return nil
 }
 
@@ -134,7 +134,7 @@ func (h *Hub) disable() {
 	h.isEnabled = false
 	for _, company := range h.companies {
 		for target := range company.sockets {
-			target.cancel()
+			go target.close(errUnavailable)
 		}
 	}
 }

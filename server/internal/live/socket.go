@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"slices"
+	"sync"
 	"time"
 
 	"github.com/gorilla/websocket"
@@ -22,24 +23,63 @@ const (
 	pongTimeout          = 2*pingInterval + operationTimeout
 )
 
-// socket is one device's connection. Only the goroutine of serveSocket writes to it.
+// socket is one device's connection. While idle it has one goroutine, which reads. Timers and queued messages
+// start goroutines that end with their work, so that thousands of sockets hold little stack memory.
 type socket struct {
 	hub         *Hub
 	connection  *websocket.Conn
-	sendQueue   chan []api.LiveMessage
-	cancel      context.CancelFunc
 	accessToken string
-	principal   identity.Principal
+	closeOnce   sync.Once
+	// role belongs to the sending goroutine once the socket is registered.
+	role api.Role
+
+	mutex sync.Mutex
+	// sendQueue holds the messages of each event. isSending is true while a goroutine is writing them.
+	sendQueue [][]api.LiveMessage
+	isSending bool
 }
 
-func serveSocket(hub *Hub, connection *websocket.Conn, openedAt time.Time) {
-	defer connection.Close()
-	ctx, cancel := context.WithCancel(context.Background())
-	defer cancel()
-	client := &socket{hub: hub, connection: connection, sendQueue: make(chan []api.LiveMessage, sendQueueSize), cancel: cancel}
-	cause := client.run(ctx, openedAt)
-	// The write fails if the peer has closed first.
-	_ = connection.WriteControl(websocket.CloseMessage, buildCloseMessage(cause), time.Now().Add(operationTimeout))
+// openSocket authenticates the device, registers it and starts reading.
+func openSocket(hub *Hub, connection *websocket.Conn, openedAt time.Time) {
+	s := &socket{hub: hub, connection: connection}
+	if s.readAccessToken() != nil {
+		s.close(identity.ErrUnauthorized)
+		return
+	}
+	principal, err := s.authenticate()
+	if err == nil {
+		s.role = principal.Role
+		err = hub.register(principal.CompanyID, s, openedAt)
+	}
+	if err != nil {
+		s.close(err)
+		return
+	}
+	go s.serve(principal)
+}
+
+// serve returns when the connection has closed.
+func (s *socket) serve(principal identity.Principal) {
+	defer s.hub.unregister(principal.CompanyID, s)
+	expiryTimer := time.AfterFunc(principal.ExpiresAt.Sub(s.hub.now()), func() { s.close(identity.ErrUnauthorized) })
+	defer expiryTimer.Stop()
+	time.AfterFunc(pingInterval, s.sendPing)
+	extendDeadline := func(string) error { return s.connection.SetReadDeadline(time.Now().Add(pongTimeout)) }
+	s.connection.SetPongHandler(extendDeadline)
+	// NextReader processes control frames. Messages are discarded.
+	for err := extendDeadline(""); err == nil; {
+		_, _, err = s.connection.NextReader()
+	}
+	s.close(errUnavailable)
+}
+
+// close tells the device the first cause that it is given, and ends the connection.
+func (s *socket) close(cause error) {
+	s.closeOnce.Do(func() {
+		defer s.connection.Close()
+		// The write fails if the peer has closed first.
+		_ = s.connection.WriteControl(websocket.CloseMessage, buildCloseMessage(cause), time.Now().Add(operationTimeout))
+	})
 }
 
 // buildCloseMessage returns a close frame whose reason is an ErrorCode.
@@ -48,22 +88,6 @@ func buildCloseMessage(cause error) []byte {
 		return websocket.FormatCloseMessage(websocket.ClosePolicyViolation, string(refusal.Code))
 	}
 	return websocket.FormatCloseMessage(websocket.CloseTryAgainLater, string(api.ErrorCodeUnavailable))
-}
-
-// run serves the socket and returns the reason to close it.
-func (s *socket) run(ctx context.Context, openedAt time.Time) error {
-	if s.readAccessToken() != nil {
-		return identity.ErrUnauthorized
-	}
-	if err := s.authenticate(ctx); err != nil {
-		return err
-	}
-	if err := s.hub.register(s.principal.CompanyID, s, openedAt); err != nil {
-		return err
-	}
-	defer s.hub.unregister(s.principal.CompanyID, s)
-	go s.readUntilClosed()
-	return s.writeUntilClosed(ctx)
 }
 
 func (s *socket) readAccessToken() error {
@@ -80,60 +104,72 @@ func (s *socket) readAccessToken() error {
 }
 
 // authenticate reads the user's current role, and fails if their session has ended or they are deactivated.
-func (s *socket) authenticate(ctx context.Context) (err error) {
-	ctx, cancel := context.WithTimeout(ctx, operationTimeout)
+func (s *socket) authenticate() (identity.Principal, error) {
+	ctx, cancel := context.WithTimeout(context.Background(), operationTimeout)
 	defer cancel()
-	s.principal, err = s.hub.authenticator.Authenticate(ctx, s.accessToken)
-	return err
+	return s.hub.authenticator.Authenticate(ctx, s.accessToken)
 }
 
-// readUntilClosed processes control frames and discards messages.
-func (s *socket) readUntilClosed() {
-	defer s.cancel()
-	extendDeadline := func(string) error { return s.connection.SetReadDeadline(time.Now().Add(pongTimeout)) }
-	s.connection.SetPongHandler(extendDeadline)
-	for err := extendDeadline(""); err == nil; {
-		_, _, err = s.connection.NextReader()
+// sendPing repeats until the connection has closed. It also authenticates, because a sign-out changes no synced row
+// and so causes no message.
+func (s *socket) sendPing() {
+	err := s.connection.WriteControl(websocket.PingMessage, nil, time.Now().Add(operationTimeout))
+	if err == nil {
+		_, err = s.authenticate()
+	}
+	if err != nil {
+		s.close(err)
+		return
+	}
+	time.AfterFunc(pingInterval, s.sendPing)
+}
+
+// enqueue never blocks. It closes a socket whose queue is full; the device pulls when it reconnects.
+func (s *socket) enqueue(messages []api.LiveMessage) {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	if len(s.sendQueue) == sendQueueSize {
+		go s.close(errUnavailable)
+		return
+	}
+	s.sendQueue = append(s.sendQueue, messages)
+	if !s.isSending {
+		s.isSending = true
+		go s.sendQueuedMessages()
 	}
 }
 
-func (s *socket) writeUntilClosed(ctx context.Context) (err error) {
-	tokenExpiry := time.After(s.principal.ExpiresAt.Sub(s.hub.now()))
-	pingTicks := time.Tick(pingInterval)
-	for err == nil {
-		select {
-		case <-ctx.Done():
-			err = errUnavailable
-		case <-tokenExpiry:
-			err = identity.ErrUnauthorized
-		case <-pingTicks:
-			err = s.writePing(ctx)
-		case messages := <-s.sendQueue:
-			err = s.writeMessages(ctx, messages)
+func (s *socket) sendQueuedMessages() {
+	for queue := s.takeQueue(); len(queue) > 0; queue = s.takeQueue() {
+		if err := s.writeMessages(slices.Concat(queue...)); err != nil {
+			s.close(err)
+			return
 		}
 	}
-	return err
 }
 
-// writePing authenticates first, because a sign-out changes no synced row and so causes no message.
-func (s *socket) writePing(ctx context.Context) error {
-	if err := s.authenticate(ctx); err != nil {
-		return err
-	}
-	return s.connection.WriteControl(websocket.PingMessage, nil, time.Now().Add(operationTimeout))
+// takeQueue empties the queue. If it was empty, the sending goroutine must end.
+func (s *socket) takeQueue() (queue [][]api.LiveMessage) {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	queue, s.sendQueue = s.sendQueue, nil
+	s.isSending = len(queue) > 0
+	return queue
 }
 
-func (s *socket) writeMessages(ctx context.Context, messages []api.LiveMessage) error {
+func (s *socket) writeMessages(messages []api.LiveMessage) error {
 	if slices.ContainsFunc(messages, func(message api.LiveMessage) bool { return message.Table == api.TableNameUsers }) {
-		if err := s.authenticate(ctx); err != nil {
+		principal, err := s.authenticate()
+		if err != nil {
 			return err
 		}
+		s.role = principal.Role
 	}
 	if err := s.connection.SetWriteDeadline(time.Now().Add(operationTimeout)); err != nil {
 		return err
 	}
 	for _, message := range messages {
-		if policy.GetGrant(s.principal.Role, string(message.Table)).Read == "" {
+		if policy.GetGrant(s.role, string(message.Table)).Read == "" {
 			continue
 		}
 		if err := s.connection.WriteJSON(message); err != nil {
@@ -141,13 +177,4 @@ func (s *socket) writeMessages(ctx context.Context, messages []api.LiveMessage) 
 		}
 	}
 	return nil
-}
-
-// enqueue never blocks. It closes a socket whose queue is full; the device pulls when it reconnects.
-func (s *socket) enqueue(messages []api.LiveMessage) {
-	select {
-	case s.sendQueue <- messages:
-	default:
-		s.cancel()
-	}
 }
