@@ -30,6 +30,14 @@ func (p Predicate) Or(other Predicate) Predicate {
 	}
 }
 
+// ListAlternatives returns predicates that together match the rows of p, and are faster to check one by one.
+func (p Predicate) ListAlternatives() []Predicate {
+	if operands, hasOperands := alternatives[p]; hasOperands {
+		return operands
+	}
+	return []Predicate{p}
+}
+
 // FormatSQL returns the predicate as an operand of AND, with its parameters unbound.
 func (p Predicate) FormatSQL() string {
 	if p == "" {
@@ -81,7 +89,6 @@ func GetGrant(role api.Role, table string) Grant { return matrix[role][table] }
 
 // KnownRows matches the rows that the user may name in a change.
 func (g Grant) KnownRows() Predicate {
-	// Alone, a predicate is one index probe. Under OR, PostgreSQL reads all of the user's memberships.
 	if superset, hasSuperset := supersets[g.Read]; hasSuperset && superset == g.FormerRead {
 		return superset
 	}

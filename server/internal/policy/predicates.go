@@ -16,33 +16,39 @@ const (
 )
 
 const (
-	isSelf           Predicate = "id = @user_id"
-	isOwnRow         Predicate = "user_id = @user_id"
-	isAuthor         Predicate = "author_id = @user_id"
-	isAssignee       Predicate = "assignee_id = @user_id"
-	isOwnTask        Predicate = "id IN " + ownTaskIDs
-	isFormerTask     Predicate = "id IN " + formerTaskIDs
-	onOwnTask        Predicate = "task_id IN " + ownTaskIDs
-	onFormerTask     Predicate = "task_id IN " + formerTaskIDs
-	isOwnProject     Predicate = "id IN " + ownProjectIDs
-	isFormerProject  Predicate = "id IN " + formerProjectIDs
-	inOwnProject     Predicate = "project_id IN " + ownProjectIDs
-	inFormerProject  Predicate = "project_id IN " + formerProjectIDs
-	isOwnCustomer    Predicate = "id IN " + ownCustomerIDs
-	ofOwnEmployee    Predicate = "employee_id IN " + ownEmployeeIDs
-	hasProject       Predicate = "project_id IS NOT NULL"
-	isApproved       Predicate = "status = 'approved'"
-	isTicketPhoto    Predicate = "owner_type = 'ticket'"
-	isFieldWorkPhoto Predicate = "owner_type = 'task' AND owner_id IN " + formerTaskIDs +
-		" OR owner_type = 'project' AND owner_id IN " + formerProjectIDs
+	isSelf          Predicate = "id = @user_id"
+	isOwnRow        Predicate = "user_id = @user_id"
+	isAuthor        Predicate = "author_id = @user_id"
+	isAssignee      Predicate = "assignee_id = @user_id"
+	isOwnTask       Predicate = "id IN " + ownTaskIDs
+	isFormerTask    Predicate = "id IN " + formerTaskIDs
+	onOwnTask       Predicate = "task_id IN " + ownTaskIDs
+	onFormerTask    Predicate = "task_id IN " + formerTaskIDs
+	isOwnProject    Predicate = "id IN " + ownProjectIDs
+	isFormerProject Predicate = "id IN " + formerProjectIDs
+	inOwnProject    Predicate = "project_id IN " + ownProjectIDs
+	inFormerProject Predicate = "project_id IN " + formerProjectIDs
+	isOwnCustomer   Predicate = "id IN " + ownCustomerIDs
+	ofOwnEmployee   Predicate = "employee_id IN " + ownEmployeeIDs
+	hasProject      Predicate = "project_id IS NOT NULL"
+	isApproved      Predicate = "status = 'approved'"
+	isTicketPhoto   Predicate = "owner_type = 'ticket'"
+	isTaskPhoto     Predicate = "owner_type = 'task' AND owner_id IN " + formerTaskIDs
+	isProjectPhoto  Predicate = "owner_type = 'project' AND owner_id IN " + formerProjectIDs
 
+	isFieldWorkPhoto     = isTaskPhoto + " OR " + isProjectPhoto
 	isOwnRowOnOwnTask    = isOwnRow + " AND " + onOwnTask
 	isOwnRowOnFormerTask = isOwnRow + " AND " + onFormerTask
 	isOwnPendingLeave    = ofOwnEmployee + " AND status = 'pending'"
 )
 
-// supersets maps a predicate on current memberships to the one that adds the former memberships.
-var supersets = map[Predicate]Predicate{
-	isOwnTask: isFormerTask, onOwnTask: onFormerTask, isOwnRowOnOwnTask: isOwnRowOnFormerTask,
-	isOwnProject: isFormerProject, inOwnProject: inFormerProject,
-}
+// Alone, a predicate on memberships is one index probe. Under OR, PostgreSQL reads all of the user's memberships.
+var (
+	// supersets maps a predicate on current memberships to the one that adds the former memberships.
+	supersets = map[Predicate]Predicate{
+		isOwnTask: isFormerTask, onOwnTask: onFormerTask, isOwnRowOnOwnTask: isOwnRowOnFormerTask,
+		isOwnProject: isFormerProject, inOwnProject: inFormerProject,
+	}
+	// alternatives maps a predicate to the operands of its OR.
+	alternatives = map[Predicate][]Predicate{isFieldWorkPhoto: {isTaskPhoto, isProjectPhoto}}
+)

@@ -46,11 +46,12 @@ func RequirePermission(tx *database.Tx, row model.Row, predicate policy.Predicat
 	if predicate == policy.AllRows {
 		return nil
 	}
-	isAllowed, err := tx.Exists(row.TableName(), "id = ? AND ?", row.GetBase().ID, predicate.Bind(tx.Actor))
-	if err == nil && !isAllowed {
-		return apperror.NewForbidden()
+	for _, alternative := range predicate.ListAlternatives() {
+		if isAllowed, err := hasMatchingRow(tx, row.TableName(), row.GetBase().ID, alternative); isAllowed || err != nil {
+			return err
+		}
 	}
-	return err
+	return apperror.NewForbidden()
 }
 
 // InsertAuthorizedRow inserts row and checks the actor's Insert predicate at once. The engine checks it only after
