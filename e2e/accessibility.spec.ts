@@ -3,6 +3,7 @@ import { ApiCompany } from '../dev/demo/ApiCompany';
 import { EMAIL_DOMAIN } from '../dev/demo/seedDemo';
 import { findSamples, type Samples } from '../dev/screenshots/samples';
 import { getEmail, SCENARIOS } from '../dev/screenshots/scenarios';
+import { listScreens } from '../dev/screenshots/screens';
 import { TourPage } from '../dev/screenshots/TourPage';
 import { MIN_TARGET_SIZE } from '../src/theme/spacing';
 import { expect, test } from './support/fixtures';
@@ -86,3 +87,46 @@ for (const { name, user, prepare } of SCENARIOS.filter(
     }
   });
 }
+
+async function openDemoScreen(app: TourPage, screenName: string) {
+  await app.openScreen(
+    listScreens(samples).find(({ name }) => name === screenName)!,
+  );
+  await app.waitForContent();
+}
+
+test('a screen, a sheet and a dialog are accessible in the dark theme', async ({
+  openApp,
+}) => {
+  const app = new TourPage(
+    (await openApp(undefined, { colorScheme: 'dark' })).page,
+  );
+  await app.signIn(getEmail('maya'));
+  expect.soft(await listSeriousViolations(app), 'Dashboard').toEqual([]);
+  await openDemoScreen(app, 'TaskDetail');
+
+  for (const buttonName of ['More actions', /Delete/]) {
+    await app.pressButton(buttonName);
+    await app.waitForContent();
+
+    expect.soft(await listSeriousViolations(app), `${buttonName}`).toEqual([]);
+  }
+});
+
+test('calendar days are at least 44 dp wide on a 320 dp phone', async ({
+  openApp,
+}) => {
+  const viewport = { width: 320, height: 640 };
+  const app = new TourPage((await openApp(undefined, { viewport })).page);
+  await app.signIn(getEmail('hana'));
+
+  for (const screenName of ['EmployeeDetail', 'Hr-attendance']) {
+    await openDemoScreen(app, screenName);
+    const day = await app.page
+      .getByLabel(/^Mon, /)
+      .first()
+      .boundingBox();
+
+    expect(day?.width, screenName).toBeGreaterThanOrEqual(44);
+  }
+});

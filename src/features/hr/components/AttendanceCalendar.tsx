@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { addDays } from '../../../domain/dates';
 import {
   getMonthRange,
@@ -24,6 +24,8 @@ import { AttendanceTotals } from './AttendanceTotals';
 
 /** The gap between days belongs to their touch targets. */
 const DAY_MARGIN = 2;
+/** In a narrower window, a card between the gutters has no room for seven 48 dp days. */
+const MIN_WIDTH_WITH_GUTTERS = 390;
 
 interface AttendanceCalendarProps {
   employee: Employee;
@@ -34,6 +36,7 @@ export function AttendanceCalendar({ employee }: AttendanceCalendarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDate, today } = useFormatter();
+  const isEdgeToEdge = useWindowDimensions().width < MIN_WIDTH_WITH_GUTTERS;
   const [month, setMonth] = useState(() => getMonthRange(today));
   const [editedDate, setEditedDate] = useState<LocalDate | null>(null);
   const attendance = useRowsBy('attendance', 'employee_id', employee.id).filter(
@@ -42,7 +45,7 @@ export function AttendanceCalendar({ employee }: AttendanceCalendarProps) {
   const attendanceByDate = new Map(attendance.map(row => [row.date, row]));
   const weeks = listMonthWeeks(month);
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isEdgeToEdge && styles.edgeToEdgeCard]}>
       <View style={styles.monthBar}>
         <IconButton
           icon="chevron-back"
@@ -157,6 +160,13 @@ function DayCell({ date, status, onPress }: DayCellProps) {
 
 const useStyles = createStyles(colors => ({
   card: { gap: spacing.xs, padding: spacing.md, paddingTop: spacing.xs },
+  edgeToEdgeCard: {
+    marginHorizontal: -spacing.lg,
+    paddingHorizontal: spacing.xs,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+    borderRadius: 0,
+  },
   monthBar: { flexDirection: 'row', alignItems: 'center' },
   week: { flexDirection: 'row', marginHorizontal: -DAY_MARGIN },
   fill: { flex: 1 },
