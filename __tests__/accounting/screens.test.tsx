@@ -182,3 +182,12 @@ test('sales see the billing of a project, but neither costs nor margin', async (
   expect(screen.getByLabelText('Not yet billed: $9,000.00')).toBeOnTheScreen();
   expect(screen.queryByText(/Total cost|Margin|Expenses/)).toBeNull();
 });
+
+test('a refund of an invoice that is not overpaid suggests no amount', async () => {
+  const invoice = buildRow('invoices', { status: 'issued', total: '1100.00' });
+  await renderApp({ rows: { invoices: [invoice] } });
+
+  await navigateTo('RefundForm', { invoiceId: invoice.id });
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
+});

@@ -24,7 +24,9 @@ export function useRefundForm(
   const form = useAppForm(
     refundSchema.extend({ date: usePostingDateSchema(bouncedPayment?.date) }),
     {
-      amount: bouncedPayment?.amount ?? roundMoney(overpayment),
+      amount:
+        bouncedPayment?.amount ??
+        (overpayment.gt(0) ? roundMoney(overpayment) : null),
       date: useFormatter().today,
       method: bouncedPayment?.method ?? 'bank',
     },

@@ -58,6 +58,7 @@ export function ProjectEquipmentScreen({
       headerContent={
         units.length > 0 && (
           <SearchBar
+            isStandalone
             placeholder={t('common.search')}
             value={query}
             onChange={setQuery}

@@ -1,13 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { foldText, searchRows } from '../../../domain/search';
 import { listMemberIds } from '../../../domain/tasks';
 import { RecordList, Screen, SearchBar } from '../../../shared/components';
 import { useRowLookup } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation';
 import { joinLabels } from '../../../shared/utils';
-import { spacing } from '../../../theme';
 import { TaskRow } from '../components/TaskRow';
 import { useOverdueTasks } from '../hooks/useOverdueTasks';
 import { MyTasksScreen } from './MyTasksScreen';
@@ -41,13 +39,12 @@ function OverdueTasksScreen() {
       title={t('tasks.overdue.title')}
       headerContent={
         hasTasks && (
-          <View style={styles.search}>
-            <SearchBar
-              placeholder={t('tasks.overdue.search')}
-              value={query}
-              onChange={setQuery}
-            />
-          </View>
+          <SearchBar
+            isStandalone
+            placeholder={t('tasks.overdue.search')}
+            value={query}
+            onChange={setQuery}
+          />
         )
       }
     >
@@ -68,5 +65,3 @@ function OverdueTasksScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ search: { paddingBottom: spacing.sm } });

@@ -46,6 +46,7 @@ export function UserListScreen({ navigation }: ScreenProps<'UserList'>) {
       headerContent={
         hasTeam && (
           <SearchBar
+            isStandalone
             placeholder={t('users.search')}
             value={query}
             onChange={setQuery}

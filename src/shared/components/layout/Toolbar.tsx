@@ -14,7 +14,7 @@ export function Toolbar({ children }: ToolbarProps) {
 const useStyles = createStyles(colors => ({
   toolbar: {
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.md,
     borderBottomWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,

@@ -15,6 +15,8 @@ interface SearchBarProps {
   value: string;
   onChange(value: string): void;
   autoFocus?: boolean;
+  /** No chip bar follows, so the bar adds that bar's space below itself. */
+  isStandalone?: boolean;
 }
 
 export function SearchBar({
@@ -22,11 +24,12 @@ export function SearchBar({
   value,
   onChange,
   autoFocus,
+  isStandalone,
 }: SearchBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, isStandalone && styles.standalone]}>
       <Icon name="search-outline" />
       <TextInput
         role="searchbox"
@@ -58,6 +61,7 @@ const useStyles = createStyles(colors => ({
     borderRadius: radius.control,
     backgroundColor: colors.neutralTint,
   },
+  standalone: { marginBottom: spacing.md },
   input: {
     flex: 1,
     minWidth: 0,
