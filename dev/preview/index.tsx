@@ -1,6 +1,6 @@
 import './performanceTracks';
 import './reactNativeVersion';
-import './frameSize';
+import './windowMetrics';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
 import { SessionManager } from '../../src/services/session/SessionManager';

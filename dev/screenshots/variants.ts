@@ -42,7 +42,10 @@ export const DEVICES: Device[] = [
     locale: 'en-US',
     messages: en,
     fontScale: 1.5,
-    variants: [{ name: 'large-text', colorScheme: 'light', viewport: PHONE }],
+    variants: [
+      { name: 'large-text', colorScheme: 'light', viewport: PHONE },
+      { name: 'large-text-320', colorScheme: 'light', viewport: SMALL_PHONE },
+    ],
   },
   {
     language: 'es',

@@ -12,8 +12,11 @@ const resolvePath = (relativePath: string) =>
 const UNTRANSPILED_PACKAGES =
   /node_modules[\\/]react-native-(toast-message|linear-gradient)/;
 
-const webpackConfig: Configuration = {
-  mode: 'development',
+type BuildMode = 'development' | 'production';
+
+const buildWebpackConfig = (mode: BuildMode): Configuration => ({
+  mode,
+  optimization: { minimize: false },
   context: ROOT_DIRECTORY,
   entry: './dev/preview/index.tsx',
   devtool: false,
@@ -34,7 +37,10 @@ const webpackConfig: Configuration = {
         options: {
           target: 'es2022',
           jsx: 'automatic',
-          jsxDev: true,
+          ...(mode === 'development' && {
+            jsxDev: true,
+            jsxImportSource: resolvePath('dev/preview/jsx'),
+          }),
           tsconfigRaw: { compilerOptions: { useDefineForClassFields: false } },
         },
       },
@@ -55,13 +61,15 @@ const webpackConfig: Configuration = {
       { test: /\.png$/, type: 'asset/inline' },
     ],
   },
+  // In either mode, the app must accept the preview's http address.
   plugins: [new webpack.DefinePlugin({ __DEV__: true })],
-};
+});
 
 /** Serves the browser preview on port, or on a free one if port is 0, and proxies all else to apiUrl. */
 export async function startPreviewServer(
   apiUrl: string,
   port: number,
+  mode: BuildMode = 'development',
 ): Promise<RunningServer> {
   const server = new WebpackDevServer(
     {
@@ -100,7 +108,7 @@ export async function startPreviewServer(
         },
       ],
     },
-    webpack(webpackConfig),
+    webpack(buildWebpackConfig(mode)),
   );
   await server.start();
   await new Promise(resolve => server.middleware?.waitUntilValid(resolve));

@@ -8,7 +8,7 @@ export default async function startServers() {
     isTemporary: true,
   });
   const [previewServer] = await Promise.all([
-    startPreviewServer(apiServer.url, 0),
+    startPreviewServer(apiServer.url, 0, 'production'),
     seedDemo(apiServer.url),
   ]);
   process.env.API_URL = apiServer.url;
