@@ -45,10 +45,18 @@ func (tx *Tx) Execute(statement string, arguments ...any) error {
 	return tx.Flush()
 }
 
-// ExecuteAtCommit defers an INSERT or UPDATE of a server-only table to the round trip of the COMMIT.
+// ExecuteAtCommit defers an INSERT or UPDATE of a server-only table to the last batch before the COMMIT.
 // Its parameters are $1, $2 and so on. A savepoint's rollback does not discard it.
 func (tx *Tx) ExecuteAtCommit(statement string, arguments ...any) {
-	tx.commitBatch.Queue(statement, arguments...)
+	tx.deferredBatch.Queue(statement, arguments...)
+}
+
+func (tx *Tx) flushWithDeferredStatements() error {
+	if err := tx.queuePendingInserts(); err != nil {
+		return err
+	}
+	tx.batch.QueuedQueries = append(tx.batch.QueuedQueries, tx.deferredBatch.QueuedQueries...)
+	return tx.Flush()
 }
 
 // QueueQuery queues a read, whose rows go to readRows at the next Flush, or at the commit. statement can use

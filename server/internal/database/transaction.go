@@ -29,10 +29,10 @@ type Tx struct {
 	store      *Store
 	db         *gorm.DB
 	connection *sql.Conn
-	// batch holds the unsent statements. pendingInserts follow them, and commitBatch is sent last.
+	// batch holds the unsent statements. pendingInserts follow them, and deferredBatch is sent last.
 	batch          pgx.Batch
 	pendingInserts []model.Row
-	commitBatch    pgx.Batch
+	deferredBatch  pgx.Batch
 	cachedRows     map[rowKey]model.Row
 	entries        []SyncEntry
 	auditRecords   []auditRecord
@@ -66,7 +66,11 @@ func (s *Store) Write(ctx context.Context, actor model.Actor, work func(tx *Tx) 
 		}
 		tx.deferEntries()
 		messages = tx.buildLiveMessages()
-		return tx.deferAuditRecords()
+		if err := tx.deferAuditRecords(); err != nil {
+			return err
+		}
+		// COMMIT waits for the results, or a write blocked on a lock would commit after this process had given up or died.
+		return tx.flushWithDeferredStatements()
 	})
 	if err == nil && len(messages) > 0 && s.options.Publish != nil {
 		s.options.Publish(actor.CompanyID, messages)
@@ -74,7 +78,7 @@ func (s *Store) Write(ctx context.Context, actor model.Actor, work func(tx *Tx) 
 	return err
 }
 
-// runTransaction sends beginStatement and COMMIT in the batches of work's statements, which saves two round trips.
+// runTransaction sends beginStatement with work's first batch, and COMMIT with the statements that work leaves queued.
 func (s *Store) runTransaction(ctx context.Context, actor model.Actor, beginStatement string, work func(tx *Tx) error) error {
 	return s.QueryAllCompanies(ctx).Connection(func(db *gorm.DB) error {
 		tx := &Tx{
@@ -101,10 +105,6 @@ func (s *Store) runTransaction(ctx context.Context, actor model.Actor, beginStat
 func (tx *Tx) setNow(now time.Time) { tx.Now, tx.Change.Time = now, now }
 
 func (tx *Tx) commit() error {
-	if err := tx.queuePendingInserts(); err != nil {
-		return err
-	}
-	tx.batch.QueuedQueries = append(tx.batch.QueuedQueries, tx.commitBatch.QueuedQueries...)
 	tx.batch.Queue("COMMIT").Exec(func(tag pgconn.CommandTag) error {
 		if tag.String() == "ROLLBACK" { // An earlier statement failed.
 			return pgx.ErrTxCommitRollback
