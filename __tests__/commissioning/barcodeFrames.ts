@@ -50,37 +50,39 @@ export function renderFrame(
       : PAPER;
   };
 
-  let pixels: Uint8ClampedArray = new Uint8ClampedArray(WIDTH * HEIGHT).map(
-    (_, index) => {
-      const x = (index % WIDTH) - WIDTH / 2 - offset;
-      const y = floor(index / WIDTH) - HEIGHT / 2 - offset;
-      const lighting = 1 + (0.2 * x) / WIDTH;
-      return (
-        (lighting * (getLuminance(x, y) + getLuminance(x + 0.5, y + 0.5))) / 2
-      );
-    },
-  );
+  let pixels: Uint8ClampedArray = new Uint8ClampedArray(WIDTH * HEIGHT);
+  for (let index = 0; index < pixels.length; index++) {
+    const x = (index % WIDTH) - WIDTH / 2 - offset;
+    const y = floor(index / WIDTH) - HEIGHT / 2 - offset;
+    const lighting = 1 + (0.2 * x) / WIDTH;
+    pixels[index] =
+      (lighting * (getLuminance(x, y) + getLuminance(x + 0.5, y + 0.5))) / 2;
+  }
   for (const stride of blurRadius > 0 ? [1, WIDTH, 1, WIDTH] : []) {
     pixels = blurPixels(pixels, stride, blurRadius);
   }
-  return { width: WIDTH, height: HEIGHT, pixels: addNoise(pixels) };
+  addNoise(pixels);
+  return { width: WIDTH, height: HEIGHT, pixels };
 }
 
 function blurPixels(pixels: Uint8ClampedArray, stride: number, radius: number) {
-  return pixels.map((pixel, index) => {
+  const blurredPixels = new Uint8ClampedArray(pixels);
+  const margin = radius * stride;
+  for (let index = margin; index < pixels.length - margin; index++) {
     let sum = 0;
-    for (let step = -radius; step <= radius; step++) {
-      sum += pixels[index + step * stride] ?? pixel;
+    for (let distance = -margin; distance <= margin; distance += stride) {
+      sum += pixels[index + distance];
     }
-    return sum / (2 * radius + 1);
-  });
+    blurredPixels[index] = sum / (2 * radius + 1);
+  }
+  return blurredPixels;
 }
 
 /** Uses a seeded Lehmer generator, so that every run sees the same frame. */
 function addNoise(pixels: Uint8ClampedArray) {
   let state = 1;
-  return pixels.map(pixel => {
+  for (let index = 0; index < pixels.length; index++) {
     state = (state * 48_271) % 2_147_483_647;
-    return pixel + (state % NOISE_RANGE) - NOISE_RANGE / 2;
-  });
+    pixels[index] += (state % NOISE_RANGE) - NOISE_RANGE / 2;
+  }
 }
