@@ -5,9 +5,9 @@ const TEXT_SELECTOR = '[dir="auto"], [dir="auto"] span';
 function calculateTextStyle(element: HTMLElement, fontScale: number) {
   const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
   const isIcon = fontFamily.includes('Ionicons');
-  const scale = isIcon
-    ? 1
-    : Math.min(fontScale, Number(element.dataset.maxFontScale ?? fontScale));
+  const limitElement = element.closest<HTMLElement>('[data-max-font-scale]');
+  const maxScale = Number(limitElement?.dataset.maxFontScale ?? fontScale);
+  const scale = isIcon ? 1 : Math.min(fontScale, maxScale);
   return {
     fontSize: `calc(${fontSize} * ${scale})`,
     lineHeight: `calc(${lineHeight} * ${scale})`,

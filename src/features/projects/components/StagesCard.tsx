@@ -51,6 +51,7 @@ export function StagesCard({ project }: StagesCardProps) {
             <Icon {...MARKERS[state]} />
             <AppText
               variant={state === 'current' ? 'amount' : 'body'}
+              maxFontSizeMultiplier={1.3}
               style={[styles.label, { width: LABEL_WIDTH * fontScale }]}
             >
               {label}

@@ -26,6 +26,7 @@ export function StatusSteps({ status }: StatusStepsProps) {
           <View style={[styles.bar, index <= currentIndex && styles.reached]} />
           <AppText
             variant="caption"
+            maxFontSizeMultiplier={1.2}
             color={index === currentIndex ? 'primary' : 'secondaryText'}
             style={index === currentIndex && styles.currentLabel}
           >

@@ -1,4 +1,8 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import { radius, spacing, useColors, type ColorName } from '../../../theme';
 import { useSingleFlight } from '../../hooks/useSingleFlight';
 import { AppText } from './AppText';
@@ -26,6 +30,9 @@ export interface Action {
   onPress(): unknown;
 }
 
+/** Below this window width, relative to the text size, the label takes the icon's space. */
+const MIN_WIDTH_WITH_ICON = 260;
+
 interface ButtonProps extends Action {
   variant?: ButtonVariant;
   disabled?: boolean;
@@ -44,6 +51,8 @@ export function Button({
   const colors = useColors();
   const { run, isRunning } = useSingleFlight(onPress);
   const { background, content } = VARIANT_COLORS[variant];
+  const { width, fontScale } = useWindowDimensions();
+  const showsIcon = icon && width / fontScale >= MIN_WIDTH_WITH_ICON;
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}
@@ -58,7 +67,7 @@ export function Button({
       {isRunning ? (
         <ActivityIndicator aria-hidden color={colors[content]} />
       ) : (
-        icon && <Icon name={icon} size={18} color={content} />
+        showsIcon && <Icon name={icon} size={18} color={content} />
       )}
       <AppText
         variant={background ? 'amount' : 'strong'}

@@ -50,7 +50,7 @@ export function DetailRow({
 }
 
 const useStyles = createStyles(colors => ({
-  row: { flexDirection: 'row', gap: spacing.lg },
+  row: { flexDirection: 'row', gap: spacing.md },
   divided: {
     paddingVertical: 13,
     borderTopWidth: 1,

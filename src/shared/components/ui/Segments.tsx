@@ -32,6 +32,7 @@ export function Segments<Value extends string>({
               variant="label"
               color={isSelected ? 'text' : 'neutral'}
               align="center"
+              maxFontSizeMultiplier={1.3}
             >
               {option.label}
             </AppText>
