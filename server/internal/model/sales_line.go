@@ -24,7 +24,8 @@ func CalculateTotals(lines []SalesLine, taxRate decimal.Decimal) (subtotal, tax,
 
 // HasItemLineCondition is the SQL condition on a quote, invoice or purchase order with a line of one item.
 // Its argument is the item's ID.
-const HasItemLineCondition = "lines @> jsonb_build_array(jsonb_build_object('item_id', ?::text))"
+// The subquery hides the value from the planner, which would test it against the column's statistics at every call.
+const HasItemLineCondition = "lines @> (SELECT jsonb_build_array(jsonb_build_object('item_id', ?::text)))"
 
 // UnlinkItem clears ItemID, in place, in the lines that hold itemID.
 func UnlinkItem(lines []SalesLine, itemID string) {
