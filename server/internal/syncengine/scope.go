@@ -16,8 +16,8 @@ var scopeObservers = []database.Observer{
 	database.NewObserver(trackTaskMembers),
 	database.NewObserver(trackProjectCustomer),
 	database.NewObserver(trackEmployeeUser),
-	newVisibilityObserver[*model.Expense]("project_id"),
-	newVisibilityObserver[*model.LeaveRequest]("status"),
+	newVisibilityObserver("project_id", func(expense *model.Expense) bool { return expense.ProjectID != nil }),
+	newVisibilityObserver("status", func(request *model.LeaveRequest) bool { return request.Status == api.LeaveStatusApproved }),
 }
 
 // dependentRows selects a table's rows by a parent's ID.
@@ -122,11 +122,12 @@ func trackEmployeeUser(tx *database.Tx, previous, current *model.Employee) error
 	return addScopeEntries(tx, employeeScope, current.ID, users...)
 }
 
-// newVisibilityObserver watches a field that decides who reads its own row.
-func newVisibilityObserver[T model.Row](field string) database.Observer {
+// newVisibilityObserver watches a field that decides who reads its own row. isShared reports whether the field
+// gives a row its extra readers. Only their loss needs scope entries: the row's own entry brings it to a new reader.
+func newVisibilityObserver[T model.Row](field string, isShared func(row T) bool) database.Observer {
 	roles := policy.ListRolesReadingBy(model.GetTableName[T](), field)
 	return database.NewObserver(func(tx *database.Tx, previous, current T) error {
-		if model.IsNil(previous) || model.IsNil(current) || model.HasEqualField(previous, current, field) {
+		if model.IsNil(previous) || model.IsNil(current) || !isShared(previous) || isShared(current) {
 			return nil
 		}
 		var users []*model.User

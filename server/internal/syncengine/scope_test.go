@@ -155,6 +155,26 @@ func TestApprovedLeaveEntersTheManagersScope(t *testing.T) {
 	})
 }
 
+func TestLeaveRejectedAfterApprovalLeavesTheManagersScope(t *testing.T) {
+	company := testkit.NewCompany(t)
+	id := company.AddUser(api.RoleTechnician).RequestLeave("2027-02-08", "2027-02-12")
+	company.Admin.Update("leave_requests", id, testkit.Row{"status": "approved"})
+
+	requireScopeChange(t, company.AddUser(api.RoleProjectManager), func() {
+		company.Admin.Update("leave_requests", id, testkit.Row{"status": "rejected"})
+	})
+}
+
+func TestExpenseGivenAProjectEntersTheManagersScope(t *testing.T) {
+	company := testkit.NewCompany(t)
+	id := company.Admin.Insert("expenses", testkit.Row{"category": "Permits", "amount": "250", "date": "2026-03-10"})
+	projectID := company.AddProject()
+
+	requireScopeChange(t, company.AddUser(api.RoleProjectManager), func() {
+		company.Admin.Update("expenses", id, testkit.Row{"project_id": projectID})
+	})
+}
+
 func TestUnlinkedEmployeeLeavesTheUsersScopeWithItsLeave(t *testing.T) {
 	company := testkit.NewCompany(t)
 	technician := company.AddUser(api.RoleTechnician)
