@@ -115,3 +115,20 @@ test('a chosen language follows the user to another phone', async ({
   const otherApp = await openApp(company.admin);
   await expect(otherApp.getControl('tab', 'Projets')).toBeVisible();
 });
+
+test('a form keeps its text through a role change', async ({
+  company,
+  openApp,
+}) => {
+  const user = await company.addUser('admin', 'Sam Reyes');
+  const app = await openApp(user);
+  await app.openTab('Customers');
+  await app.pressButton('Add customer');
+  await app.fillField('Name', 'Nora Whitfield');
+
+  await company.admin.updateRow('users', user.id, { role: 'sales' });
+
+  await expect(app.getText('Your role is now Sales')).toBeVisible();
+  await app.pressButton('OK');
+  await expect(app.getControl('textbox', 'Name')).toHaveValue('Nora Whitfield');
+});
