@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
-import { cacheByIdentity } from '../../domain/collections';
+import { cacheByIdentity, indexById } from '../../domain/collections';
 import {
   getIdBucketKey,
   isSegmented,
@@ -149,4 +149,20 @@ export function useRowLookup<Table extends UnpartitionedTable>(
         : undefined,
     [buckets],
   );
+}
+
+/** Returns a lookup of the rows with ids. Unlike useRowLookup's, its identity changes only with those rows. */
+export function useLookupOfIds<Table extends UnpartitionedTable>(
+  table: Table,
+  ids: readonly string[],
+): RowLookup<Table> {
+  const reader = useLoadedReader(table);
+  const rows = useAppSelector(
+    () => ids.flatMap(id => reader.getRow(table, id) ?? []),
+    shallowEqual,
+  );
+  return useMemo(() => {
+    const rowsById = indexById(rows);
+    return id => (id ? rowsById.get(id) : undefined);
+  }, [rows]);
 }

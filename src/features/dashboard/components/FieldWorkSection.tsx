@@ -5,6 +5,8 @@ import {
   Avatar,
   Badge,
   ListRow,
+  RowGroup,
+  Section,
   StatusBadge,
 } from '../../../shared/components';
 import { useFormatter, useRow } from '../../../shared/hooks';
@@ -12,20 +14,35 @@ import { useAppNavigation } from '../../../shared/navigation';
 import { joinLabels } from '../../../shared/utils';
 import { useFieldWork, type FieldAssignment } from '../hooks/useFieldWork';
 import { getFirstName } from '../utils/greetings';
-import { PreviewSection } from './PreviewSection';
+
+const MAX_ROW_COUNT = 6;
 
 export function FieldWorkSection() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
-    <PreviewSection
+    <Section
       title={t('dashboard.sections.fieldWork')}
-      items={useFieldWork()}
-      renderRow={assignment => <FieldWorkRow {...assignment} />}
-      maxRowCount={6}
-      emptyMessage={t('dashboard.empty.fieldWork')}
-      onSeeAll={() => navigation.navigate('Schedule')}
-    />
+      action={{
+        label: t('dashboard.seeAll'),
+        onPress: () => navigation.navigate('Schedule'),
+      }}
+    >
+      <FieldWorkRows />
+    </Section>
+  );
+}
+
+/** Apart from the heading, because any task of the week renders it again. */
+function FieldWorkRows() {
+  const { t } = useTranslation();
+  const assignments = useFieldWork().slice(0, MAX_ROW_COUNT);
+  return (
+    <RowGroup emptyMessage={t('dashboard.empty.fieldWork')}>
+      {assignments.map(assignment => (
+        <FieldWorkRow key={assignment.id} {...assignment} />
+      ))}
+    </RowGroup>
   );
 }
 

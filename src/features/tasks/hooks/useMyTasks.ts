@@ -5,7 +5,7 @@ import type { RowQuery } from '../../../services/sync';
 import {
   useCurrentUser,
   useFormatter,
-  useRowLookup,
+  useLookupOfIds,
   useRowsSince,
 } from '../../../shared/hooks';
 import {
@@ -18,7 +18,6 @@ import {
 export function useMyTasks(): SectionedTask[] {
   const userId = useCurrentUser().id;
   const formatter = useFormatter();
-  const getProject = useRowLookup('projects');
   const query = useMemo<RowQuery<'tasks'>>(
     () => ({
       filter: task => isTaskMember(task, userId),
@@ -31,6 +30,11 @@ export function useMyTasks(): SectionedTask[] {
     addDays(formatter.today, -RECENT_DAY_COUNT),
     query,
   );
+  const projectIds = useMemo(
+    () => [...new Set(tasks.map(task => task.project_id))],
+    [tasks],
+  );
+  const getProject = useLookupOfIds('projects', projectIds);
   return useMemo(
     () => sectionTasks(tasks, getProject, formatter),
     [tasks, getProject, formatter],

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text, type TextProps } from 'react-native';
 import {
   typography,
@@ -14,7 +15,8 @@ interface AppTextProps extends TextProps {
   align?: 'center' | 'right';
 }
 
-export function AppText({
+/** Memoized, because most texts are unchanged when their card renders again. */
+export const AppText = memo(function AppText({
   variant = 'body',
   color,
   align,
@@ -35,4 +37,4 @@ export function AppText({
       ]}
     />
   );
-}
+});
