@@ -16,25 +16,21 @@ interface AppTextProps extends TextProps {
 }
 
 /** Memoized, because most texts are unchanged when their card renders again. */
-export const AppText = memo(function AppText({
-  variant = 'body',
-  color,
-  align,
-  style,
-  ...textProps
-}: AppTextProps) {
-  const colors = useColors();
-  const colorName =
-    color ?? (variant === 'secondary' ? 'secondaryText' : 'text');
-  return (
-    <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      {...textProps}
-      style={[
-        typography[variant],
-        { color: colors[colorName], textAlign: align },
-        style,
-      ]}
-    />
-  );
-});
+export const AppText = memo(
+  ({ variant = 'body', color, align, style, ...textProps }: AppTextProps) => {
+    const colors = useColors();
+    const colorName =
+      color ?? (variant === 'secondary' ? 'secondaryText' : 'text');
+    return (
+      <Text
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        {...textProps}
+        style={[
+          typography[variant],
+          { color: colors[colorName], textAlign: align },
+          style,
+        ]}
+      />
+    );
+  },
+);
