@@ -46,7 +46,7 @@ class SearchIndex<Row> {
   search(foldedQuery: string): Row[] {
     const { rows, latest, getFoldedText } = this;
     const words = foldedQuery.trim().split(/\s+/);
-    const holdsWords = (text: string) =>
+    const includesAllWords = (text: string) =>
       words.every(word => text.includes(word));
     const isNarrowed =
       latest &&
@@ -55,11 +55,11 @@ class SearchIndex<Row> {
     const texts = this.listTexts();
     const [firstWord] = words;
     const matches = isNarrowed
-      ? latest.matches.filter(row => holdsWords(getFoldedText(row)))
+      ? latest.matches.filter(row => includesAllWords(getFoldedText(row)))
       : rows.filter(
           (_, index) =>
             texts[index].includes(firstWord) &&
-            (words.length === 1 || holdsWords(texts[index])),
+            (words.length === 1 || includesAllWords(texts[index])),
         );
     this.latest = { foldedQuery, matches };
     return matches;

@@ -137,29 +137,30 @@ export class Replica {
   ): Promise<{ lists: Lists; tables: Tables }> {
     const loadedBuckets = this.store.getState().replica.tables[table];
     if (isSegmented(table)) {
-      return {
-        lists: await this.segments.mergeEdits(table, edits),
-        // Every pulled row enters memory, because it may have moved into a loaded scope.
-        tables: loadedBuckets
-          ? {
-              [table]: applyRowEdits(
-                edits.map(rekeyById),
-                new Map(),
-                loadedBuckets,
-              ),
-            }
-          : {},
-      };
+      const lists = await this.segments.mergeEdits(table, edits);
+      if (!loadedBuckets) {
+        return { lists, tables: {} };
+      }
+      // Every pulled row enters memory, because it may have moved into a loaded scope.
+      const buckets = applyRowEdits(
+        edits.map(rekeyById),
+        new Map(),
+        loadedBuckets,
+      );
+      return { lists, tables: { [table]: buckets } };
     }
     const { lists, buckets } = await this.disk.mergeEdits(
       table,
       edits,
       loadedBuckets,
     );
+    if (!loadedBuckets) {
+      return { lists, tables: {} };
+    }
     const changedBuckets: Buckets = new Map(
       [...buckets].filter(([key]) => this.loader.isLoaded(table, key)),
     );
-    return { lists, tables: loadedBuckets ? { [table]: changedBuckets } : {} };
+    return { lists, tables: { [table]: changedBuckets } };
   }
 }
 

@@ -38,9 +38,12 @@ export class ReplicaLoader {
     if (typeof part !== 'object') {
       return isLoaded(replica, table, part);
     }
+    if (isLoaded(replica, table)) {
+      return true;
+    }
     const loaded = this.loadedSegments[table];
-    if (isLoaded(replica, table) || !loaded) {
-      return isLoaded(replica, table);
+    if (!loaded) {
+      return false;
     }
     return 'projectId' in part
       ? loaded.keys.has(part.projectId)

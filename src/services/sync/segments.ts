@@ -21,8 +21,8 @@ interface Segmentation<Table extends SegmentedTable> {
 }
 
 /** The ID's last digit divides a month, which bounds what a pull rewrites and what a removal searches. */
-function getMonthSegmentKey(date: string, id: string): string {
-  return `${date.slice(0, 7)}.${id.slice(-1)}`;
+function getMonthSegmentKey({ created_at, id }: Row<SegmentedTable>): string {
+  return `${created_at.slice(0, 7)}.${id.slice(-1)}`;
 }
 
 function isOpenInvoice(invoice: Invoice): boolean {
@@ -47,16 +47,16 @@ const SEGMENTATIONS: { [Table in SegmentedTable]: Segmentation<Table> } = {
         : getLaterTime(task.due_date ?? '', task.completed_at ?? ''),
   },
   invoices: {
-    getSegmentKey: ({ created_at, id }) => getMonthSegmentKey(created_at, id),
+    getSegmentKey: getMonthSegmentKey,
     getLastActiveAt: invoice =>
       isOpenInvoice(invoice) ? OPEN_ROW_DATE : (invoice.issue_date ?? ''),
   },
   stock_movements: {
-    getSegmentKey: ({ created_at, id }) => getMonthSegmentKey(created_at, id),
+    getSegmentKey: getMonthSegmentKey,
     getLastActiveAt: movement => movement.posted_on,
   },
   check_ins: {
-    getSegmentKey: ({ created_at, id }) => getMonthSegmentKey(created_at, id),
+    getSegmentKey: getMonthSegmentKey,
     getLastActiveAt: checkIn => checkIn.at,
   },
 };
