@@ -1,3 +1,4 @@
+import { indexById } from '../../domain/collections';
 import type { ChangeResult } from '../../types';
 import type { LostEdit, QueuedChange } from '../store/queueSlice';
 
@@ -83,7 +84,7 @@ export function updateLostEdits(
   sentChanges: QueuedChange[],
   results: ChangeResult[],
 ): LostEdit[] {
-  const editsById = new Map(lostEdits.map(edit => [edit.id, edit]));
+  const editsById = indexById(lostEdits);
   sentChanges.forEach((change, index) => {
     if (results[index].status === 'accepted') {
       listEditIds(change).forEach(id => editsById.delete(id));

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { indexById } from '../../../domain/collections';
 import { buildDelete } from '../../../services/sync';
 import {
   useCloseScreen,
@@ -24,7 +25,7 @@ export function usePhotoViewer({
   const saveChanges = useSaveChanges();
   const partition = usePartitionRows('photos', partitionId);
   const photos = useMemo(() => {
-    const photosById = new Map(partition.map(photo => [photo.id, photo]));
+    const photosById = indexById(partition);
     return photoIds.flatMap(id => photosById.get(id) ?? []);
   }, [partition, photoIds]);
   const [scrolledIndex, setIndex] = useState(initialIndex);
